@@ -1,0 +1,102 @@
+import type {FacilityCategory, PlaceType} from '@evenway/contract';
+import {mdiAlert, mdiFlagVariant, mdiMapMarker} from '@mdi/js';
+
+import {FACILITY_SYMBOLS, type MapSymbol, PLACE_SYMBOLS} from './symbols';
+import {FONT_FAMILY, PALETTES} from './theme';
+
+/** Cluster sizes that have an image. From 10, an image means "at least". */
+export const CLUSTER_SIZES = [2, 3, 4, 5, 6, 7, 8, 9, 10, 20, 50, 100] as const;
+
+type SymbolName = FacilityCategory | PlaceType;
+
+export type MarkerImage =
+  | SymbolName
+  | `${SymbolName}_selected`
+  | `${FacilityCategory}_closed`
+  | `cluster_${(typeof CLUSTER_SIZES)[number]}`
+  | 'origin'
+  | 'destination'
+  | 'warning'
+  | 'draggable_pin'
+  | 'user';
+
+export interface MarkerArtwork {
+  /** Width and height in px. */
+  size: number;
+  svg: string;
+}
+
+const {surface: WHITE, brand, content, negative} = PALETTES.light;
+const USER_COLOR = '#1A73E8';
+const DOT_SIZE = 26;
+const PIN_SIZE = 38;
+const SELECTED_PIN_SIZE = 52;
+
+function drawDisc(size: number, color: string, overlay = ''): MarkerArtwork {
+  const centre = size / 2;
+  const circle = `circle cx="${centre}" cy="${centre}"`;
+  return {
+    size,
+    svg:
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${size} ${size}">` +
+      `<${circle} r="${centre}" fill="${content}" fill-opacity="0.2"/>` +
+      `<${circle} r="${centre - 2.5}" fill="${color}" stroke="${WHITE}" stroke-width="2.5"/>` +
+      `${overlay}</svg>`,
+  };
+}
+
+function drawPin(size: number, symbol: MapSymbol, overlay = ''): MarkerArtwork {
+  const iconSize = size * 0.54;
+  const offset = (size - iconSize) / 2;
+  const transform = `translate(${offset} ${offset}) scale(${iconSize / 24})`;
+  return drawDisc(
+    size,
+    symbol.color,
+    `<path d="${symbol.icon}" fill="${WHITE}" transform="${transform}"/>${overlay}`,
+  );
+}
+
+/** Grey with a no-entry badge, so that colour is not the only signal. */
+function drawClosedPin({icon}: MapSymbol): MarkerArtwork {
+  return drawPin(
+    PIN_SIZE,
+    {icon, color: PALETTES.light['content-muted']},
+    `<circle cx="30" cy="8" r="7" fill="${negative}" stroke="${WHITE}" stroke-width="1.5"/>` +
+      `<rect x="26" y="6.8" width="8" height="2.4" fill="${WHITE}"/>`,
+  );
+}
+
+function drawCluster(count: number): MarkerArtwork {
+  const isExact = count < 10;
+  const size = isExact ? PIN_SIZE : 46;
+  const label = isExact ? `${count}` : `${count}+`;
+  return drawDisc(
+    size,
+    brand,
+    `<text x="${size / 2}" y="${size / 2 + 5}" text-anchor="middle" fill="${WHITE}" ` +
+      `font-family="${FONT_FAMILY}, sans-serif" font-size="14" font-weight="700">${label}</text>`,
+  );
+}
+
+/** The artwork that every map draws. The phone's map uses PNG renderings of it. */
+export const MARKER_ARTWORK = Object.fromEntries([
+  ...Object.entries({...FACILITY_SYMBOLS, ...PLACE_SYMBOLS}).flatMap(
+    ([name, symbol]) => [
+      [name, drawPin(PIN_SIZE, symbol)],
+      [`${name}_selected`, drawPin(SELECTED_PIN_SIZE, symbol)],
+    ],
+  ),
+  ...Object.entries(FACILITY_SYMBOLS).map(([name, symbol]) => [
+    `${name}_closed`,
+    drawClosedPin(symbol),
+  ]),
+  ...CLUSTER_SIZES.map(count => [`cluster_${count}`, drawCluster(count)]),
+  ['origin', drawDisc(DOT_SIZE, content)],
+  ['user', drawDisc(DOT_SIZE, USER_COLOR)],
+  ['destination', drawPin(44, {color: content, icon: mdiFlagVariant})],
+  ['warning', drawPin(PIN_SIZE, {color: negative, icon: mdiAlert})],
+  [
+    'draggable_pin',
+    drawPin(SELECTED_PIN_SIZE, {color: brand, icon: mdiMapMarker}),
+  ],
+]) as Record<MarkerImage, MarkerArtwork>;
