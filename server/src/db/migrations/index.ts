@@ -1,0 +1,9 @@
+import type {Migration} from 'kysely';
+
+import * as city from './0001_city';
+import * as surveysAndPanoramas from './0002_surveys_and_panoramas';
+
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001_city': city,
+  '0002_surveys_and_panoramas': surveysAndPanoramas,
+};

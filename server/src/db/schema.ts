@@ -1,0 +1,15 @@
+import type {Kysely} from 'kysely';
+
+import type {CityTables} from '../catalogue/tables';
+import type {PanoramaRow} from '../panorama/panoramaIndex';
+import type {SurveyEntry} from '../survey/surveyEntries';
+
+export type Dataset = 'city' | 'survey' | 'panoramas';
+
+export interface Schema extends CityTables {
+  revisions: {dataset: Dataset; revision: string};
+  survey_entries: SurveyEntry;
+  panoramas: PanoramaRow;
+}
+
+export type Database = Kysely<Schema>;
