@@ -1,20 +1,24 @@
-import type {FacilityCategory, PlaceType} from '@evenway/contract';
+import type {FacilityCategory, PlaceType, TravelMode} from '@evenway/contract';
 import {
   mdiBank,
   mdiBenchBack,
   mdiBus,
+  mdiCar,
   mdiDoorOpen,
   mdiDotsGrid,
   mdiElevatorPassenger,
   mdiHospitalBox,
   mdiHumanMaleFemale,
+  mdiHumanWhiteCane,
   mdiMapMarker,
+  mdiPanoramaVariantOutline,
   mdiParking,
   mdiShopping,
   mdiSilverwareForkKnife,
   mdiSlopeUphill,
   mdiTree,
   mdiVolumeHigh,
+  mdiWheelchairAccessibility,
 } from '@mdi/js';
 
 export interface MapSymbol {
@@ -43,4 +47,11 @@ export const PLACE_SYMBOLS: Record<PlaceType, MapSymbol> = {
   leisure: {color: '#3D7A1E', icon: mdiTree},
   transport: {color: '#0F64A8', icon: mdiBus},
   other: {color: '#525B66', icon: mdiMapMarker},
+};
+
+export const MODE_ICONS: Record<TravelMode, string> = {
+  wheelchair: mdiWheelchairAccessibility,
+  visually_impaired: mdiHumanWhiteCane,
+  driving: mdiCar,
+  panorama: mdiPanoramaVariantOutline,
 };

@@ -26,3 +26,13 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** For anything that floats over the map. */
 export const FLOATING_SHADOW = {boxShadow: '0 2px 10px rgba(20, 24, 28, 0.18)'};
+
+export function getTextStyle(variant: TextVariant, scale = 1) {
+  const {fontSize, lineHeight, fontWeight} = TEXT_VARIANTS[variant];
+  return {
+    fontFamily: FONT_FAMILY,
+    fontWeight,
+    fontSize: fontSize * scale,
+    lineHeight: lineHeight * scale,
+  };
+}

@@ -1,0 +1,16 @@
+import {Provider} from 'jotai';
+import {type PropsWithChildren, useEffect, useState} from 'react';
+
+import {createAppStore, subscribeToServices} from '@/atoms/store';
+import type {Services} from '@/services';
+
+/** Makes `services` available to `useServices` and to every atom. */
+export default function ServicesProvider({
+  services,
+  children,
+}: PropsWithChildren<{services: Services}>) {
+  const [store] = useState(() => createAppStore(services));
+  useEffect(() => subscribeToServices(store), [store]);
+
+  return <Provider store={store}>{children}</Provider>;
+}

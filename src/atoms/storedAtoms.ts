@@ -1,0 +1,96 @@
+import {atom, type Getter, type Setter} from 'jotai';
+import {atomWithDefault} from 'jotai/utils';
+import type {z} from 'zod';
+
+import {i18n} from '@/i18n';
+import type {KeyValueStorage} from '@/services/storage';
+import {readStoredValue, writeStoredValue} from '@/storage/storedValue';
+
+import {servicesAtom} from './services';
+import {showToastAtom} from './toast';
+
+/** Runs `write`. If it throws, tells the user and returns false. */
+function attemptWrite(
+  get: Getter,
+  set: Setter,
+  write: (storage: KeyValueStorage) => void,
+): boolean {
+  try {
+    write(get(servicesAtom).storage);
+    return true;
+  } catch {
+    set(showToastAtom, i18n.t('common.saveFailed'));
+    return false;
+  }
+}
+
+/**
+ * Returns an atom that loads from `key` on its first read. A write returns
+ * whether it was stored; a failed write leaves the atom unchanged.
+ */
+export function createStoredAtom<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+  getDefault: (get: Getter) => NoInfer<Value>,
+) {
+  const valueAtom = atomWithDefault(get => {
+    const stored = readStoredValue(get(servicesAtom).storage, key, schema);
+    return stored === undefined ? getDefault(get) : stored;
+  });
+
+  return atom(
+    get => get(valueAtom),
+    (get, set, value: Value) =>
+      attemptWrite(get, set, storage => {
+        writeStoredValue(storage, key, schema, value);
+        set(valueAtom, value);
+      }),
+  );
+}
+
+/**
+ * Returns the atoms of a list that stores each record at `<prefix>/<id>`, so
+ * that a damaged record costs no other. It is skipped, and stays in storage.
+ * `recordsAtom` is sorted by `getTimestamp`, an ISO string, newest first.
+ */
+export function createStoredCollection<Item extends {id: string}>(
+  prefix: string,
+  schema: z.ZodType<Item>,
+  getTimestamp: (record: Item) => string,
+) {
+  const getKey = (id: string) => `${prefix}/${id}`;
+
+  const unsortedAtom = atomWithDefault(get => {
+    const {storage} = get(servicesAtom);
+    return storage
+      .getAllKeys()
+      .filter(key => key.startsWith(`${prefix}/`))
+      .flatMap(key => readStoredValue(storage, key, schema) ?? []);
+  });
+
+  const recordsAtom = atom(get =>
+    [...get(unsortedAtom)].sort(
+      (a, b) => Date.parse(getTimestamp(b)) - Date.parse(getTimestamp(a)),
+    ),
+  );
+
+  const saveRecordAtom = atom(null, (get, set, record: Item) =>
+    attemptWrite(get, set, storage => {
+      writeStoredValue(storage, getKey(record.id), schema, record);
+      const otherRecords = get(unsortedAtom).filter(({id}) => id !== record.id);
+      set(unsortedAtom, [record, ...otherRecords]);
+    }),
+  );
+
+  const removeRecordsAtom = atom(null, (get, set, ids: readonly string[]) =>
+    attemptWrite(get, set, storage => {
+      ids.forEach(id => storage.removeKey(getKey(id)));
+      set(
+        unsortedAtom,
+        get(unsortedAtom).filter(({id}) => !ids.includes(id)),
+      );
+    }),
+  );
+
+  return {recordsAtom, saveRecordAtom, removeRecordsAtom};
+}

@@ -1,0 +1,56 @@
+import {View} from 'react-native';
+
+import {type Tone, TONES} from '@/constant/tones';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {cn} from '@/utils/cn';
+
+import Button, {type ButtonProps} from './Button';
+import Icon from './Icon';
+import Text from './Text';
+
+interface BannerProps {
+  message: string;
+  detail?: string;
+  tone: Tone;
+  icon: string;
+  action?: Pick<ButtonProps, 'label' | 'aria-label' | 'onPress'>;
+  /** False where the message is static, or reaches the user through speech. */
+  isAnnounced?: boolean;
+  className?: string;
+}
+
+export default function Banner({
+  message,
+  detail,
+  tone,
+  icon,
+  action,
+  isAnnounced = true,
+  className,
+}: BannerProps) {
+  const {background, color} = TONES[tone];
+  useAnnouncement(isAnnounced ? message : null);
+
+  return (
+    <View
+      className={cn(
+        'min-h-12 flex-row items-center gap-2 rounded-control pl-3',
+        action ? 'pr-1' : 'pr-3',
+        background,
+        className,
+      )}>
+      <Icon path={icon} size={20} color={color} />
+      <View className="flex-1 py-2">
+        <Text variant="badge" color={color}>
+          {message}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color={color}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {action ? <Button variant="text" {...action} /> : null}
+    </View>
+  );
+}

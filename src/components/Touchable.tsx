@@ -1,0 +1,54 @@
+import {cssInterop} from 'nativewind';
+import {type ReactNode, useRef} from 'react';
+import type {
+  AccessibilityProps,
+  StyleProp,
+  View,
+  ViewStyle,
+} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+
+import {cn} from '@/utils/cn';
+import {recordPressedControl} from '@/utils/lastPressedControl';
+
+const StyledRipple = cssInterop(TouchableRipple, {className: 'style'});
+
+export interface TouchableProps extends AccessibilityProps {
+  onPress: () => void;
+  disabled?: boolean;
+  className?: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a 48 px target with Paper's press feedback. */
+export default function Touchable({
+  onPress,
+  className,
+  children,
+  ...props
+}: TouchableProps) {
+  const ref = useRef<View>(null);
+
+  function handlePress() {
+    recordPressedControl(ref);
+    onPress();
+  }
+
+  return (
+    <StyledRipple
+      ref={ref}
+      role="button"
+      borderless
+      className={cn(
+        'min-h-12 min-w-12 justify-center',
+        props.disabled && 'opacity-40',
+        className,
+      )}
+      onPress={handlePress}
+      {...props}>
+      {/* TouchableRipple accepts exactly one child. */}
+      <>{children}</>
+    </StyledRipple>
+  );
+}

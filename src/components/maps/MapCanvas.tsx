@@ -1,0 +1,100 @@
+import {mdiMapOutline} from '@mdi/js';
+import {useAtomValue} from 'jotai';
+import {useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {isOnlineAtom} from '@/atoms/connectivity';
+import {locationFixAtom} from '@/atoms/location';
+import Banner from '@/components/Banner';
+import Text from '@/components/Text';
+import {useCity} from '@/hooks/useCity';
+import {useLanguage} from '@/hooks/useLanguage';
+import {useServices} from '@/hooks/useServices';
+import {useTheme} from '@/hooks/useTheme';
+import type {MapPadding, MapViewProps} from '@/services/map';
+
+import PlainMap from './PlainMap';
+
+const NO_PADDING: MapPadding = {top: 0, bottom: 0};
+
+type ProvidedProp =
+  | 'datum'
+  | 'language'
+  | 'colorScheme'
+  | 'isAnimated'
+  | 'userPosition'
+  | 'onLoadError'
+  | 'padding';
+
+export interface MapCanvasProps extends Omit<MapViewProps, ProvidedProp> {
+  padding?: MapPadding;
+}
+
+/**
+ * The street map with the user's position and the data's credit. If the street
+ * map cannot load, the same overlays are drawn on a plain plot.
+ */
+export default function MapCanvas({
+  padding = NO_PADDING,
+  ...props
+}: MapCanvasProps) {
+  const {t} = useTranslation();
+  const {MapView} = useServices();
+  const city = useCity().data;
+  const language = useLanguage();
+  const colorScheme = useTheme().name === 'light' ? 'light' : 'dark';
+  const isAnimated = !useReducedMotion();
+  const userPosition = useAtomValue(locationFixAtom) ?? undefined;
+  const isOnline = useAtomValue(isOnlineAtom);
+
+  const [hasFailed, setHasFailed] = useState(false);
+  const handleLoadError = useCallback(() => setHasFailed(true), []);
+  useEffect(() => {
+    if (isOnline) {
+      setHasFailed(false);
+    }
+  }, [isOnline]);
+
+  const overlayProps = {...props, padding, colorScheme, userPosition} as const;
+  return (
+    <View className="flex-1 overflow-hidden bg-surface-muted">
+      {/* Without the city's datum, pins could lie 500 m off the street map. */}
+      {city && !hasFailed ? (
+        <MapView
+          {...overlayProps}
+          datum={city.mapDatum}
+          language={language}
+          isAnimated={isAnimated}
+          onLoadError={handleLoadError}
+        />
+      ) : (
+        <PlainMap {...overlayProps} />
+      )}
+      {hasFailed ? (
+        <View className="absolute inset-x-5" style={{top: padding.top + 8}}>
+          <Banner
+            tone="caution"
+            icon={mdiMapOutline}
+            message={t('common.mapUnavailable')}
+            action={{
+              label: t('common.retry'),
+              'aria-label': t('common.reloadMap'),
+              onPress: () => setHasFailed(false),
+            }}
+          />
+        </View>
+      ) : null}
+      {city ? (
+        <View
+          className="absolute right-0 max-w-[75%] rounded-tl-md bg-surface px-1.5"
+          style={{bottom: padding.bottom}}>
+          <Text variant="credit" color="content-muted">
+            {city.attribution}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}

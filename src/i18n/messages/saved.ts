@@ -1,0 +1,3 @@
+import {defineMessages} from '../defineMessages';
+
+export default defineMessages({en: {}, zh: {}});

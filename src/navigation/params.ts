@@ -1,0 +1,32 @@
+import type {Facility, LatLon, Place, TravelMode} from '@evenway/contract';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {Waypoint} from '@/models/waypoint';
+
+export type TabParams = {
+  Map: undefined;
+  Nearby: undefined;
+  Saved: undefined;
+  Me: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Search: undefined;
+  PlacePicker: undefined;
+  FacilityDetail: {facility: Facility};
+  PlaceDetail: {place: Place};
+  PhotoViewer: {uris: string[]; initialIndex: number};
+  RouteSetup: {destination: Waypoint; origin?: Waypoint; mode?: TravelMode};
+  Navigation: undefined;
+  Report:
+    | {kind: 'new'; position?: LatLon}
+    | {kind: 'problem'; facility: Facility}
+    | {kind: 'edit'; reportId: string};
+  WheelchairLimits: undefined;
+  About: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;

@@ -1,0 +1,2 @@
+// Metro and Vite compile global.css. Jest renders without styles.
+module.exports = {process: () => ({code: ''})};
