@@ -1,5 +1,6 @@
 import type {
   AccessValue,
+  City,
   Facility,
   Language,
   LatLon,
@@ -7,6 +8,10 @@ import type {
 } from '@evenway/contract';
 
 export type LocalizedText = Record<Language, string>;
+
+export interface CityRecord extends Omit<City, 'name'> {
+  name: LocalizedText;
+}
 
 /** A facility in both languages. */
 export interface FacilityRecord extends Omit<
@@ -39,4 +44,10 @@ export interface Entrance extends LatLon {
   access: AccessValue;
   /** The `accessible_entrance` facility at this door, if there is one. */
   facilityId: string | null;
+}
+
+export interface StoredPlace extends PlaceRecord {
+  entrances: Entrance[] | null;
+  /** Space-separated keys of the OSM elements merged into this place. */
+  elementKeys: string;
 }

@@ -1,0 +1,46 @@
+import {Converter} from 'opencc-js/t2cn';
+
+const convertToSimplified = Converter({from: 'hk', to: 'cn'});
+
+/** Seeded with the characters that Unicode decomposition and OpenCC leave unchanged. */
+const foldedCharacters = new Map(
+  Object.entries({
+    ß: 'ss',
+    æ: 'ae',
+    œ: 'oe',
+    ø: 'o',
+    ł: 'l',
+    đ: 'd',
+    ı: 'i',
+    氹: '凼',
+    邨: '村',
+  }),
+);
+
+/** Converts one character at a time, so that a substring folds as it does in the whole name. */
+function foldCharacter(character: string): string {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) {
+    folded = convertToSimplified(character);
+    foldedCharacters.set(character, folded);
+  }
+  return folded;
+}
+
+/**
+ * Folds case, accents, character width and traditional script. The result
+ * contains only letters, digits and single spaces.
+ */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'’]/gu, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replace(/[^ -z]/gu, foldCharacter)
+    .trim();
+}
+
+export function removeSpaces(text: string): string {
+  return text.replaceAll(' ', '');
+}

@@ -1,0 +1,105 @@
+import {removeSpaces} from './normalizeText';
+import {
+  createTermMatcher,
+  formatKind,
+  formatWholeName,
+  getNames,
+  getNamesAndRomanizations,
+} from './searchText';
+
+/** A word long enough that one edit rarely turns it into another. */
+const TYPO_CANDIDATE = /^[a-z]{4,30}$/;
+
+/** Each factory below takes normalised text. */
+export interface TextQuery {
+  /** A matching text contains, ignoring spaces, all substrings of at least one list. */
+  substringLists: string[][];
+  isMatch(searchText: string): boolean;
+}
+
+/** Matches a whole name, or its whole pinyin or initials. */
+export function createExactQuery(text: string): TextQuery {
+  const wholeName = formatWholeName(removeSpaces(text));
+  return {
+    substringLists: [[wholeName]],
+    isMatch: searchText => removeSpaces(searchText).includes(wholeName),
+  };
+}
+
+/** Matches words of the names in any order, or a run of pinyin syllables. */
+export function createNameQuery(text: string): TextQuery {
+  const words = text.split(' ');
+  const hasWords = createTermMatcher(words);
+  const hasPhrase = createTermMatcher([text]);
+  return {
+    substringLists: [words],
+    isMatch: searchText =>
+      (words.length > 1 && hasWords(getNames(searchText))) ||
+      hasPhrase(getNamesAndRomanizations(searchText)),
+  };
+}
+
+/** Matches words spread over the names, pinyin, address and kind. */
+export function createAnyFieldQuery(words: string[]): TextQuery {
+  return {substringLists: [words], isMatch: createTermMatcher(words)};
+}
+
+/** Matches inside words and numbers. */
+export function createInfixQuery(text: string): TextQuery {
+  const words = text.split(' ');
+  return {
+    substringLists: [words],
+    isMatch: searchText => words.every(word => searchText.includes(word)),
+  };
+}
+
+export function createKindQuery(kind: string): TextQuery {
+  return createInfixQuery(formatKind(kind));
+}
+
+/** An edit is an insertion, a deletion, a substitution or a transposition. */
+function isWithinOneEdit(first: string, second: string): boolean {
+  if (Math.abs(first.length - second.length) > 1) {
+    return false;
+  }
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) {
+    index++;
+  }
+  const [a, b] = [first.slice(index), second.slice(index)];
+  return (
+    a.slice(1) === b.slice(1) ||
+    a.slice(1) === b ||
+    a === b.slice(1) ||
+    a === b[1] + b[0] + b.slice(2)
+  );
+}
+
+/** Matches the names if one edit to one Latin word of `text` is enough. */
+export function createTypoQuery(text: string): TextQuery {
+  const words = text.split(' ');
+  const variants = words
+    .filter(word => TYPO_CANDIDATE.test(word))
+    .map(word => {
+      const otherWords = words.filter(other => other !== word);
+      return {word, otherWords, hasOtherWords: createTermMatcher(otherWords)};
+    });
+  return {
+    // An edit changes at most two adjacent letters, and leaves the rest intact.
+    substringLists: variants.flatMap(({word, otherWords}) =>
+      Array.from({length: word.length - 1}, (_, index) => [
+        word.slice(0, index),
+        word.slice(index + 2),
+        ...otherWords,
+      ]),
+    ),
+    isMatch(searchText) {
+      const names = getNames(searchText);
+      return variants.some(
+        ({word, hasOtherWords}) =>
+          hasOtherWords(names) &&
+          names.split(/[ |]/).some(token => isWithinOneEdit(token, word)),
+      );
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import type {
+  AccessValue,
+  Bounds,
+  FacilityAttributes,
+  FacilityCategory,
+  FacilityStatus,
+  LatLon,
+  MapDatum,
+  PlaceType,
+} from '@evenway/contract';
+
+import type {Ring} from './polygons';
+import type {Entrance} from './records';
+
+interface CityRow {
+  name_zh: string;
+  name_en: string;
+  bounds: Bounds;
+  centre: LatLon;
+  map_datum: MapDatum;
+  data_date: string | null;
+}
+
+/** The columns that places and facilities share. */
+export interface EntryRow extends LatLon {
+  id: string;
+  name_zh: string;
+  name_en: string;
+  address_zh: string;
+  address_en: string;
+  last_verified: string | null;
+  /** Space-separated keys of the OSM elements merged into this entry. */
+  element_keys: string;
+  /** The result of `buildSearchText`. */
+  search_text: string;
+}
+
+export interface PlaceRow extends EntryRow {
+  service_type: PlaceType;
+  entrance_access: AccessValue;
+  toilet_access: AccessValue;
+  parking_access: AccessValue;
+  entrances: Entrance[] | null;
+}
+
+export interface FacilityRow extends EntryRow {
+  category: FacilityCategory;
+  status: FacilityStatus;
+  attributes: FacilityAttributes;
+}
+
+/** A building with at least one public entrance. */
+export interface BuildingRow {
+  id: string;
+  rings: Ring[];
+  entrances: Entrance[];
+}
+
+interface GraphChunkRow {
+  byte_offset: number;
+  bytes: Uint8Array;
+}
+
+export interface OutlineRow {
+  kind: 'street' | 'railway' | 'building' | 'park' | 'water' | 'coastline';
+  subkind: string;
+  name_zh: string | null;
+  name_en: string | null;
+  /** Hex-encoded WKB in EPSG:4326. */
+  geometry: string;
+}
+
+export interface CityTables {
+  city: CityRow;
+  places: PlaceRow;
+  facilities: FacilityRow;
+  buildings: BuildingRow;
+  graph_chunks: GraphChunkRow;
+  outlines: OutlineRow;
+}

@@ -1,0 +1,126 @@
+import type {Bounds, MapDatum} from '@evenway/contract';
+import {iso1A2Code} from '@rapideditor/country-coder';
+
+import {type Database, runImport} from '../../db';
+import {createGraphBuilder} from '../../routing';
+import {getLocalizedName} from '../osm/names';
+import {type OsmExtract, readOsmFile} from '../osm/readOsmFile';
+import {buildCatalogue} from './buildCatalogue';
+import {findDensestPoint, requireCityBounds} from './cityExtent';
+import {inferCityName} from './cityName';
+import {countBy} from './collections';
+import {Collector} from './collector';
+import {resolveFeatures} from './features';
+import {createOutlineRows} from './outlineRows';
+import {saveCity} from './saveCity';
+import {type CityImportSummary, createSkippedCounts} from './summary';
+
+export interface CityImportOptions {
+  /** One name, or a Chinese and a Latin name joined by a space. */
+  name?: string;
+  bounds?: Bounds;
+  mapDatum?: MapDatum;
+  /** A GeoTIFF elevation model. */
+  elevationPath?: string;
+  /** `fraction` runs from 0 to 1 within each stage. */
+  onProgress?(stage: 'reading' | 'building' | 'saving', fraction: number): void;
+}
+
+function buildCity(
+  filePath: string,
+  collector: Collector,
+  extract: OsmExtract,
+  options: CityImportOptions,
+) {
+  const {geometry, dataDate} = extract;
+  const skippedCounts = createSkippedCounts();
+  const bounds = requireCityBounds(
+    filePath,
+    collector.outlines,
+    extract,
+    options.bounds,
+  );
+  const features = resolveFeatures(
+    collector.elements,
+    geometry,
+    bounds,
+    skippedCounts,
+  );
+  const centre = findDensestPoint(
+    features
+      .filter(({kind, name}) => kind && name)
+      .map(feature => feature.shape.position),
+    bounds,
+  );
+  const territoryCode = iso1A2Code([centre.lon, centre.lat], {
+    level: 'territory',
+  });
+  const city: CityImportSummary['city'] = {
+    name:
+      getLocalizedName({name: options.name}) ??
+      inferCityName(features, centre, filePath),
+    bounds,
+    centre,
+    mapDatum: options.mapDatum ?? (territoryCode === 'CN' ? 'gcj02' : 'wgs84'),
+    dataDate,
+  };
+  const catalogue = buildCatalogue(
+    {collector, geometry, features, bounds, territoryCode},
+    skippedCounts,
+  );
+  return {city, catalogue, skippedCounts};
+}
+
+/** Replaces the stored city with the extract at `filePath`, in one transaction. */
+export async function importCity(
+  database: Database,
+  filePath: string,
+  options: CityImportOptions = {},
+): Promise<CityImportSummary> {
+  const {elevationPath, onProgress} = options;
+  const collector = new Collector();
+  const graphBuilder = createGraphBuilder();
+  const extract = await readOsmFile(
+    filePath,
+    [collector, graphBuilder],
+    fraction => onProgress?.('reading', fraction),
+  );
+
+  onProgress?.('building', 0);
+  const {city, catalogue, skippedCounts} = buildCity(
+    filePath,
+    collector,
+    extract,
+    options,
+  );
+  onProgress?.('building', 0.5);
+  const graph = await graphBuilder.buildGraph(extract.geometry, {
+    elevationPath,
+  });
+
+  onProgress?.('saving', 0);
+  const outlines = createOutlineRows(collector.outlines, extract.geometry);
+  await runImport(database, 'city', transaction =>
+    saveCity(transaction, {
+      ...catalogue,
+      city,
+      outlines,
+      graphBytes: graph.bytes,
+    }),
+  );
+  onProgress?.('saving', 1);
+
+  return {
+    city,
+    streetCount: graph.streetCount,
+    placeCounts: countBy(
+      catalogue.places,
+      place => place.kind?.serviceType ?? 'other',
+    ),
+    facilityCounts: countBy(
+      catalogue.facilities,
+      facility => facility.category,
+    ),
+    skippedCounts,
+  };
+}

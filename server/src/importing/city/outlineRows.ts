@@ -1,0 +1,97 @@
+import type {LatLon} from '@evenway/contract';
+
+import {isInsideRings, type Ring} from '../../catalogue/polygons';
+import type {OutlineRow} from '../../catalogue/tables';
+import type {OsmGeometry} from '../osm/elements';
+import {createWayShape, type Shape} from '../osm/shapes';
+import type {Outline} from './collector';
+
+const WKB_TYPE = {
+  lineString: 2,
+  polygon: 3,
+  multiLineString: 5,
+  multiPolygon: 6,
+};
+const WKB_LITTLE_ENDIAN = 1;
+
+function encodeHeader(type: number, partCount?: number): string {
+  const buffer = Buffer.allocUnsafe(partCount === undefined ? 5 : 9);
+  buffer.writeUInt8(WKB_LITTLE_ENDIAN);
+  buffer.writeUInt32LE(type, 1);
+  if (partCount !== undefined) {
+    buffer.writeUInt32LE(partCount, 5);
+  }
+  return buffer.toString('hex');
+}
+
+function encodePoints(points: readonly LatLon[]): string {
+  const buffer = Buffer.allocUnsafe(4 + 16 * points.length);
+  let offset = buffer.writeUInt32LE(points.length);
+  for (const {lat, lon} of points) {
+    offset = buffer.writeDoubleLE(lon, offset);
+    offset = buffer.writeDoubleLE(lat, offset);
+  }
+  return buffer.toString('hex');
+}
+
+function encodeLine(line: readonly LatLon[]): string {
+  return encodeHeader(WKB_TYPE.lineString) + encodePoints(line);
+}
+
+function encodeParts(type: number, parts: readonly string[]): string {
+  return encodeHeader(type, parts.length) + parts.join('');
+}
+
+function encodePolygon(rings: readonly Ring[]): string {
+  return encodeParts(WKB_TYPE.polygon, rings.map(encodePoints));
+}
+
+/** Groups `rings` into polygons: each an outer ring followed by its holes. */
+function groupRings(rings: Ring[]): Ring[][] {
+  const holes = rings.filter(ring =>
+    isInsideRings(
+      ring[0],
+      rings.filter(other => other !== ring),
+    ),
+  );
+  return rings
+    .filter(ring => !holes.includes(ring))
+    .map(outer => [
+      outer,
+      ...holes.filter(hole => isInsideRings(hole[0], [outer])),
+    ]);
+}
+
+/** Returns hexadecimal WKB, which is several times faster to write and parse than WKT. */
+function encodeShape({type, lines}: Shape): string {
+  const isArea = type === 'area';
+  const parts = isArea
+    ? groupRings(lines).map(encodePolygon)
+    : lines.map(encodeLine);
+  if (parts.length === 1) {
+    return parts[0];
+  }
+  return encodeParts(
+    isArea ? WKB_TYPE.multiPolygon : WKB_TYPE.multiLineString,
+    parts,
+  );
+}
+
+export function* createOutlineRows(
+  outlines: readonly Outline[],
+  geometry: OsmGeometry,
+): Generator<OutlineRow> {
+  for (const {kind, subkind, name, wayIds, canBeArea} of outlines) {
+    const shape = createWayShape(wayIds, canBeArea, geometry);
+    // An area whose rings the extract cuts open cannot be drawn.
+    if (shape && (shape.type === 'area' || !canBeArea)) {
+      yield {
+        kind,
+        subkind,
+        name_zh: name?.display.zh ?? null,
+        name_en: name?.display.en ?? null,
+        geometry: encodeShape(shape),
+      };
+    }
+  }
+}

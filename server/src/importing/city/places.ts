@@ -1,0 +1,127 @@
+import type {FacilityCategory, PlaceAccess} from '@evenway/contract';
+
+import type {LocalizedText} from '../../catalogue/records';
+import {normalizeText} from '../../catalogue/search/normalizeText';
+import {removeStationSuffix} from '../../catalogue/search/searchText';
+import {getAllNames} from '../osm/names';
+import type {Shape} from '../osm/shapes';
+import type {AddressFormatter} from './addresses';
+import {groupBy} from './collections';
+import {clusterDuplicates, compareElementKeys} from './duplicates';
+import type {EntranceIndex} from './entrances';
+import type {Feature} from './features';
+import {getPlaceAccess, getStopAccess} from './placeAccess';
+import type {PlaceDraft} from './placeRows';
+import type {ShapeIndex} from './shapeIndex';
+import {hasOwnName, isStation, isStop, type Site} from './sites';
+import {getLastVerified} from './tags/lifecycle';
+
+const MAX_ADDRESS_GAP_M = 100;
+const CHECKED_KEYS = ['wheelchair', 'toilets:wheelchair'];
+
+export interface PlaceContext {
+  formatAddress: AddressFormatter;
+  entranceIndex: EntranceIndex;
+  facilityIndex: ShapeIndex<{category: FacilityCategory; shape: Shape}>;
+}
+
+function createPlace(
+  features: readonly Feature[],
+  name: LocalizedText,
+  {formatAddress, entranceIndex, facilityIndex}: PlaceContext,
+): PlaceDraft & {access: PlaceAccess} {
+  const [leader] = features;
+  const tagSets = features.map(feature => feature.tags);
+  const ownEntrances = [
+    ...new Set(
+      features.flatMap(feature => entranceIndex.findOwnEntrances(feature)),
+    ),
+  ];
+  // What lies somewhere in a district says nothing about the district.
+  const categoriesInside = features
+    .filter(feature => feature.kind?.id !== 'area')
+    .flatMap(feature => facilityIndex.findInside(feature.shape))
+    .map(facility => facility.category);
+  return {
+    elementKeys: features.map(feature => feature.key),
+    name,
+    searchNames: [],
+    position: leader.shape.position,
+    address: tagSets.map(formatAddress).find(Boolean),
+    access: getPlaceAccess(tagSets, ownEntrances, categoriesInside),
+    lastVerified: getLastVerified(tagSets, CHECKED_KEYS),
+    entrances:
+      ownEntrances.length > 0
+        ? ownEntrances
+        : entranceIndex.findBuildingEntrances(leader),
+  };
+}
+
+/** A stop shares its name with a street, station or sight, so its kind is appended. */
+function getDisplayName(sites: readonly Site[]): LocalizedText {
+  const [leader] = sites;
+  const {name} = sites.find(site => site.name.zh !== site.name.en) ?? leader;
+  const {label} = leader.kind;
+  return isStop(leader) && hasOwnName(leader)
+    ? {
+        zh: `${name.zh}（${label.zh}）`,
+        en: `${name.en} (${label.en.toLowerCase()})`,
+      }
+    : name;
+}
+
+function getSearchNames(site: Site): string[] {
+  const names = [site.name.zh, site.name.en, ...getAllNames(site.tags)];
+  return isStation(site)
+    ? names.flatMap(name => [name, removeStationSuffix(normalizeText(name))])
+    : names;
+}
+
+/** Merges `sites`, which describe one real place. */
+export function createSitePlace(
+  sites: readonly Site[],
+  context: PlaceContext,
+): PlaceDraft {
+  const place = createPlace(sites, getDisplayName(sites), context);
+  place.kind = sites[0].kind;
+  place.searchNames = sites.filter(hasOwnName).flatMap(getSearchNames);
+  if (sites.every(isStop)) {
+    place.access.entrance = getStopAccess(sites.map(site => site.tags));
+  }
+  return place;
+}
+
+/**
+ * Returns one place for each house number on an element that is not a place in
+ * its own right. Search finds these by address, not by name.
+ */
+export function buildAddressPlaces(
+  features: readonly Feature[],
+  sites: readonly Site[],
+  context: PlaceContext,
+): PlaceDraft[] {
+  const siteKeys = new Set(sites.map(site => site.key));
+  const houses = features.flatMap(feature => {
+    const {key, tags, shape} = feature;
+    const address =
+      tags['addr:housenumber'] &&
+      !tags.highway &&
+      !siteKeys.has(key) &&
+      context.formatAddress(tags);
+    return address ? {feature, address, shape} : [];
+  });
+  return [...groupBy(houses, house => house.address.en).values()]
+    .flatMap(group =>
+      clusterDuplicates(
+        group.sort((a, b) => compareElementKeys(a.feature.key, b.feature.key)),
+        {maxGapM: MAX_ADDRESS_GAP_M, isDuplicate: () => true},
+      ),
+    )
+    .map(cluster =>
+      createPlace(
+        cluster.map(house => house.feature),
+        cluster[0].address,
+        context,
+      ),
+    );
+}

@@ -1,0 +1,92 @@
+import type {LocalizedText} from '../../catalogue/records';
+import type {OsmTags} from './elements';
+
+const HAN_CHARACTER = /\p{Script=Han}/u;
+const LATIN_WORD = /\p{Script=Latin}{2}/u;
+/** A block or unit label, such as `II`, `B2` or `(E7)`. */
+const UNIT_LABEL = /^[(（]?(?:[IVX]+|[A-Z]?\d+[A-Z]?|[A-Z])[)）]?$/;
+/** Matches between the halves of `葉家圍Pátio do Ip`. */
+const MISSING_SPACE =
+  /(?<=\p{Script=Han}[)）]?)(?=\p{Lu}\p{Ll}\P{Script=Han}* \P{Script=Han}+$)/u;
+const OUTER_SEPARATORS = /^[\s/|;,–-]+|[\s/|;,–-]+$/g;
+const NAME_KEY =
+  /^(?:(?:alt|official|short|old|loc|int|nat|reg)_name|name|brand)(?::[a-z]{2,3}(?:[-_]\w+)*)?$/;
+
+export function hasHanCharacter(text: string): boolean {
+  return HAN_CHARACTER.test(text);
+}
+
+function joinWords(words: string[]): string {
+  return words
+    .join(' ')
+    .replace(OUTER_SEPARATORS, '')
+    .replace(/^\(([^()]*)\)$/, '$1');
+}
+
+/** Splits a name that joins two scripts, such as `媽閣 Barra`. */
+function splitName(name: string): Partial<LocalizedText> {
+  if (!hasHanCharacter(name)) {
+    return {en: name};
+  }
+  const words = name.replace(MISSING_SPACE, ' ').split(/\s+/);
+  let latinStart = words.findLastIndex(hasHanCharacter) + 1;
+  // In `豐順新邨 V Fong Son San Chun V`, each half ends with the label.
+  if (
+    UNIT_LABEL.test(words[latinStart] ?? '') &&
+    words.includes(words[latinStart], latinStart + 1)
+  ) {
+    latinStart++;
+  }
+  const suffixWords = words.slice(latinStart);
+  if (isLatinName(suffixWords)) {
+    return {
+      zh: joinWords(words.slice(0, latinStart)),
+      en: joinWords(suffixWords),
+    };
+  }
+  const hanStart = words.findIndex(hasHanCharacter);
+  const prefixWords = words.slice(0, hanStart);
+  return isLatinName(prefixWords)
+    ? {zh: joinWords(words.slice(hanStart)), en: joinWords(prefixWords)}
+    : {zh: name};
+}
+
+/** Returns false for a bare code, such as `JM8` or `II`. */
+function isLatinName(words: string[]): boolean {
+  return words.some(
+    word => LATIN_WORD.test(word) && !/^\W*(?:[IVX]+|[A-Z]+\d+)\W*$/.test(word),
+  );
+}
+
+/** Returns the display name in each language, or null if `tags` has no name. */
+export function getLocalizedName(tags: OsmTags): LocalizedText | null {
+  const local = tags.name ? splitName(tags.name.trim()) : {};
+  const zh =
+    tags['name:zh'] || local.zh || tags['name:zh-Hans'] || tags['name:zh-Hant'];
+  // Beside Chinese, Portuguese is Macau's second official name. Elsewhere it is a translation.
+  const en = tags['name:en'] || (local.zh && tags['name:pt']) || local.en;
+  const fallback = local.en || zh || en;
+  return fallback ? {zh: zh || fallback, en: en || fallback} : null;
+}
+
+/** Returns the name on the sign, which duplicates share even if only one is translated. */
+export function getLocalName(
+  tags: OsmTags,
+  displayName: LocalizedText,
+): string {
+  const local = tags.name ? splitName(tags.name.trim()) : {};
+  return local.zh || local.en || displayName.zh;
+}
+
+/** Returns every distinct name in `tags`: translations, alternatives and the brand. */
+export function getAllNames(tags: OsmTags): string[] {
+  const names = new Set<string>();
+  for (const key in tags) {
+    if (NAME_KEY.test(key)) {
+      for (const name of tags[key]?.split(';') ?? []) {
+        Object.values(splitName(name.trim())).forEach(part => names.add(part));
+      }
+    }
+  }
+  return [...names];
+}
