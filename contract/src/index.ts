@@ -4,6 +4,7 @@ export * from './facility';
 export * from './geometry';
 export * from './language';
 export * from './panorama';
+export * from './panoramaViewer';
 export * from './place';
 export * from './position';
 export * from './queries';
