@@ -4,7 +4,11 @@ import type {z} from 'zod';
 
 import {i18n} from '@/i18n';
 import type {KeyValueStorage} from '@/services/storage';
-import {readStoredValue, writeStoredValue} from '@/storage/storedValue';
+import {
+  readStoredValue,
+  UNREADABLE_PREFIX,
+  writeStoredValue,
+} from '@/storage/storedValue';
 
 import {servicesAtom} from './services';
 import {showToastAtom} from './toast';
@@ -48,6 +52,10 @@ export function createStoredAtom<Value>(
   );
 }
 
+function listKeys(storage: KeyValueStorage, prefix: string): string[] {
+  return storage.getAllKeys().filter(key => key.startsWith(`${prefix}/`));
+}
+
 /**
  * Returns the atoms of a list that stores each record at `<prefix>/<id>`, so
  * that a damaged record costs no other. It is skipped, and stays in storage.
@@ -60,13 +68,24 @@ export function createStoredCollection<Item extends {id: string}>(
 ) {
   const getKey = (id: string) => `${prefix}/${id}`;
 
-  const unsortedAtom = atomWithDefault(get => {
+  const initialStateAtom = atom(get => {
     const {storage} = get(servicesAtom);
-    return storage
-      .getAllKeys()
-      .filter(key => key.startsWith(`${prefix}/`))
-      .flatMap(key => readStoredValue(storage, key, schema) ?? []);
+    const keys = listKeys(storage, prefix);
+    const backupKeys = listKeys(storage, `${UNREADABLE_PREFIX}/${prefix}`);
+    const records = keys.flatMap(key => {
+      const record = readStoredValue(storage, key, schema);
+      // A record under another id's key could be neither updated nor removed.
+      return record && getKey(record.id) === key ? [record] : [];
+    });
+    const unreadableCount = keys.length - records.length + backupKeys.length;
+    return {records, unreadableCount};
   });
+
+  const unsortedAtom = atomWithDefault(get => get(initialStateAtom).records);
+
+  const hasUnreadableRecordsAtom = atom(
+    get => get(initialStateAtom).unreadableCount > 0,
+  );
 
   const recordsAtom = atom(get =>
     [...get(unsortedAtom)].sort(
@@ -92,5 +111,10 @@ export function createStoredCollection<Item extends {id: string}>(
     }),
   );
 
-  return {recordsAtom, saveRecordAtom, removeRecordsAtom};
+  return {
+    recordsAtom,
+    hasUnreadableRecordsAtom,
+    saveRecordAtom,
+    removeRecordsAtom,
+  };
 }

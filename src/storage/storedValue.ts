@@ -10,6 +10,9 @@ import {parseJson} from '@/utils/parseJson';
  */
 const FORMAT_VERSION = 1;
 
+/** The key prefix of the copies of unreadable values. */
+export const UNREADABLE_PREFIX = 'unreadable';
+
 const envelopeSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   data: z.unknown(),
@@ -51,7 +54,8 @@ export function writeStoredValue<Value>(
     previousText !== undefined &&
     decodeValue(previousText, schema) === undefined
   ) {
-    storage.setString(`unreadable/${key}/${createUuid()}`, previousText);
+    const backupKey = `${UNREADABLE_PREFIX}/${key}/${createUuid()}`;
+    storage.setString(backupKey, previousText);
   }
   storage.setString(key, text);
 }
