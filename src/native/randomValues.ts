@@ -1,0 +1,2 @@
+// Defines crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
