@@ -115,4 +115,8 @@ export default defineConfig(
     languageOptions: {globals: globals.node},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
+  {
+    files: ['server/src/panorama/viewer/page/*.js'],
+    languageOptions: {globals: globals.browser},
+  },
 );
