@@ -13,9 +13,14 @@ export interface PanoramaArrow {
   rotation: number;
 }
 
+export interface PanoramaScene {
+  imageUrl: string;
+  arrow: PanoramaArrow;
+}
+
 /** From the app to the page. */
 export type ViewerCommand =
-  | {type: 'show'; imageUrl: string; arrow: PanoramaArrow}
+  | ({type: 'show'} & PanoramaScene)
   | {type: 'preload'; imageUrl: string}
   | {type: 'turn'; degrees: number}
   | {type: 'face_arrow'}
