@@ -2,9 +2,11 @@ import {Converter} from 'opencc-js/t2cn';
 
 const convertToSimplified = Converter({from: 'hk', to: 'cn'});
 
-/** Seeded with the characters that Unicode decomposition and OpenCC leave unchanged. */
+/** Seeded with the characters that Unicode decomposition and OpenCC do not fold. */
 const foldedCharacters = new Map(
   Object.entries({
+    "'": '',
+    '’': '',
     ß: 'ss',
     æ: 'ae',
     œ: 'oe',
@@ -17,11 +19,13 @@ const foldedCharacters = new Map(
   }),
 );
 
-/** Converts one character at a time, so that a substring folds as it does in the whole name. */
+/** Folds one character at a time, so that a substring folds as it does in the whole name. */
 function foldCharacter(character: string): string {
   let folded = foldedCharacters.get(character);
   if (folded === undefined) {
-    folded = convertToSimplified(character);
+    folded = convertToSimplified(character.normalize('NFKD').toLowerCase())
+      .replace(/[\p{M}\p{Cf}]/gu, '')
+      .replace(/[^\p{L}\p{N}]/gu, ' ');
     foldedCharacters.set(character, folded);
   }
   return folded;
@@ -33,11 +37,9 @@ function foldCharacter(character: string): string {
  */
 export function normalizeText(text: string): string {
   return text
-    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '')
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .replace(/[^ -z]/gu, foldCharacter)
+    .replace(/[^a-z\d ]/gu, foldCharacter)
+    .replace(/ {2,}/g, ' ')
     .trim();
 }
 

@@ -40,7 +40,10 @@ function isTransport(place: PlaceRecord): boolean {
 function* createFallbackQueries(text: string): Generator<TextQuery> {
   yield createAnyFieldQuery(text.split(' '));
   yield createAnyFieldQuery(segmentWords(text));
-  yield createInfixQuery(text);
+  // House number 12 must not match 112.
+  if (!/\D\d|\d\D/.test(text)) {
+    yield createInfixQuery(text);
+  }
   yield createTypoQuery(text);
 }
 

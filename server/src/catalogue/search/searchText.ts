@@ -31,9 +31,9 @@ export function buildSearchText({
   kind = '',
 }: SearchFields): string {
   return [
-    formatWholeName([...new Set(names)].join('|')),
-    formatWholeName([...new Set(romanizations)].join('|')),
-    [...new Set(addresses)].join(',') + formatKind(kind),
+    formatWholeName(names.join('|')),
+    formatWholeName(romanizations.join('|')),
+    addresses.join(',') + formatKind(kind),
   ].join('\n');
 }
 

@@ -1,16 +1,17 @@
-import type {FacilityCategory, LatLon} from '@evenway/contract';
+import type {FacilityCategory} from '@evenway/contract';
 
 import type {PlaceKind} from '../../catalogue/placeKinds';
 import type {LocalizedText} from '../../catalogue/records';
 import {
   getElementKey,
+  type OsmElementType,
   type OsmHandler,
   type OsmNode,
   type OsmRelation,
   type OsmTags,
   type OsmWay,
 } from '../osm/elements';
-import {getAllNames, getLocalizedName, getLocalName} from '../osm/names';
+import {getNameValues, getLocalizedName, getLocalName} from '../osm/names';
 import {isPrivate, isVisitorEntrance} from './tags/access';
 import {getFacilityCategories} from './tags/facilityTags';
 import {isOutOfUse} from './tags/lifecycle';
@@ -21,8 +22,9 @@ import {getPlaceKind} from './tags/placeTags';
 export interface TaggedElement {
   key: string;
   tags: OsmTags;
-  /** The position of a node, or the ids of the ways that draw the element. */
-  location: LatLon | number[];
+  /** The node that locates the element if `wayIds` is empty. */
+  nodeId?: number;
+  wayIds: number[];
   name: LocalizedText | null;
   kind: PlaceKind | null;
   categories: FacilityCategory[];
@@ -32,7 +34,7 @@ export interface TaggedElement {
 export interface OutlineName {
   display: LocalizedText;
   local: string;
-  all: string[];
+  values: string[];
 }
 
 /** Holds no tags, because a large city has millions of outlines. */
@@ -52,8 +54,8 @@ export class Collector implements OsmHandler {
   private readonly outlineNames = new Map<string, OutlineName>();
 
   handleNode(node: OsmNode): void {
-    const {id, lat, lon, tags} = node;
-    this.addElement(getElementKey('node', id), tags, {lat, lon});
+    const {id, tags} = node;
+    this.addElement(getElementKey('node', id), tags, [], id);
     if (isVisitorEntrance(tags) && !isPrivate(tags) && !isOutOfUse(tags)) {
       this.entranceNodes.push(node);
     }
@@ -64,11 +66,18 @@ export class Collector implements OsmHandler {
   }
 
   handleRelation({id, tags, members}: OsmRelation): void {
-    if (tags.type === 'multipolygon') {
-      const wayIds = members
-        .filter(member => member.type === 'way')
-        .map(member => member.id);
-      this.addWays(getElementKey('relation', id), tags, wayIds);
+    const key = getElementKey('relation', id);
+    const getMemberIds = (type: OsmElementType) =>
+      members.filter(member => member.type === type).map(member => member.id);
+    if (
+      tags.type === 'multipolygon' ||
+      (tags.type === 'boundary' && tags.leisure)
+    ) {
+      this.addWays(key, tags, getMemberIds('way'));
+    } else if (tags.type === 'site') {
+      // An underground car park is a site whose nodes are its entrances.
+      const [nodeId] = getMemberIds('node');
+      this.addElement(key, tags, nodeId ? [] : getMemberIds('way'), nodeId);
     } else if (tags.public_transport === 'stop_area') {
       this.stopAreas.push(
         members.map(member => getElementKey(member.type, member.id)),
@@ -89,7 +98,8 @@ export class Collector implements OsmHandler {
   private addElement(
     key: string,
     tags: OsmTags,
-    location: TaggedElement['location'],
+    wayIds: number[],
+    nodeId?: number,
   ): void {
     const kind = getPlaceKind(tags);
     const categories = getFacilityCategories(tags);
@@ -100,23 +110,19 @@ export class Collector implements OsmHandler {
     const name = getLocalizedName(tags);
     const isAnonymousStructure = !name && kind?.serviceType === 'other';
     if (!isAnonymousStructure || categories.length > 0 || hasAddress) {
-      this.elements.push({key, tags, location, name, kind, categories});
+      this.elements.push({key, tags, nodeId, wayIds, name, kind, categories});
     }
   }
 
   private getOutlineName(tags: OsmTags): OutlineName | null {
-    const display = getLocalizedName(tags);
-    if (!display) {
-      return null;
+    const values = getNameValues(tags);
+    const cacheKey = values.join('\n');
+    let name = this.outlineNames.get(cacheKey);
+    const display = !name && values.length > 0 && getLocalizedName(tags);
+    if (display) {
+      name = {display, local: getLocalName(tags, display), values};
+      this.outlineNames.set(cacheKey, name);
     }
-    const all = getAllNames(tags);
-    const cacheKey = [display.zh, display.en, ...all].join('\n');
-    const name = this.outlineNames.get(cacheKey) ?? {
-      display,
-      local: getLocalName(tags, display),
-      all,
-    };
-    this.outlineNames.set(cacheKey, name);
-    return name;
+    return name ?? null;
   }
 }

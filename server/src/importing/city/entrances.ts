@@ -128,11 +128,17 @@ export class EntranceIndex {
     );
   }
 
-  /** Returns `feature` itself if it is a door, the doors on its outline, and a station's entrances. */
-  findOwnEntrances({key, wayIds}: Feature): Entrance[] {
-    return [key, ...(this.entranceKeysByStationKey.get(key) ?? [])]
-      .flatMap(entranceKey => this.entrancesByKey.get(entranceKey) ?? [])
-      .concat(this.findOnWays(wayIds));
+  /** Returns the doors on the outlines of `features`, any that is itself a door, and a station's entrances. */
+  findOwnEntrances(features: readonly Feature[]): Entrance[] {
+    const entrances: (Entrance | undefined)[] = [];
+    for (const {key, wayIds} of features) {
+      const keys = [key, ...(this.entranceKeysByStationKey.get(key) ?? [])];
+      entrances.push(
+        ...keys.map(entranceKey => this.entrancesByKey.get(entranceKey)),
+        ...this.findOnWays(wayIds),
+      );
+    }
+    return [...new Set(entrances)].filter(entrance => entrance !== undefined);
   }
 
   /**

@@ -6,22 +6,29 @@ import type {TaggedElement} from './collector';
 import type {SkippedCounts} from './summary';
 import {isOutOfUse} from './tags/lifecycle';
 
-export interface Feature extends Omit<TaggedElement, 'location'> {
+export interface Feature extends Omit<TaggedElement, 'nodeId'> {
   shape: Shape;
-  /** Empty for a node. */
-  wayIds: number[];
 }
 
-function createShape({location, tags}: TaggedElement, geometry: OsmGeometry) {
-  if (!Array.isArray(location)) {
-    return createPointShape(location);
+function createShape(
+  {nodeId, wayIds, tags}: TaggedElement,
+  geometry: OsmGeometry,
+) {
+  if (nodeId !== undefined) {
+    const index = geometry.getNodeIndex(nodeId);
+    return index < 0
+      ? null
+      : createPointShape({
+          lat: geometry.lats[index],
+          lon: geometry.lons[index],
+        });
   }
   const isPath =
     tags.highway !== undefined &&
     tags.highway !== 'elevator' &&
     tags.area !== 'yes' &&
     tags.type !== 'multipolygon';
-  return createWayShape(location, !isPath, geometry);
+  return createWayShape(wayIds, !isPath, geometry);
 }
 
 /** Returns the elements that are in use and inside `bounds`, with their shapes. */
@@ -33,7 +40,7 @@ export function resolveFeatures(
 ): Feature[] {
   const features: Feature[] = [];
   for (const element of elements) {
-    const {key, tags, name, kind, categories, location} = element;
+    const {key, tags, name, kind, categories, wayIds} = element;
     const shape = createShape(element, geometry);
     if (!shape) {
       skipped.missingGeometry++;
@@ -42,7 +49,6 @@ export function resolveFeatures(
     } else if (isOutOfUse(tags)) {
       skipped.outOfUse++;
     } else {
-      const wayIds = Array.isArray(location) ? location : [];
       features.push({key, tags, name, kind, categories, shape, wayIds});
     }
   }

@@ -41,7 +41,7 @@ function getPublicToiletAccess(tags: OsmTags): AccessValue {
 export function getPlaceAccess(
   tagSets: readonly OsmTags[],
   ownEntrances: readonly Entrance[],
-  categoriesInside: readonly FacilityCategory[],
+  categoriesInside: ReadonlySet<FacilityCategory>,
 ): PlaceAccess {
   function readAccess(
     getValue: (tags: OsmTags) => AccessValue,
@@ -51,7 +51,7 @@ export function getPlaceAccess(
     return value === 'unknown' ? fallback : value;
   }
   const getPresence = (category: FacilityCategory) =>
-    categoriesInside.includes(category) ? 'yes' : 'unknown';
+    categoriesInside.has(category) ? 'yes' : 'unknown';
   return {
     entrance: readAccess(getEntranceAccess, getBestDoorAccess(ownEntrances)),
     toilet: readAccess(getPublicToiletAccess, getPresence('accessible_toilet')),

@@ -6,7 +6,8 @@ import type {Entrance, LocalizedText} from '../../catalogue/records';
 import {normalizeText} from '../../catalogue/search/normalizeText';
 import {buildSearchText} from '../../catalogue/search/searchText';
 import type {PlaceRow} from '../../catalogue/tables';
-import {hasHanCharacter} from '../osm/names';
+import {memoize} from '../osm/memoize';
+import {hasHanCharacter, splitNameValue} from '../osm/names';
 import {expandNumberRange, NO_ADDRESS} from './addresses';
 
 /** A site, street or address. An omitted field is unknown. */
@@ -36,13 +37,20 @@ function getRomanizations(name: string): string[] {
   return [syllables.join(' '), syllables.map(([initial]) => initial).join('')];
 }
 
-function normalizeAll(texts: string[]): string[] {
-  return [...new Set([...new Set(texts)].map(normalizeText))];
+const normalizeNameValue = memoize(value =>
+  splitNameValue(value).map(normalizeText),
+);
+const romanizeName = memoize(getRomanizations);
+
+function getAddressTerms({zh, en}: LocalizedText): string[] {
+  return (zh === en ? [en] : [zh, en])
+    .map(normalizeText)
+    .concat(expandNumberRange(en));
 }
 
 function createPlaceRow(draft: PlaceDraft): PlaceRow {
   const {elementKeys, name, position, kind, address = NO_ADDRESS} = draft;
-  const names = normalizeAll(draft.searchNames);
+  const names = [...new Set(draft.searchNames.flatMap(normalizeNameValue))];
   return {
     id: elementKeys[0],
     name_zh: name.zh,
@@ -60,11 +68,8 @@ function createPlaceRow(draft: PlaceDraft): PlaceRow {
     element_keys: elementKeys.join(' '),
     search_text: buildSearchText({
       names,
-      romanizations: names.filter(hasHanCharacter).flatMap(getRomanizations),
-      addresses: [
-        ...normalizeAll([address.zh, address.en]),
-        ...expandNumberRange(address.en),
-      ],
+      romanizations: names.filter(hasHanCharacter).flatMap(romanizeName),
+      addresses: getAddressTerms(address),
       kind: kind?.id,
     }),
   };

@@ -3,7 +3,7 @@ import type {FacilityCategory, PlaceAccess} from '@evenway/contract';
 import type {LocalizedText} from '../../catalogue/records';
 import {normalizeText} from '../../catalogue/search/normalizeText';
 import {removeStationSuffix} from '../../catalogue/search/searchText';
-import {getAllNames} from '../osm/names';
+import {getNameValues, splitNameValue} from '../osm/names';
 import type {Shape} from '../osm/shapes';
 import type {AddressFormatter} from './addresses';
 import {groupBy} from './collections';
@@ -17,6 +17,7 @@ import {hasOwnName, isStation, isStop, type Site} from './sites';
 import {getLastVerified} from './tags/lifecycle';
 
 const MAX_ADDRESS_GAP_M = 100;
+const PARKING_OR_TAXI_WORD = /par[ckq]|garage|silo|taxi|停[车車]|的士|出租/i;
 const CHECKED_KEYS = ['wheelchair', 'toilets:wheelchair'];
 
 export interface PlaceContext {
@@ -32,16 +33,14 @@ function createPlace(
 ): PlaceDraft & {access: PlaceAccess} {
   const [leader] = features;
   const tagSets = features.map(feature => feature.tags);
-  const ownEntrances = [
-    ...new Set(
-      features.flatMap(feature => entranceIndex.findOwnEntrances(feature)),
-    ),
-  ];
+  const ownEntrances = entranceIndex.findOwnEntrances(features);
+  const categoriesInside = new Set<FacilityCategory>();
   // What lies somewhere in a district says nothing about the district.
-  const categoriesInside = features
-    .filter(feature => feature.kind?.id !== 'area')
-    .flatMap(feature => facilityIndex.findInside(feature.shape))
-    .map(facility => facility.category);
+  for (const {shape} of features.filter(({kind}) => kind?.id !== 'area')) {
+    facilityIndex
+      .findInside(shape)
+      .forEach(({category}) => categoriesInside.add(category));
+  }
   return {
     elementKeys: features.map(feature => feature.key),
     name,
@@ -57,12 +56,16 @@ function createPlace(
   };
 }
 
-/** A stop shares its name with a street, station or sight, so its kind is appended. */
+/** A stop or car park often has the bare name of a street or station, so its kind is appended. */
 function getDisplayName(sites: readonly Site[]): LocalizedText {
   const [leader] = sites;
   const {name} = sites.find(site => site.name.zh !== site.name.en) ?? leader;
-  const {label} = leader.kind;
-  return isStop(leader) && hasOwnName(leader)
+  const {id, label} = leader.kind;
+  const isAmbiguous =
+    isStop(leader) ||
+    ((id === 'carpark' || id === 'taxirank') &&
+      !PARKING_OR_TAXI_WORD.test(name.zh + name.en));
+  return isAmbiguous && hasOwnName(leader)
     ? {
         zh: `${name.zh}（${label.zh}）`,
         en: `${name.en} (${label.en.toLowerCase()})`,
@@ -71,9 +74,19 @@ function getDisplayName(sites: readonly Site[]): LocalizedText {
 }
 
 function getSearchNames(site: Site): string[] {
-  const names = [site.name.zh, site.name.en, ...getAllNames(site.tags)];
+  const {tags, name} = site;
+  // A branch is often also named after its station, and would flood a search for it.
+  const branchNames =
+    tags.brand || tags.branch ? [tags.alt_name, tags.official_name] : [];
+  const names = [
+    name.zh,
+    name.en,
+    ...getNameValues(tags).filter(value => !branchNames.includes(value)),
+  ];
   return isStation(site)
-    ? names.flatMap(name => [name, removeStationSuffix(normalizeText(name))])
+    ? names
+        .flatMap(splitNameValue)
+        .flatMap(text => [text, removeStationSuffix(normalizeText(text))])
     : names;
 }
 

@@ -1,16 +1,17 @@
+import {sql} from 'kysely';
+
 import type {OutlineRow} from '../../catalogue/tables';
 import {type Database, insertRows} from '../../db';
 import type {CatalogueContent} from './buildCatalogue';
 import {createPlaceRows} from './placeRows';
 import type {CityImportSummary} from './summary';
 
-const CITY_TABLE_NAMES = [
+const SNAPSHOT_TABLE_NAMES = [
   'city',
   'places',
   'facilities',
   'buildings',
   'graph_chunks',
-  'outlines',
 ] as const;
 
 /** The driver reads a bytea as one hexadecimal string, so a large graph needs chunks. */
@@ -38,13 +39,27 @@ async function insertGraph(database: Database, bytes: Uint8Array) {
   }
 }
 
+/** Rebuilds the index, which is faster than updating it. No server snapshot reads this table. */
+async function replaceOutlines(
+  transaction: Database,
+  rows: Iterable<OutlineRow>,
+) {
+  await sql`TRUNCATE outlines; DROP INDEX outlines_geometry`.execute(
+    transaction,
+  );
+  await insertRows(transaction, 'outlines', rows);
+  await sql`CREATE INDEX outlines_geometry ON outlines USING gist (geometry)`.execute(
+    transaction,
+  );
+}
+
 /** Replaces the stored city. `transaction` must be an import transaction. */
 export async function saveCity(
   transaction: Database,
   content: CityContent,
 ): Promise<void> {
   // TRUNCATE would empty the tables under a server that is reading its snapshot.
-  for (const tableName of CITY_TABLE_NAMES) {
+  for (const tableName of SNAPSHOT_TABLE_NAMES) {
     await transaction.deleteFrom(tableName).execute();
   }
   const {name, bounds, centre, mapDatum, dataDate} = content.city;
@@ -61,6 +76,6 @@ export async function saveCity(
   await insertRows(transaction, 'places', createPlaceRows(content.places));
   await insertRows(transaction, 'facilities', content.facilities);
   await insertRows(transaction, 'buildings', content.buildings);
-  await insertRows(transaction, 'outlines', content.outlines);
   await insertGraph(transaction, content.graphBytes);
+  await replaceOutlines(transaction, content.outlines);
 }

@@ -22,14 +22,6 @@ const MAX_VENUE_GAP_M = 100;
 /** The platforms of one station or stop lie this far apart. */
 const MAX_TRANSIT_GAP_M = 250;
 
-/** Kinds that describe the premises of a more specific place with the same name. */
-const GENERIC_KIND_IDS = [
-  'sight',
-  'service',
-  'leisurevenue',
-  'building',
-  'area',
-];
 /** Private ones are not services. A private school or office is still a destination. */
 const PUBLIC_ONLY_KIND_IDS = [
   'carpark',
@@ -47,7 +39,8 @@ const REPEATED_NAME_KIND_IDS = [
   'pharmacy',
   'carpark',
 ];
-const STATION_BUILDINGS = ['train_station', 'transportation'];
+const PREMISES_KIND_IDS = ['service', 'leisurevenue', 'building', 'area'];
+const TRANSPORT_BUILDINGS = ['train_station', 'transportation', 'parking'];
 
 /** A feature that qualifies as a place. */
 export interface Site extends Feature {
@@ -72,10 +65,10 @@ function isRoadTransit(site: Site): boolean {
   return isStop(site) || site.kind.id === 'busstation';
 }
 
-/** An unnamed place is listed under its kind if it is medical or its access is known. */
+/** Unnamed pitches, gardens and car parks are too many to list, unless their access is known. */
 function getFallbackName({tags}: Feature, kind: PlaceKind) {
   const isWorthListing =
-    kind.serviceType === 'medical' ||
+    isOneOf(kind.serviceType, ['food', 'shopping', 'medical']) ||
     (kind.serviceType !== 'other' && tags.wheelchair !== undefined);
   return (
     getLocalizedName({name: tags.brand ?? tags['addr:housename']}) ??
@@ -114,19 +107,36 @@ function getMaxDuplicateGapM({kind}: Site): number {
   return isRepeatedName ? MAX_BRANCH_GAP_M : MAX_VENUE_GAP_M;
 }
 
-function isSameSite(leader: Site, other: Site): boolean {
-  const isCompatibleKind =
-    leader.kind === other.kind || GENERIC_KIND_IDS.includes(other.kind.id);
-  const gapM = getGapM(leader.shape, other.shape);
+/** Returns whether `other` can be a less specific description of `leader`. */
+function isCompatibleKind(leader: Site, other: Site): boolean {
+  const {serviceType} = leader.kind;
+  if (leader.kind === other.kind) {
+    return true;
+  }
   // A stop is usually named after something else, such as a district or a museum.
+  if (serviceType === 'transport') {
+    return (
+      (isRoadTransit(leader) && isRoadTransit(other)) ||
+      (other.kind.serviceType !== 'transport' &&
+        isOneOf(other.tags.building, TRANSPORT_BUILDINGS))
+    );
+  }
+  // So is the café beside a monument.
+  if (other.kind.id === 'sight') {
+    return serviceType === 'culture' || serviceType === 'leisure';
+  }
+  return PREMISES_KIND_IDS.includes(other.kind.id);
+}
+
+function isSameSite(leader: Site, other: Site): boolean {
+  if (!isCompatibleKind(leader, other)) {
+    return false;
+  }
+  const gapM = getGapM(leader.shape, other.shape);
   if (isStation(leader) || isRoadTransit(leader)) {
-    const isPart =
-      (isStation(leader) ? isStation(other) : isRoadTransit(other)) ||
-      (isCompatibleKind && isOneOf(other.tags.building, STATION_BUILDINGS));
-    return isPart && gapM <= MAX_TRANSIT_GAP_M;
+    return gapM <= MAX_TRANSIT_GAP_M;
   }
   return (
-    isCompatibleKind &&
     gapM <= getMaxDuplicateGapM(leader) &&
     isTagCompatible(leader.tags, other.tags, 'level')
   );

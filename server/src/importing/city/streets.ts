@@ -6,13 +6,13 @@ import {
 } from '@evenway/contract';
 
 import type {OsmGeometry} from '../osm/elements';
+import {getLocalName} from '../osm/names';
 import {createWayShape, getBoundsCentre, type Shape} from '../osm/shapes';
 import {findMinimum, groupBy} from './collections';
 import type {Outline, OutlineName} from './collector';
 import {clusterDuplicates, compareElementKeys} from './duplicates';
-import {getLocalName} from '../osm/names';
-import type {Site} from './sites';
 import type {PlaceDraft} from './placeRows';
+import type {Site} from './sites';
 
 /** Ways of one name join across a gap this wide, such as a square or a junction. */
 const MAX_STREET_GAP_M = 300;
@@ -49,7 +49,7 @@ function createStreetPlace(ways: NamedWay[]): PlaceDraft {
   return {
     elementKeys: ways.map(way => way.key),
     name: (translatedName ?? names[0]).display,
-    searchNames: names.flatMap(name => name.all),
+    searchNames: names.flatMap(name => name.values),
     position:
       findMinimum(positions, point => getDistanceM(centre, point)) ?? centre,
   };

@@ -1,9 +1,14 @@
 import type {OsmGeometry} from './elements';
 
+interface StoredGeometry extends OsmGeometry {
+  /** Returns the number of nodes that belong to no way. */
+  countUnreferencedNodes(): number;
+}
+
 export interface GeometryStore {
   addNode(id: number, lat: number, lon: number): void;
   addWay(id: number, nodeIds: readonly number[]): void;
-  build(): OsmGeometry;
+  build(): StoredGeometry;
 }
 
 /** A growable typed array, which keeps millions of values off the JavaScript heap. */
@@ -52,7 +57,7 @@ function createIdLookup(ids: Float64Array): (id: number) => number {
 function createGeometry(
   nodes: Record<'ids' | 'lats' | 'lons', NumberList>,
   ways: Record<'ids' | 'offsets' | 'nodeIds', NumberList>,
-): OsmGeometry {
+): StoredGeometry {
   const getNodeIndex = createIdLookup(nodes.ids.toArray());
   const getWayIndex = createIdLookup(ways.ids.toArray());
   const offsets = ways.offsets.toArray();
@@ -64,6 +69,15 @@ function createGeometry(
     lats: nodes.lats.toArray(),
     lons: nodes.lons.toArray(),
     getNodeIndex,
+    countUnreferencedNodes() {
+      const isUnreferenced = new Uint8Array(nodes.ids.length).fill(1);
+      nodeIndexes.forEach(index => {
+        if (index >= 0) {
+          isUnreferenced[index] = 0;
+        }
+      });
+      return isUnreferenced.reduce((count, flag) => count + flag, 0);
+    },
     getWayNodeIndexes(wayId) {
       const index = getWayIndex(wayId);
       return index < 0

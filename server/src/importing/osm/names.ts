@@ -1,5 +1,6 @@
 import type {LocalizedText} from '../../catalogue/records';
 import type {OsmTags} from './elements';
+import {memoize} from './memoize';
 
 const HAN_CHARACTER = /\p{Script=Han}/u;
 const LATIN_WORD = /\p{Script=Latin}{2}/u;
@@ -24,7 +25,7 @@ function joinWords(words: string[]): string {
 }
 
 /** Splits a name that joins two scripts, such as `媽閣 Barra`. */
-function splitName(name: string): Partial<LocalizedText> {
+function splitScripts(name: string): Partial<LocalizedText> {
   if (!hasHanCharacter(name)) {
     return {en: name};
   }
@@ -51,6 +52,8 @@ function splitName(name: string): Partial<LocalizedText> {
     : {zh: name};
 }
 
+const splitName = memoize(name => splitScripts(name.trim()));
+
 /** Returns false for a bare code, such as `JM8` or `II`. */
 function isLatinName(words: string[]): boolean {
   return words.some(
@@ -60,7 +63,7 @@ function isLatinName(words: string[]): boolean {
 
 /** Returns the display name in each language, or null if `tags` has no name. */
 export function getLocalizedName(tags: OsmTags): LocalizedText | null {
-  const local = tags.name ? splitName(tags.name.trim()) : {};
+  const local = tags.name ? splitName(tags.name) : {};
   const zh =
     tags['name:zh'] || local.zh || tags['name:zh-Hans'] || tags['name:zh-Hant'];
   // Beside Chinese, Portuguese is Macau's second official name. Elsewhere it is a translation.
@@ -74,19 +77,23 @@ export function getLocalName(
   tags: OsmTags,
   displayName: LocalizedText,
 ): string {
-  const local = tags.name ? splitName(tags.name.trim()) : {};
+  const local = tags.name ? splitName(tags.name) : {};
   return local.zh || local.en || displayName.zh;
 }
 
-/** Returns every distinct name in `tags`: translations, alternatives and the brand. */
-export function getAllNames(tags: OsmTags): string[] {
-  const names = new Set<string>();
+/** Returns the value of every name tag: translations, alternatives and the brand. */
+export function getNameValues(tags: OsmTags): string[] {
+  const values: string[] = [];
   for (const key in tags) {
-    if (NAME_KEY.test(key)) {
-      for (const name of tags[key]?.split(';') ?? []) {
-        Object.values(splitName(name.trim())).forEach(part => names.add(part));
-      }
+    const value = NAME_KEY.test(key) && tags[key];
+    if (value && !values.includes(value)) {
+      values.push(value);
     }
   }
-  return [...names];
+  return values;
+}
+
+/** Splits the value of a name tag into single names in one script each. */
+export function splitNameValue(value: string): string[] {
+  return value.split(';').flatMap(name => Object.values(splitName(name)));
 }

@@ -19,6 +19,9 @@ import {NO_TAGS, type OsmSink} from './sink';
 /** Tools that strip metadata write timestamps from before OpenStreetMap existed. */
 const MIN_TIMESTAMP_MS = Date.UTC(2004, 0);
 
+/** An orphan node has no tags and belongs to no way. */
+const MAX_ORPHAN_NODE_COUNT = 5000;
+
 export interface OsmExtract {
   geometry: OsmGeometry;
   headerBounds: Bounds | null;
@@ -31,11 +34,14 @@ function createExtractBuilder(
 ): OsmSink & {build(): OsmExtract} {
   const store = createGeometryStore();
   const corners: LatLon[] = [];
+  let taggedNodeCount = 0;
+  let hasRelations = false;
   let newestMs = MIN_TIMESTAMP_MS;
   return {
     handleNode(node) {
       store.addNode(node.id, node.lat, node.lon);
       if (node.tags !== NO_TAGS) {
+        taggedNodeCount++;
         handlers.forEach(handler => handler.handleNode(node));
       }
     },
@@ -46,6 +52,7 @@ function createExtractBuilder(
       }
     },
     handleRelation(relation) {
+      hasRelations = true;
       handlers.forEach(handler => handler.handleRelation(relation));
     },
     handleBounds({west, south, east, north}) {
@@ -58,14 +65,24 @@ function createExtractBuilder(
         newestMs = epochMs;
       }
     },
-    build: () => ({
-      geometry: store.build(),
-      headerBounds: corners.length > 0 ? getBoundsOfPoints(corners) : null,
-      dataDate:
-        newestMs > MIN_TIMESTAMP_MS
-          ? new Date(newestMs).toISOString().slice(0, 10)
-          : null,
-    }),
+    build() {
+      const geometry = store.build();
+      // A PBF file has no end marker: one cut between two blocks still parses.
+      const orphanCount = hasRelations
+        ? 0
+        : geometry.countUnreferencedNodes() - taggedNodeCount;
+      if (orphanCount > MAX_ORPHAN_NODE_COUNT) {
+        throw new Error(`the ways of ${orphanCount} nodes are missing`);
+      }
+      return {
+        geometry,
+        headerBounds: corners.length > 0 ? getBoundsOfPoints(corners) : null,
+        dataDate:
+          newestMs > MIN_TIMESTAMP_MS
+            ? new Date(newestMs).toISOString().slice(0, 10)
+            : null,
+      };
+    },
   };
 }
 
@@ -109,6 +126,7 @@ export async function readOsmFile(
     } else {
       await parseXml(readChunks(), builder);
     }
+    return builder.build();
   } catch (cause) {
     if (getErrorCode(cause) === 'EACCES') {
       throw createFileError(filePath, cause);
@@ -118,5 +136,4 @@ export async function readOsmFile(
       {cause},
     );
   }
-  return builder.build();
 }

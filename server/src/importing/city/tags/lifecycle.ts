@@ -47,6 +47,13 @@ export function isOutOfUse(tags: OsmTags): boolean {
     tags.landuse === 'construction' ||
     isOneOf(tags.building, ['construction', 'proposed']) ||
     isOneOf(tags.highway, ['construction', 'proposed']) ||
+    (hasKey('public_transport') &&
+      isOneOf(tags.railway, [
+        'construction',
+        'proposed',
+        'disused',
+        'abandoned',
+      ])) ||
     (FORMER_USE_KEYS.some(hasKey) && !CURRENT_USE_KEYS.some(hasKey))
   );
 }
