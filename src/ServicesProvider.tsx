@@ -1,6 +1,7 @@
 import {Provider} from 'jotai';
 import {type PropsWithChildren, useEffect, useState} from 'react';
 
+import {deleteOrphanedPhotosAtom} from '@/atoms/reportPhotos';
 import {createAppStore, subscribeToServices} from '@/atoms/store';
 import type {Services} from '@/services';
 
@@ -11,6 +12,9 @@ export default function ServicesProvider({
 }: PropsWithChildren<{services: Services}>) {
   const [store] = useState(() => createAppStore(services));
   useEffect(() => subscribeToServices(store), [store]);
+  useEffect(() => {
+    store.set(deleteOrphanedPhotosAtom);
+  }, [store]);
 
   return <Provider store={store}>{children}</Provider>;
 }
