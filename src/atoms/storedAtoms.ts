@@ -1,6 +1,6 @@
 import {atom, type Getter, type Setter} from 'jotai';
 import {atomWithDefault} from 'jotai/utils';
-import type {z} from 'zod';
+import {z} from 'zod';
 
 import {i18n} from '@/i18n';
 import type {KeyValueStorage} from '@/services/storage';
@@ -28,19 +28,14 @@ function attemptWrite(
   }
 }
 
-/**
- * Returns an atom that loads from `key` on its first read. A write returns
- * whether it was stored; a failed write leaves the atom unchanged.
- */
-export function createStoredAtom<Value>(
+function createWriteThroughAtom<Value>(
   key: string,
   schema: z.ZodType<Value>,
-  getDefault: (get: Getter) => NoInfer<Value>,
+  readValue: (storage: KeyValueStorage, get: Getter) => Value,
 ) {
-  const valueAtom = atomWithDefault(get => {
-    const stored = readStoredValue(get(servicesAtom).storage, key, schema);
-    return stored === undefined ? getDefault(get) : stored;
-  });
+  const valueAtom = atomWithDefault(get =>
+    readValue(get(servicesAtom).storage, get),
+  );
 
   return atom(
     get => get(valueAtom),
@@ -50,6 +45,32 @@ export function createStoredAtom<Value>(
         set(valueAtom, value);
       }),
   );
+}
+
+/**
+ * Returns an atom that loads from `key` on its first read. A write returns
+ * whether it was stored; a failed write leaves the atom unchanged.
+ */
+export function createStoredAtom<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+  getDefault: (get: Getter) => NoInfer<Value>,
+) {
+  return createWriteThroughAtom(key, schema, (storage, get) => {
+    const stored = readStoredValue(storage, key, schema);
+    return stored === undefined ? getDefault(get) : stored;
+  });
+}
+
+/** Like `createStoredAtom` for a short array, but a damaged item costs no other. */
+export function createStoredList<Item>(
+  key: string,
+  itemSchema: z.ZodType<Item>,
+) {
+  return createWriteThroughAtom(key, z.array(itemSchema), storage => {
+    const items = readStoredValue(storage, key, z.array(z.unknown())) ?? [];
+    return items.flatMap(item => itemSchema.safeParse(item).data ?? []);
+  });
 }
 
 function listKeys(storage: KeyValueStorage, prefix: string): string[] {
