@@ -1,5 +1,5 @@
 import {cssInterop} from 'nativewind';
-import {type ReactNode, useRef} from 'react';
+import {type ReactNode, type RefObject, useRef} from 'react';
 import type {
   AccessibilityProps,
   StyleProp,
@@ -14,6 +14,7 @@ import {recordPressedControl} from '@/utils/lastPressedControl';
 const StyledRipple = cssInterop(TouchableRipple, {className: 'style'});
 
 export interface TouchableProps extends AccessibilityProps {
+  ref?: RefObject<View | null>;
   onPress: () => void;
   disabled?: boolean;
   className?: string;
@@ -23,12 +24,14 @@ export interface TouchableProps extends AccessibilityProps {
 
 /** The base of every control: a 48 px target with Paper's press feedback. */
 export default function Touchable({
+  ref: providedRef,
   onPress,
   className,
   children,
   ...props
 }: TouchableProps) {
-  const ref = useRef<View>(null);
+  const defaultRef = useRef<View>(null);
+  const ref = providedRef ?? defaultRef;
 
   function handlePress() {
     recordPressedControl(ref);

@@ -14,7 +14,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Search: undefined;
-  PlacePicker: undefined;
+  PlacePicker: {title: string; allowsMyLocation: boolean};
   FacilityDetail: {facility: Facility};
   PlaceDetail: {place: Place};
   PhotoViewer: {uris: string[]; initialIndex: number};
