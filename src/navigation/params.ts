@@ -13,7 +13,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Search: undefined;
+  Search: {startsDictation: boolean} | undefined;
   PlacePicker: {title: string; allowsMyLocation: boolean};
   FacilityDetail: {facility: Facility};
   PlaceDetail: {place: Place};
