@@ -20,6 +20,7 @@ const PHONE_ONLY_PACKAGES = [
   'react-native-maps',
   'react-native-mmkv',
   'react-native-permissions',
+  'react-native-tts',
   'react-native-webview',
 ];
 
