@@ -2,6 +2,7 @@ import type {Facility, LatLon, Place, TravelMode} from '@evenway/contract';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {Trip} from '@/models/trip';
 import type {Waypoint} from '@/models/waypoint';
 
 export type TabParams = {
@@ -19,7 +20,7 @@ export type StackParams = {
   PlaceDetail: {place: Place};
   PhotoViewer: {uris: string[]; initialIndex: number};
   RouteSetup: {destination: Waypoint; origin?: Waypoint; mode?: TravelMode};
-  Navigation: undefined;
+  Navigation: {trip: Trip};
   Report:
     | {kind: 'new'; position?: LatLon}
     | {kind: 'problem'; facility: Facility}
