@@ -1,0 +1,7 @@
+export class RoutingError extends Error {
+  constructor(
+    readonly code: 'origin_too_far' | 'destination_too_far' | 'no_route',
+  ) {
+    super(`Routing failed: ${code}`);
+  }
+}

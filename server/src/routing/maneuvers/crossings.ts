@@ -1,0 +1,313 @@
+import {normalizeBearing} from '@evenway/contract';
+
+import type {LocalizedText} from '../../catalogue/records';
+import {
+  getArcLengthM,
+  getArcName,
+  getArcTurnAngle,
+  getArcWay,
+  getEndNode,
+  getNodeAttributes,
+  getOutgoingArcs,
+  reverseArc,
+  type StreetGraph,
+} from '../graph/streetGraph';
+import {isRoad} from '../tags/wayAttributes';
+import {findRunEnd, type Leg} from './routeLine';
+
+export type Side = 'left' | 'right';
+
+export interface Crossing {
+  type: 'crossing';
+  /** The crossing covers the legs from `legIndex` up to, but without, `endLegIndex`. */
+  legIndex: number;
+  endLegIndex: number;
+  /** `junction` is a side street met along a street's centre line. */
+  obstacle: 'road' | 'railway' | 'junction';
+  name: LocalizedText | null;
+  /** The side on which a side street joins; null if the route crosses it either way. */
+  side: Side | null;
+  isMapped: boolean;
+  /** The node on the road first, then the kerbs. */
+  nodes: number[];
+}
+
+/** How far from the road's centre line, or from a junction, a crossing's nodes may lie. */
+const MAX_KERB_DISTANCE_M = 12;
+const MAX_JUNCTION_DISTANCE_M = 20;
+
+/** Returns the arcs that leave the node between two legs, except those of the legs. */
+export function getBranches(
+  streets: StreetGraph,
+  previous: Leg,
+  leg: Leg,
+): number[] {
+  return getOutgoingArcs(streets, leg.node).filter(
+    arc => arc !== leg.arc && arc !== reverseArc(previous.arc),
+  );
+}
+
+/** Returns the side of the route on which all `branches` lie, or null if they lie on both. */
+function getCommonSide(
+  {arcBearings}: StreetGraph,
+  previous: Leg,
+  leg: Leg,
+  branches: number[],
+): Side | null {
+  const ahead = arcBearings[leg.arc];
+  const behind = normalizeBearing(
+    arcBearings[reverseArc(previous.arc)] - ahead,
+  );
+  const rightCount = branches.filter(
+    arc => normalizeBearing(arcBearings[arc] - ahead) < behind,
+  ).length;
+  if (rightCount === 0) {
+    return 'left';
+  }
+  return rightCount === branches.length ? 'right' : null;
+}
+
+function getFirstName(
+  streets: StreetGraph,
+  arcs: number[],
+): LocalizedText | null {
+  const namedArc = arcs.find(arc => getArcName(streets, arc) !== null);
+  return namedArc === undefined ? null : getArcName(streets, namedArc);
+}
+
+function isCrossingNode(streets: StreetGraph, node: number): boolean {
+  return getNodeAttributes(streets, node).kind === 'crossing';
+}
+
+function getStreetBranches(
+  streets: StreetGraph,
+  previous: Leg,
+  leg: Leg,
+): number[] {
+  return getBranches(streets, previous, leg).filter(
+    arc => getArcWay(streets, arc).kind === 'street',
+  );
+}
+
+function findSideStreet(
+  streets: StreetGraph,
+  legs: Leg[],
+  index: number,
+): Crossing | null {
+  const [previous, leg] = [legs[index - 1], legs[index]];
+  const branches = getStreetBranches(streets, previous, leg);
+  if (branches.length === 0) {
+    return null;
+  }
+  const crossingNodes = [
+    leg.node,
+    ...branches
+      .filter(arc => getArcLengthM(streets, arc) <= MAX_JUNCTION_DISTANCE_M)
+      .map(arc => getEndNode(streets, arc)),
+  ].filter(node => isCrossingNode(streets, node));
+  // The walker may be on either pavement, so every branch needs its crossing.
+  const isMapped =
+    isCrossingNode(streets, leg.node) ||
+    crossingNodes.length === branches.length;
+  return {
+    type: 'crossing',
+    legIndex: index,
+    endLegIndex: index,
+    obstacle: 'junction',
+    name: getFirstName(streets, branches),
+    side: getCommonSide(streets, previous, leg, branches),
+    isMapped,
+    nodes: isMapped ? [...crossingNodes, leg.node] : [leg.node],
+  };
+}
+
+/** Returns whether `leg` is part of the crossing whose centre is `centreM` along the route. */
+function isApproach({way, startM, lengthM}: Leg, centreM: number): boolean {
+  const farEndM = Math.max(centreM - startM, startM + lengthM - centreM);
+  return (
+    way.kind === 'crossing' ||
+    (way.kind === 'footway' && farEndM <= MAX_KERB_DISTANCE_M)
+  );
+}
+
+/** A crossing ends at a kerb, or where it meets another way. */
+function isCrossingEnd(streets: StreetGraph, node: number): boolean {
+  return (
+    getOutgoingArcs(streets, node).length > 2 ||
+    getNodeAttributes(streets, node).kerbCm !== null
+  );
+}
+
+/** Describes the crossing whose centre is the start of leg `index`. */
+function createPathCrossing(
+  streets: StreetGraph,
+  legs: Leg[],
+  index: number,
+  name: LocalizedText | null,
+): Crossing {
+  const {node, startM} = legs[index];
+  const nodes = [node];
+  let legIndex = index;
+  while (legIndex > 0 && isApproach(legs[legIndex - 1], startM)) {
+    nodes.push(legs[--legIndex].node);
+    if (isCrossingEnd(streets, nodes[nodes.length - 1])) {
+      break;
+    }
+  }
+  let endLegIndex = index;
+  while (endLegIndex < legs.length && isApproach(legs[endLegIndex], startM)) {
+    nodes.push(getEndNode(streets, legs[endLegIndex++].arc));
+    if (isCrossingEnd(streets, nodes[nodes.length - 1])) {
+      break;
+    }
+  }
+  const {kind} = getNodeAttributes(streets, node);
+  return {
+    type: 'crossing',
+    legIndex,
+    endLegIndex,
+    obstacle: kind === 'rail_crossing' ? 'railway' : 'road',
+    name,
+    side: null,
+    isMapped:
+      kind !== null ||
+      legs
+        .slice(legIndex, endLegIndex)
+        .some(leg => leg.way.kind === 'crossing'),
+    // The node on a second carriageway belongs to the next crossing.
+    nodes: nodes.filter(
+      other => other === node || streets.nodeStreetCounts[other] === 0,
+    ),
+  };
+}
+
+function findPathCrossing(
+  streets: StreetGraph,
+  legs: Leg[],
+  index: number,
+): Crossing | null {
+  const [previous, leg] = [legs[index - 1], legs[index]];
+  const {kind} = getNodeAttributes(streets, leg.node);
+  const isTagged = kind === 'crossing' || kind === 'rail_crossing';
+  if (!isTagged && streets.nodeStreetCounts[leg.node] === 0) {
+    return null;
+  }
+  const branches = getStreetBranches(streets, previous, leg);
+  return isTagged || getCommonSide(streets, previous, leg, branches) === null
+    ? createPathCrossing(streets, legs, index, getFirstName(streets, branches))
+    : null;
+}
+
+/** Finds a way drawn as a crossing that shares no node with a street. */
+function findIsolatedCrossing(
+  streets: StreetGraph,
+  legs: Leg[],
+  index: number,
+): Crossing | null {
+  if (
+    legs[index].way.kind !== 'crossing' ||
+    legs[index - 1].way.kind === 'crossing'
+  ) {
+    return null;
+  }
+  const endIndex = findRunEnd(legs, index, leg => leg.way.kind === 'crossing');
+  const meetsRoad = legs
+    .slice(index, endIndex + 1)
+    .some(
+      ({node}) =>
+        streets.nodeStreetCounts[node] > 0 || isCrossingNode(streets, node),
+    );
+  return meetsRoad || endIndex === legs.length
+    ? null
+    : createPathCrossing(streets, legs, index, null);
+}
+
+function getTurnSide(streets: StreetGraph, previous: Leg, leg: Leg): Side {
+  return getArcTurnAngle(streets, previous.arc, leg.arc) < 0 ? 'left' : 'right';
+}
+
+/** Returns whether the route leaves the road at leg `index` on the other side from where it joined. */
+function changesSides(
+  streets: StreetGraph,
+  legs: Leg[],
+  index: number,
+): boolean {
+  let entryIndex = index - 1;
+  while (entryIndex > 0 && isRoad(legs[entryIndex - 1].way)) {
+    entryIndex--;
+  }
+  return (
+    entryIndex > 0 &&
+    streets.nodeStreetCounts[legs[entryIndex].node] >= 2 &&
+    getTurnSide(streets, legs[entryIndex - 1], legs[entryIndex]) !==
+      getTurnSide(streets, legs[index - 1], legs[index])
+  );
+}
+
+function findCrossingAt(
+  streets: StreetGraph,
+  legs: Leg[],
+  index: number,
+): Crossing | null {
+  const previous = legs[index - 1];
+  const leg = legs[index];
+  const streetCount = streets.nodeStreetCounts[leg.node];
+  if (getNodeAttributes(streets, leg.node).kind === 'rail_crossing') {
+    return createPathCrossing(streets, legs, index, null);
+  }
+  if (previous.way.kind !== 'street' && leg.way.kind !== 'street') {
+    return (
+      findPathCrossing(streets, legs, index) ??
+      findIsolatedCrossing(streets, legs, index)
+    );
+  }
+  if (previous.way.kind === 'crossing') {
+    return createPathCrossing(streets, legs, index, leg.name);
+  }
+  if (
+    leg.way.kind === 'crossing' ||
+    (streetCount === 2 &&
+      !isRoad(leg.way) &&
+      changesSides(streets, legs, index))
+  ) {
+    return createPathCrossing(streets, legs, index, previous.name);
+  }
+  return streetCount > 2 ? findSideStreet(streets, legs, index) : null;
+}
+
+/** Returns every place where a walker crosses traffic, or may have to, in order. */
+export function findCrossings(streets: StreetGraph, legs: Leg[]): Crossing[] {
+  const crossings: Crossing[] = [];
+  for (let index = 1; index < legs.length; index++) {
+    const crossing = findCrossingAt(streets, legs, index);
+    if (crossing) {
+      crossings.push(crossing);
+    }
+  }
+  return crossings;
+}
+
+export function getCrossingLegs(
+  {legIndex, endLegIndex}: Crossing,
+  legs: Leg[],
+): Leg[] {
+  return legs
+    .slice(legIndex, endLegIndex)
+    .filter(leg => leg.way.kind === 'crossing');
+}
+
+/** Returns whether both kerbs are mapped, on their own nodes or on the crossing itself. */
+export function hasKnownKerbs(
+  streets: StreetGraph,
+  crossing: Crossing,
+  legs: Leg[],
+): boolean {
+  const kerbNodes = crossing.nodes.filter(
+    node => getNodeAttributes(streets, node).kerbCm !== null,
+  );
+  return (
+    kerbNodes.length >= 2 ||
+    kerbNodes.includes(crossing.nodes[0]) ||
+    getCrossingLegs(crossing, legs).some(leg => leg.way.kerbCm !== null)
+  );
+}

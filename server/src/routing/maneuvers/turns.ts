@@ -1,0 +1,95 @@
+import type {Maneuver} from '@evenway/contract';
+
+import {getTransport, type TripRules} from '../costs/tripRules';
+import {
+  canTravel,
+  getArcName,
+  getArcTurnAngle,
+  getArcWay,
+  reverseArc,
+} from '../graph/streetGraph';
+import {isRoad} from '../tags/wayAttributes';
+import {getBranches} from './crossings';
+import type {Leg} from './routeLine';
+
+export type Turn =
+  | 'keep_left'
+  | 'keep_right'
+  | Extract<Maneuver, `${string}left` | `${string}right` | 'u_turn'>;
+
+export const MIN_TURN_ANGLE = 35;
+const MIN_FULL_TURN_ANGLE = 55;
+export const MIN_SHARP_TURN_ANGLE = 135;
+const MIN_U_TURN_ANGLE = 172;
+/** Two ways form a fork if neither is straighter than the other by this much. */
+const MAX_FORK_ASYMMETRY = 20;
+
+export function classifyTurn(angle: number): Turn {
+  const size = Math.abs(angle);
+  if (size >= MIN_U_TURN_ANGLE) {
+    return 'u_turn';
+  }
+  if (size >= MIN_SHARP_TURN_ANGLE) {
+    return angle < 0 ? 'sharp_left' : 'sharp_right';
+  }
+  if (size >= MIN_FULL_TURN_ANGLE) {
+    return angle < 0 ? 'left' : 'right';
+  }
+  return angle < 0 ? 'slight_left' : 'slight_right';
+}
+
+/** Returns whether a traveller who was told nothing might take `arc` instead of `leg`. */
+function isRival(
+  {streets, traveller}: TripRules,
+  previous: Leg,
+  leg: Leg,
+  arc: number,
+): boolean {
+  const way = getArcWay(streets, arc);
+  const staysOnStreets =
+    previous.way.kind === 'street' && leg.way.kind === 'street';
+  const isMinorBranch =
+    !isRoad(way) ||
+    (way.roadClass === 'service' && leg.way.roadClass !== 'service');
+  return (
+    canTravel(streets, arc, getTransport(traveller)) &&
+    !(staysOnStreets && isMinorBranch)
+  );
+}
+
+/** Returns the turn to announce between two legs, or null for a mere bend or the obvious way on. */
+export function findTurn(
+  rules: TripRules,
+  previous: Leg,
+  leg: Leg,
+): Turn | null {
+  const {streets} = rules;
+  const angle = getArcTurnAngle(streets, previous.arc, leg.arc);
+  const size = Math.abs(angle);
+  const branches = getBranches(streets, previous, leg);
+  const keepsName = leg.name !== null && leg.name === previous.name;
+  if (size >= MIN_FULL_TURN_ANGLE) {
+    const isMereBend =
+      branches.length === 0 &&
+      leg.name === previous.name &&
+      leg.arc !== reverseArc(previous.arc);
+    return isMereBend ? null : classifyTurn(angle);
+  }
+  const rival = branches.find(
+    arc =>
+      Math.abs(getArcTurnAngle(streets, previous.arc, arc)) <
+        size + MAX_FORK_ASYMMETRY && isRival(rules, previous, leg, arc),
+  );
+  if (rival === undefined) {
+    return null;
+  }
+  if (size >= MIN_TURN_ANGLE) {
+    return classifyTurn(angle);
+  }
+  if (keepsName && getArcName(streets, rival) !== leg.name) {
+    return null;
+  }
+  return angle < getArcTurnAngle(streets, previous.arc, rival)
+    ? 'keep_left'
+    : 'keep_right';
+}

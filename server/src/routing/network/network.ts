@@ -1,0 +1,215 @@
+import {groupIndexes} from '../graph/groupIndexes';
+import {
+  canTravel,
+  getArcWay,
+  getEdge,
+  getEndNode,
+  getForwardArc,
+  getNodeAttributes,
+  isPrivateArc,
+  reverseArc,
+  type StreetGraph,
+} from '../graph/streetGraph';
+import type {Transport} from '../tags/access';
+import {BANNED, TurnBanAutomaton} from './TurnBanAutomaton';
+
+/** The links at each state, in one direction of search. */
+export interface Adjacency {
+  offsets: Uint32Array;
+  links: Uint32Array;
+  /** The state at the other end of each link. */
+  neighbours: Uint32Array;
+}
+
+/**
+ * The directed graph that the search runs on. A state is a node together with
+ * what matters about the arrival there: for a car, the last arcs, which decide
+ * the turns; on foot, only the private zone. A link follows one arc.
+ */
+export interface Network {
+  transport: Transport;
+  /** The private zone of each edge, or `PUBLIC_ZONE`. */
+  edgeZones: Uint32Array;
+  nodeStateOffsets: Uint32Array;
+  /** An arc that arrives at each state. */
+  stateArcs: Uint32Array;
+  /** The state that each arc leads to, or -1 if it cannot be travelled. */
+  arcStates: Int32Array;
+  linkArcs: Uint32Array;
+  linkSources: Uint32Array;
+  linkTargets: Uint32Array;
+  outgoing: Adjacency;
+  incoming: Adjacency;
+}
+
+export const PUBLIC_ZONE = 0;
+
+export function hasEdge({arcStates}: Network, edge: number): boolean {
+  const arc = getForwardArc(edge);
+  return arcStates[arc] >= 0 || arcStates[reverseArc(arc)] >= 0;
+}
+
+type States = Pick<Network, 'nodeStateOffsets' | 'stateArcs'> & {
+  stateHistories: Uint32Array;
+  historyStates: Int32Array;
+};
+
+function createStates(
+  streets: StreetGraph,
+  transport: Transport,
+  edgeZones: Uint32Array,
+  automaton: TurnBanAutomaton,
+): States {
+  const nodeCount = streets.nodeOsmIds.length;
+  const endNodes = new Uint32Array(automaton.historyCount);
+  for (let history = 0; history < endNodes.length; history++) {
+    endNodes[history] = getEndNode(streets, automaton.getLastArc(history));
+  }
+  const arrivals = groupIndexes(endNodes, nodeCount);
+  const nodeStateOffsets = new Uint32Array(nodeCount + 1);
+  const historyStates = new Int32Array(endNodes.length).fill(-1);
+  const stateHistories = new Uint32Array(endNodes.length);
+  const stateArcs = new Uint32Array(endNodes.length);
+  let stateCount = 0;
+  for (let node = 0; node < nodeCount; node++) {
+    for (let i = arrivals.offsets[node]; i < arrivals.offsets[node + 1]; i++) {
+      const history = arrivals.indexes[i];
+      const arc = automaton.getLastArc(history);
+      if (!canTravel(streets, arc, transport)) {
+        continue;
+      }
+      let state = transport === 'foot' ? nodeStateOffsets[node] : stateCount;
+      while (
+        state < stateCount &&
+        edgeZones[getEdge(stateArcs[state])] !== edgeZones[getEdge(arc)]
+      ) {
+        state++;
+      }
+      historyStates[history] = state;
+      stateHistories[state] = history;
+      stateArcs[state] = arc;
+      stateCount = Math.max(stateCount, state + 1);
+    }
+    nodeStateOffsets[node + 1] = stateCount;
+  }
+  return {
+    nodeStateOffsets,
+    stateArcs: stateArcs.slice(0, stateCount),
+    stateHistories,
+    historyStates,
+  };
+}
+
+/** A car turns round only at a junction, or where the public road ends. */
+function canTurnRound(streets: StreetGraph, arrivalArc: number): boolean {
+  const {nodeArcOffsets, nodeArcs} = streets;
+  const node = getEndNode(streets, arrivalArc);
+  let roadCount = 0;
+  let canGoOn = false;
+  for (let i = nodeArcOffsets[node]; i < nodeArcOffsets[node + 1]; i++) {
+    const arc = nodeArcs[i];
+    roadCount += Number(getArcWay(streets, arc).car !== 'no');
+    canGoOn ||=
+      arc !== reverseArc(arrivalArc) &&
+      canTravel(streets, arc, 'car') &&
+      !isPrivateArc(streets, arc, 'car');
+  }
+  return roadCount > 2 || !canGoOn;
+}
+
+function canContinue(
+  streets: StreetGraph,
+  transport: Transport,
+  arrivalArc: number,
+  arc: number,
+): boolean {
+  const node = getNodeAttributes(streets, streets.arcStartNodes[arc]);
+  if (transport === 'foot') {
+    return node.foot !== 'no';
+  }
+  return arc === reverseArc(arrivalArc)
+    ? node.car === 'no' || canTurnRound(streets, arrivalArc)
+    : node.car !== 'no';
+}
+
+function createLinks(
+  streets: StreetGraph,
+  transport: Transport,
+  {stateArcs, stateHistories, historyStates}: States,
+  automaton: TurnBanAutomaton,
+) {
+  const {nodeArcOffsets, nodeArcs} = streets;
+  let capacity = 0;
+  for (let state = 0; state < stateArcs.length; state++) {
+    const node = getEndNode(streets, stateArcs[state]);
+    capacity += nodeArcOffsets[node + 1] - nodeArcOffsets[node];
+  }
+  const arcs = new Uint32Array(capacity);
+  const sources = new Uint32Array(capacity);
+  const targets = new Uint32Array(capacity);
+  let linkCount = 0;
+  for (let state = 0; state < stateArcs.length; state++) {
+    const node = getEndNode(streets, stateArcs[state]);
+    for (let i = nodeArcOffsets[node]; i < nodeArcOffsets[node + 1]; i++) {
+      const arc = nodeArcs[i];
+      const history =
+        historyStates[arc] >= 0 &&
+        canContinue(streets, transport, stateArcs[state], arc)
+          ? automaton.advance(stateHistories[state], arc)
+          : BANNED;
+      if (history !== BANNED) {
+        arcs[linkCount] = arc;
+        sources[linkCount] = state;
+        targets[linkCount++] = historyStates[history];
+      }
+    }
+  }
+  return {
+    linkArcs: arcs.slice(0, linkCount),
+    linkSources: sources.slice(0, linkCount),
+    linkTargets: targets.slice(0, linkCount),
+  };
+}
+
+function createAdjacency(
+  linkStates: Uint32Array,
+  linkNeighbours: Uint32Array,
+  stateCount: number,
+): Adjacency {
+  const {offsets, indexes: links} = groupIndexes(linkStates, stateCount);
+  const neighbours = new Uint32Array(links.length);
+  for (let index = 0; index < links.length; index++) {
+    neighbours[index] = linkNeighbours[links[index]];
+  }
+  return {offsets, links, neighbours};
+}
+
+export function buildNetwork(
+  streets: StreetGraph,
+  transport: Transport,
+  edgeZones: Uint32Array,
+): Network {
+  const arcCount = streets.arcStartNodes.length;
+  const bans = transport === 'car' ? streets.turnBans : [];
+  const automaton = new TurnBanAutomaton(bans, arcCount);
+  const states = createStates(streets, transport, edgeZones, automaton);
+  const stateCount = states.stateArcs.length;
+  const {linkArcs, linkSources, linkTargets} = createLinks(
+    streets,
+    transport,
+    states,
+    automaton,
+  );
+  return {
+    transport,
+    edgeZones,
+    nodeStateOffsets: states.nodeStateOffsets,
+    stateArcs: states.stateArcs,
+    arcStates: states.historyStates.subarray(0, arcCount),
+    linkArcs,
+    linkSources,
+    linkTargets,
+    outgoing: createAdjacency(linkSources, linkTargets, stateCount),
+    incoming: createAdjacency(linkTargets, linkSources, stateCount),
+  };
+}

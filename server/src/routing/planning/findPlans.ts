@@ -1,0 +1,67 @@
+import {TripWeights} from '../costs/TripWeights';
+import {getSpanLengthM} from '../graph/streetGraph';
+import {BidirectionalSearch} from '../search/BidirectionalSearch';
+import {isLighter, type Path} from '../search/searchProblem';
+import {
+  createSources,
+  createTargets,
+  findDirectPaths,
+  getDestinationWeight,
+  getOriginCost,
+} from './terminals';
+import type {Plan, Trip, TripEnds} from './trip';
+
+/** Covers the rounding of the precomputed costs. */
+const COST_TOLERANCE = 0.01;
+
+function findPaths(trip: Trip, ends: TripEnds): Path[] {
+  const {rules, profile, cuts} = trip;
+  const {network, landmarks} = profile;
+  const {origins, destinations} = ends;
+  const weights = new TripWeights(profile, rules, cuts, {
+    originZones: origins.map(snap => network.edgeZones[snap.edge]),
+    destinationZones: destinations.map(
+      ({snap}) => network.edgeZones[snap.edge],
+    ),
+  });
+  const sources = createSources(trip, weights, origins);
+  const targets = createTargets(trip, weights, destinations);
+  const search = new BidirectionalSearch(
+    rules.streets,
+    {network, landmarks, weights, sources, targets},
+    trip.searchSpace,
+  );
+  search.run();
+
+  const [direct] = findDirectPaths(trip, weights, ends).sort((first, second) =>
+    isLighter(first, second) ? -1 : 1,
+  );
+  if (!search.best) {
+    return direct ? [direct] : [];
+  }
+  if (
+    direct &&
+    isLighter({...direct, cost: direct.cost + COST_TOLERANCE}, search.best)
+  ) {
+    return [direct];
+  }
+  const best = search.getPath(search.best);
+  const travelCost =
+    best.cost -
+    getOriginCost(origins[best.originIndex]) -
+    getDestinationWeight(trip, destinations[best.destinationIndex]).cost;
+  return trip.alternativeFinder.findPaths(search, best, travelCost);
+}
+
+/** Returns up to three plans between `ends`, best first, or none if they are not connected. */
+export function findPlans(trip: Trip, ends: TripEnds): Plan[] {
+  return findPaths(trip, ends).map(({spans, destinationIndex}) => {
+    const travelledSpans = spans.filter(span => getSpanLengthM(span) > 0);
+    return {
+      spans: travelledSpans.length > 0 ? travelledSpans : spans.slice(0, 1),
+      target: ends.destinations[destinationIndex].target,
+      isOriginDetached: false,
+      isTargetDetached: false,
+    };
+  });
+}

@@ -1,0 +1,200 @@
+import {
+  getEdge,
+  getEndNode,
+  getSpanLengthM,
+  reverseArc,
+  type StreetGraph,
+} from '../graph/streetGraph';
+import type {BidirectionalSearch, Meeting} from './BidirectionalSearch';
+import {Corridor} from './Corridor';
+import {IndexSet} from './IndexSet';
+import type {Path} from './searchProblem';
+
+const MAX_PATH_COUNT = 3;
+/** How much more than the best path an alternative may cost, in the order tried. */
+const COST_SLACKS = [0.06, 0.15, 0.3];
+/** The share of the trip's length that must lie away from every better path. */
+const MIN_DISTINCT_SHARE = 0.3;
+/** How much more its distinct part may cost than the part that it replaces. */
+const MAX_DETOUR_RATIO = 0.5;
+/** The corridor widens with the trip, up to the width of a broad street or more. */
+const CELLS_PER_TRIP = 50;
+/** Bounds the work spent on alternatives. */
+const MAX_EXTRA_SETTLED_COUNT = 3000;
+
+/** Caches, for each state of one search tree, the length outside the corridor back to its root. */
+class TreeLengths {
+  readonly known: IndexSet;
+  readonly lengthsM: Float32Array;
+
+  constructor(stateCount: number) {
+    this.known = new IndexSet(stateCount);
+    this.lengthsM = new Float32Array(stateCount);
+  }
+}
+
+/**
+ * Finds alternatives among the other meetings of the search that found the
+ * best path. Each is the cheapest that differs enough from the paths before it,
+ * and none has worse hazards than the best.
+ */
+export class AlternativeFinder {
+  private readonly corridor: Corridor;
+  private readonly forwardLengths: TreeLengths;
+  private readonly backwardLengths: TreeLengths;
+  private readonly visitedNodes: IndexSet;
+  private readonly stack: Uint32Array;
+
+  constructor(
+    private readonly streets: StreetGraph,
+    stateCount: number,
+  ) {
+    this.corridor = new Corridor(streets);
+    this.forwardLengths = new TreeLengths(stateCount);
+    this.backwardLengths = new TreeLengths(stateCount);
+    this.visitedNodes = new IndexSet(streets.nodeOsmIds.length);
+    this.stack = new Uint32Array(stateCount);
+  }
+
+  /** Returns `best` and its alternatives. `travelCost` is its cost without the penalties at its ends. */
+  findPaths(
+    search: BidirectionalSearch,
+    best: Path,
+    travelCost: number,
+  ): Path[] {
+    const lengthM = best.spans.reduce(
+      (sum, span) => sum + getSpanLengthM(span),
+      0,
+    );
+    const maxSettledCount = search.settledCount + MAX_EXTRA_SETTLED_COUNT;
+    const paths = [best];
+    this.corridor.reset(Math.max(1, lengthM / CELLS_PER_TRIP));
+    this.addToCorridor(best);
+    let minCost = 0;
+    for (const slack of COST_SLACKS) {
+      const maxCost = best.cost + travelCost * slack;
+      search.run(travelCost * slack, maxSettledCount);
+      let candidates = search.meetings.filter(
+        ({severity, cost}) =>
+          severity === best.severity && cost >= minCost && cost < maxCost,
+      );
+      minCost = maxCost;
+      while (candidates.length > 0) {
+        this.forwardLengths.known.clear();
+        this.backwardLengths.known.clear();
+        candidates = candidates.filter(meeting => {
+          const share = this.getDistinctLengthM(search, meeting) / lengthM;
+          return (
+            share >= MIN_DISTINCT_SHARE &&
+            meeting.cost - best.cost <= travelCost * share * MAX_DETOUR_RATIO
+          );
+        });
+        const path = this.takeCheapestPath(search, candidates);
+        if (path && paths.push(path) === MAX_PATH_COUNT) {
+          return paths;
+        }
+        if (path) {
+          this.addToCorridor(path);
+        }
+      }
+    }
+    return paths;
+  }
+
+  /** Removes meetings from `candidates`, cheapest first, until one gives a path without a loop. */
+  private takeCheapestPath(
+    search: BidirectionalSearch,
+    candidates: Meeting[],
+  ): Path | null {
+    candidates.sort((first, second) => second.cost - first.cost);
+    for (let meeting = candidates.pop(); meeting; meeting = candidates.pop()) {
+      const path = search.getPath(meeting);
+      if (!this.hasLoop(path)) {
+        return path;
+      }
+    }
+    return null;
+  }
+
+  private addToCorridor({spans}: Path): void {
+    for (const span of spans) {
+      if (getSpanLengthM(span) > 0) {
+        this.corridor.addEdge(getEdge(span.arc));
+      }
+    }
+  }
+
+  private hasLoop({spans}: Path): boolean {
+    this.visitedNodes.clear();
+    let previousArc = -1;
+    for (const span of spans) {
+      if (getSpanLengthM(span) > 0) {
+        const node = getEndNode(this.streets, span.arc);
+        if (
+          this.visitedNodes.has(node) ||
+          reverseArc(span.arc) === previousArc
+        ) {
+          return true;
+        }
+        this.visitedNodes.add(node);
+        previousArc = span.arc;
+      }
+    }
+    return false;
+  }
+
+  private getDistinctLengthM(
+    search: BidirectionalSearch,
+    {forwardState, link, backwardState}: Meeting,
+  ): number {
+    const {linkArcs} = search.problem.network;
+    return (
+      this.getTreeLengthM(search, forwardState, true) +
+      (link < 0 ? 0 : this.getArcDistinctLengthM(linkArcs[link])) +
+      this.getTreeLengthM(search, backwardState, false)
+    );
+  }
+
+  private getArcDistinctLengthM(arc: number): number {
+    const edge = getEdge(arc);
+    return this.corridor.containsEdge(edge)
+      ? 0
+      : this.streets.edgeLengthsM[edge];
+  }
+
+  private getTreeLengthM(
+    {problem, space}: BidirectionalSearch,
+    leafState: number,
+    isForward: boolean,
+  ): number {
+    const {linkArcs, linkSources, linkTargets} = problem.network;
+    const {parentLinks} = isForward ? space.forward : space.backward;
+    const {known, lengthsM} = isForward
+      ? this.forwardLengths
+      : this.backwardLengths;
+    const linkParents = isForward ? linkSources : linkTargets;
+    let depth = 0;
+    let state = leafState;
+    while (!known.has(state) && parentLinks[state] >= 0) {
+      this.stack[depth++] = state;
+      state = linkParents[parentLinks[state]];
+    }
+    let lengthM = lengthsM[state];
+    if (!known.has(state)) {
+      const {span} = (isForward ? problem.sources : problem.targets)[
+        ~parentLinks[state]
+      ];
+      lengthM = Math.min(
+        getSpanLengthM(span),
+        this.getArcDistinctLengthM(span.arc),
+      );
+    }
+    while (depth > 0) {
+      state = this.stack[--depth];
+      lengthM += this.getArcDistinctLengthM(linkArcs[parentLinks[state]]);
+      lengthsM[state] = lengthM;
+      known.add(state);
+    }
+    return lengthM;
+  }
+}

@@ -1,0 +1,63 @@
+import {deserialize, serialize} from 'node:v8';
+
+import {OperatorError} from '../errors';
+import type {Traveller} from './costs/tripRules';
+import {EdgeIndex} from './graph/EdgeIndex';
+import type {StreetGraph} from './graph/streetGraph';
+import type {Components} from './network/components';
+import {buildNetwork, type Network} from './network/network';
+import {mapTransports, type Transport} from './tags/access';
+
+/** The routing data of one city import. */
+export interface Graph {
+  edgeIndex: EdgeIndex;
+  networks: Record<Transport, {network: Network; components: Components}>;
+  landmarks: Record<Traveller, Uint16Array>;
+}
+
+/** Increase it whenever `StoredGraph` or the numbering of a network's states changes. */
+const FORMAT_VERSION = 1;
+
+/** Omits the networks' links, which are quicker to rebuild than to read. */
+interface StoredGraph {
+  version: number;
+  streets: StreetGraph;
+  treeData: EdgeIndex['treeData'];
+  networks: Record<Transport, {edgeZones: Uint32Array; components: Components}>;
+  landmarks: Graph['landmarks'];
+}
+
+export function serializeGraph({
+  edgeIndex,
+  networks,
+  landmarks,
+}: Graph): Uint8Array {
+  return serialize({
+    version: FORMAT_VERSION,
+    streets: edgeIndex.streets,
+    treeData: edgeIndex.treeData,
+    networks: mapTransports(transport => ({
+      edgeZones: networks[transport].network.edgeZones,
+      components: networks[transport].components,
+    })),
+    landmarks,
+  } satisfies StoredGraph);
+}
+
+export function loadGraph(bytes: Uint8Array): Graph {
+  const {version, streets, treeData, networks, landmarks}: StoredGraph =
+    deserialize(bytes);
+  if (version !== FORMAT_VERSION) {
+    throw new OperatorError(
+      `The stored routing graph has format ${version}, but this server reads format ${FORMAT_VERSION}. Import the city again with "npm run import:city".`,
+    );
+  }
+  return {
+    edgeIndex: new EdgeIndex(streets, treeData),
+    networks: mapTransports(transport => ({
+      network: buildNetwork(streets, transport, networks[transport].edgeZones),
+      components: networks[transport].components,
+    })),
+    landmarks,
+  };
+}

@@ -1,0 +1,223 @@
+import type {CrossingAids} from '../maneuvers/crossingAids';
+import type {Turn} from '../maneuvers/turns';
+import type {HazardDetails, Phrasebook} from './phrasebook';
+
+const TURNS: Record<Turn, string> = {
+  keep_left: 'keep left',
+  keep_right: 'keep right',
+  slight_left: 'bear left',
+  slight_right: 'bear right',
+  left: 'turn left',
+  right: 'turn right',
+  sharp_left: 'turn sharp left',
+  sharp_right: 'turn sharp right',
+  u_turn: 'turn around',
+};
+
+const ORDINALS = [
+  'first',
+  'second',
+  'third',
+  'fourth',
+  'fifth',
+  'sixth',
+  'seventh',
+  'eighth',
+];
+
+const CONTROLS = {
+  signals: 'traffic lights',
+  marked: 'road markings',
+  none: 'no traffic lights',
+};
+
+const SOUNDS = {
+  available: 'an audible signal',
+  missing: 'no audible signal',
+  closed: 'an audible signal that is out of service',
+};
+
+const TACTILE_PAVINGS = {
+  available: 'tactile paving',
+  partial: 'only partial tactile paving',
+  missing: 'no tactile paving',
+  closed: 'tactile paving that is out of service',
+};
+
+const TARGETS = {
+  destination: 'your destination',
+  entrance: 'the entrance',
+  accessible_entrance: 'the accessible entrance',
+  parking: 'the accessible parking',
+};
+
+const TARGET_DIRECTIONS = {
+  left: 'on the left',
+  right: 'on the right',
+  ahead: 'straight ahead',
+  behind: 'behind you',
+};
+
+function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function formatList(items: string[]): string {
+  const last = items[items.length - 1];
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${last}`
+    : last;
+}
+
+function formatDirection(isUphill: boolean | null, suffix = ''): string {
+  if (isUphill === null) {
+    return '';
+  }
+  return (isUphill ? ' up' : ' down') + suffix;
+}
+
+function formatExtent({lengthM}: HazardDetails): string {
+  return lengthM > 0 ? ` for ${formatCount(lengthM, 'metre')}` : '';
+}
+
+function describeEstimatedSlope(details: HazardDetails): string {
+  return `An estimated slope of up to ${details.size}%${formatExtent(details)}`;
+}
+
+function listAids({control, sound, tactilePaving}: CrossingAids): string[] {
+  return [
+    control && CONTROLS[control],
+    sound && SOUNDS[sound],
+    tactilePaving && TACTILE_PAVINGS[tactilePaving],
+  ].filter(aid => aid !== null);
+}
+
+export const ENGLISH: Phrasebook = {
+  wayNouns: {
+    path: 'the path',
+    pavement: 'the pavement',
+    footbridge: 'the footbridge',
+    underpass: 'the underpass',
+    corridor: 'the corridor',
+    square: 'the pedestrian area',
+    platform: 'the platform',
+    road: 'the road',
+  },
+  compassPoints: [
+    'north',
+    'north-east',
+    'east',
+    'south-east',
+    'south',
+    'south-west',
+    'west',
+    'north-west',
+  ],
+  tactileChanges: {
+    tactile_start: ', where tactile paving starts',
+    tactile_end: ', where the tactile paving ends',
+  },
+  hazards: {
+    escalator: ({isUphill}) => `An escalator${formatDirection(isUphill)}`,
+    steps: ({size, isUphill}) =>
+      (size === null ? 'Steps' : formatCount(size, 'step')) +
+      formatDirection(isUphill),
+    stile: () => 'A stile',
+    turnstile: () => 'A turnstile',
+    barrier: () => 'A barrier across the path',
+    no_wheelchair: details =>
+      `Marked as not wheelchair accessible${formatExtent(details)}`,
+    closed_entrance: () => 'The entrance is closed or under repair',
+    inaccessible_entrance: () => 'The entrance is not wheelchair accessible',
+    narrow: details => `Only ${details.size} cm wide${formatExtent(details)}`,
+    kerb: ({size}) => `A kerb about ${size} cm high`,
+    slope: details =>
+      (details.size === null
+        ? 'A steep slope'
+        : `A slope of ${details.size}%`) +
+      formatDirection(details.isUphill, 'hill') +
+      formatExtent(details),
+    estimated_slope: describeEstimatedSlope,
+    coarse_slope: describeEstimatedSlope,
+    rough: details => `Rough or loose ground${formatExtent(details)}`,
+    road_tunnel: details =>
+      `A road tunnel with traffic${formatExtent(details)}`,
+    no_pavement: details =>
+      `A main road with no pavement${formatExtent(details)}`,
+    unknown_surface: details =>
+      `The surface is unknown${formatExtent(details)}`,
+    unmapped_gap: ({size}) =>
+      `The map shows no open path for the ${size} metres at this end of the route`,
+  },
+  describeDeparture: (compassPoint, way, mustTurnRound) =>
+    `${mustTurnRound ? 'turn around and ' : ''}head ${compassPoint} along ${way}`,
+  describeTurns([first, second], way, isSameWay) {
+    let clause = TURNS[first];
+    if (second) {
+      clause += `, then ${TURNS[second]}${second === first ? ' again' : ''}`;
+    }
+    return way
+      ? `${clause} ${isSameWay ? 'to stay on' : 'onto'} ${way}`
+      : clause;
+  },
+  describeContinuation: way => `continue along ${way}`,
+  describeRoundabout(exitNumber, way) {
+    if (exitNumber === null) {
+      return 'enter the roundabout';
+    }
+    const ordinal = ORDINALS.at(exitNumber - 1);
+    const exit = ordinal ? `the ${ordinal} exit` : `exit ${exitNumber}`;
+    return `at the roundabout, take ${exit}${way ? ` onto ${way}` : ''}`;
+  },
+  describeClimb({type, isUphill, stepCount, isBesideSteps}) {
+    const direction = formatDirection(isUphill);
+    if (type === 'steps' && stepCount !== null) {
+      return `${direction ? `go${direction}` : 'take the'} ${formatCount(stepCount, 'step')}`;
+    }
+    return `take the ${type}${direction}${type === 'ramp' && isBesideSteps ? ' beside the steps' : ''}`;
+  },
+  describeLift(level) {
+    if (level === null) {
+      return 'take the lift';
+    }
+    return `take the lift to ${level === 0 ? 'ground level' : `level ${level}`}`;
+  },
+  describeCrossing({obstacle, side}, street) {
+    if (side) {
+      return `pass ${street ?? 'a side street'} on your ${side}`;
+    }
+    return obstacle === 'railway'
+      ? 'cross the tracks'
+      : `cross ${street ?? 'the road'}`;
+  },
+  describeCrossingAids({isMapped}, aids) {
+    const knownAids = listAids(aids);
+    if (knownAids.length === 0) {
+      return isMapped
+        ? '; nothing more is known about the crossing'
+        : '; the crossing is not mapped';
+    }
+    const subject = isMapped
+      ? 'the crossing has'
+      : 'the crossing is not mapped, but the junction has';
+    const caveat =
+      aids.control === 'signals' && !aids.sound
+        ? ', but may have no audible signal'
+        : '';
+    return `; ${subject} ${formatList(knownAids)}${isMapped ? caveat : ''}`;
+  },
+  describeArrival: (target, direction) =>
+    direction === 'here'
+      ? `arrive at ${TARGETS[target]}`
+      : `${TARGETS[target]} is ${TARGET_DIRECTIONS[direction]}`,
+  describeParking: distanceM =>
+    distanceM === 0
+      ? 'This route ends at the accessible parking at your destination.'
+      : `This route ends at accessible parking, ${formatCount(distanceM, 'metre')} from your destination.`,
+  describeMissingParking: radiusM =>
+    `No usable accessible parking is known within ${radiusM} metres, so this route ends at your destination.`,
+  joinActions(clauses) {
+    const sentence = formatList(clauses);
+    return sentence[0].toUpperCase() + sentence.slice(1);
+  },
+};

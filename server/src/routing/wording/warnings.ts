@@ -1,0 +1,119 @@
+import type {LatLon, Warning, WarningType} from '@evenway/contract';
+
+import {findHazards, type Hazard, type HazardKind} from '../costs/hazards';
+import type {TripRules} from '../costs/tripRules';
+import {getPositionOnArc} from '../graph/edgeGeometry';
+import type {Leg} from '../maneuvers/routeLine';
+import type {Phrasebook} from './phrasebook';
+
+/** A hazard whose extent is measured along the whole route. */
+export interface Stretch extends Hazard {
+  position: LatLon;
+}
+
+const WARNING_TYPES: Partial<Record<HazardKind, WarningType>> = {
+  escalator: 'steps',
+  steps: 'steps',
+  kerb: 'no_kerb_cut',
+  slope: 'steep_slope',
+  estimated_slope: 'steep_slope',
+  coarse_slope: 'steep_slope',
+  unknown_surface: 'unknown_surface',
+};
+
+const VISUALLY_IMPAIRED_HAZARDS: ReadonlySet<HazardKind> = new Set([
+  'escalator',
+  'steps',
+  'stile',
+  'turnstile',
+  'barrier',
+  'road_tunnel',
+  'no_pavement',
+]);
+
+const ROUNDING_TOLERANCE_M = 0.01;
+
+function isPoint({startM, endM}: Hazard): boolean {
+  return startM === endM;
+}
+
+function continuesStretch(stretch: Stretch, next: Stretch): boolean {
+  return (
+    stretch.kind === next.kind &&
+    isPoint(stretch) === isPoint(next) &&
+    next.startM - stretch.endM < ROUNDING_TOLERANCE_M
+  );
+}
+
+/** Returns the total number of steps, or else the worse of two measurements. */
+function combineSizes({kind, size}: Stretch, next: Stretch): number | null {
+  if (size === null || next.size === null) {
+    return null;
+  }
+  // A node is reported by both of its legs, and must count once.
+  if (kind === 'steps' && !isPoint(next)) {
+    return size + next.size;
+  }
+  return kind === 'narrow'
+    ? Math.min(size, next.size)
+    : Math.max(size, next.size);
+}
+
+function addStretch(stretches: Stretch[], next: Stretch): void {
+  const stretch = stretches.findLast(candidate =>
+    continuesStretch(candidate, next),
+  );
+  if (stretch) {
+    stretch.size = combineSizes(stretch, next);
+    stretch.isUphill =
+      stretch.isUphill === next.isUphill ? next.isUphill : null;
+    stretch.endM = next.endM;
+  } else {
+    stretches.push(next);
+  }
+}
+
+/** Returns the hazards along `legs` that concern the traveller, one for each unbroken stretch. */
+export function findStretches(rules: TripRules, legs: Leg[]): Stretch[] {
+  const stretches: Stretch[] = [];
+  for (const {span, startM} of legs) {
+    for (const hazard of findHazards(rules, span)) {
+      if (
+        rules.traveller === 'wheelchair' ||
+        VISUALLY_IMPAIRED_HAZARDS.has(hazard.kind)
+      ) {
+        addStretch(stretches, {
+          ...hazard,
+          startM: startM + hazard.startM - span.startM,
+          endM: startM + hazard.endM - span.startM,
+          position: getPositionOnArc(rules.streets, span.arc, hazard.startM),
+        });
+      }
+    }
+  }
+  return stretches;
+}
+
+function roundSize({kind, size}: Hazard): number | null {
+  return kind === 'steps' && size !== null
+    ? Math.max(1, Math.round(size))
+    : size;
+}
+
+export function createWarning(
+  phrasebook: Phrasebook,
+  stretch: Stretch,
+): Warning {
+  const {kind, position, startM, endM, isUphill} = stretch;
+  return {
+    type: WARNING_TYPES[kind] ?? 'obstacle',
+    lat: position.lat,
+    lon: position.lon,
+    distanceAlongM: Math.round(startM),
+    detail: phrasebook.hazards[kind]({
+      lengthM: Math.round(endM - startM),
+      size: roundSize(stretch),
+      isUphill,
+    }),
+  };
+}
