@@ -60,6 +60,8 @@ function selectEntriesToKeep(entries: IndexEntry[]): IndexEntry[] {
 export function createResponseCache(storage: KeyValueStorage) {
   /** Newest first. */
   let entries = parseJson(storage.getString(INDEX_KEY), indexSchema) ?? [];
+  /** An offline search reads every cached list again after each keystroke. */
+  const parsedResults = new WeakMap<IndexEntry, unknown>();
 
   function replaceIndex(nextEntries: IndexEntry[]): void {
     entries = nextEntries;
@@ -77,13 +79,18 @@ export function createResponseCache(storage: KeyValueStorage) {
     ): CachedResult<OperationResult<Name>> | undefined {
       const key = hashKey([request]);
       const entry = entries.find(candidate => candidate.key === key);
-      const result = parseJson(
-        storage.getString(key),
-        RESULT_SCHEMAS[request.name],
-      );
-      return entry && result !== undefined
-        ? {result, savedAt: entry.savedAt}
-        : undefined;
+      if (!entry) {
+        return undefined;
+      }
+      if (!parsedResults.has(entry)) {
+        const schema = RESULT_SCHEMAS[request.name];
+        parsedResults.set(entry, parseJson(storage.getString(key), schema));
+      }
+      const result = parsedResults.get(entry) as
+        OperationResult<Name> | undefined;
+      return result === undefined
+        ? undefined
+        : {result, savedAt: entry.savedAt};
     },
 
     writeResult<Name extends OperationName>(

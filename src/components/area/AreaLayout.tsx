@@ -1,0 +1,85 @@
+import {type ReactNode, useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import QueryStatusBanner, {
+  type QueryStatus,
+} from '@/components/QueryStatusBanner';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import type {AreaResults} from '@/models/areaResults';
+
+import AreaList from './AreaList';
+import AreaMap, {type AreaMapActions} from './AreaMap';
+import AreaSummary from './AreaSummary';
+import OutsideCityBanner from './OutsideCityBanner';
+import ViewSwitch, {type ViewSwitchProps} from './ViewSwitch';
+
+interface AreaLayoutProps extends ViewSwitchProps, AreaMapActions {
+  results: AreaResults;
+  query: QueryStatus;
+  /** The control beside the map/list switch. */
+  field: ReactNode;
+  filters: ReactNode;
+  /** Replaces the summary below the map. */
+  mapPanel?: ReactNode;
+  listFooter?: ReactNode;
+}
+
+/** One header over a map or its list, so that switching views keeps the focus. */
+export default function AreaLayout({
+  view,
+  results,
+  query,
+  field,
+  filters,
+  mapPanel,
+  listFooter,
+  onViewChange,
+  ...mapActions
+}: AreaLayoutProps) {
+  const insets = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const {anchor, radiusM, matches, loadState, summary} = results;
+  useAnnouncement(loadState === 'loading' ? null : summary);
+
+  return (
+    <View
+      className="flex-1 bg-surface"
+      style={{marginLeft: insets.left, marginRight: insets.right}}>
+      <View
+        pointerEvents="box-none"
+        className="z-10"
+        style={{paddingTop: insets.top}}
+        onLayout={({nativeEvent}) =>
+          setHeaderHeight(nativeEvent.layout.height)
+        }>
+        <View className="flex-row gap-2 px-5 pb-1.5 pt-3">
+          {field}
+          <ViewSwitch view={view} onViewChange={onViewChange} />
+        </View>
+        {filters}
+        <QueryStatusBanner query={query} />
+        <OutsideCityBanner anchor={anchor} />
+      </View>
+      {view === 'map' && anchor ? (
+        <AreaMap
+          anchor={anchor}
+          radiusM={radiusM}
+          matches={matches}
+          headerHeight={headerHeight}
+          {...mapActions}>
+          {mapPanel ?? (
+            <ScrollView className="grow-0">
+              <AreaSummary results={results} />
+            </ScrollView>
+          )}
+        </AreaMap>
+      ) : (
+        <>
+          <AreaList results={results} />
+          {listFooter}
+        </>
+      )}
+    </View>
+  );
+}

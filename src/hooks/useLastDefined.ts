@@ -1,0 +1,12 @@
+import {useState} from 'react';
+
+/** Returns `value` or, while it is undefined, its last defined value. */
+export function useLastDefined<Value extends object>(
+  value: Value | undefined,
+): Value | undefined {
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== undefined && value !== lastValue) {
+    setLastValue(value);
+  }
+  return value ?? lastValue;
+}
