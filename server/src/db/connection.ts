@@ -3,6 +3,7 @@ import {userInfo} from 'node:os';
 import pg from 'pg';
 import {parseIntoClientConfig} from 'pg-connection-string';
 
+import {getErrorMessage, OperatorError} from '../errors';
 import type {Database} from './schema';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -10,7 +11,14 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 const MAINTENANCE_DATABASE_NAME = 'postgres';
 
 export function parseDatabaseUrl(databaseUrl: string): pg.ClientConfig {
-  const config = parseIntoClientConfig(databaseUrl);
+  let config;
+  try {
+    config = parseIntoClientConfig(databaseUrl);
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot use DATABASE_URL (${getErrorMessage(error)}): correct it, and percent-encode any special character in the password.`,
+    );
+  }
   // pg defaults to $USER, which containers and service managers leave unset.
   const user = config.user || process.env.PGUSER || userInfo().username;
   return {...config, user};

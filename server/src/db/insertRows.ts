@@ -1,8 +1,21 @@
 import {type Selectable, sql} from 'kysely';
+import {setImmediate} from 'node:timers/promises';
 
 import type {Database, Schema} from './schema';
 
-const BATCH_ROW_COUNT = 5000;
+const BATCH_ROW_COUNT = 1000;
+
+function* serializeBatches(rows: Iterable<unknown>): Generator<string> {
+  let batch = [];
+  for (const row of rows) {
+    batch.push(row);
+    if (batch.length === BATCH_ROW_COUNT) {
+      yield JSON.stringify(batch);
+      batch = [];
+    }
+  }
+  yield JSON.stringify(batch);
+}
 
 /**
  * Inserts `rows` in batches. A batch is one JSON parameter, which avoids
@@ -14,18 +27,14 @@ export async function insertRows<TableName extends keyof Schema>(
   rows: Iterable<Selectable<Schema[TableName]>>,
 ): Promise<void> {
   const table = sql.table(tableName);
-  const insertBatch = (batch: unknown[]) =>
-    sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(batch)})`.execute(
-      database,
-    );
-
-  let batch = [];
-  for (const row of rows) {
-    batch.push(row);
-    if (batch.length === BATCH_ROW_COUNT) {
-      await insertBatch(batch);
-      batch = [];
-    }
+  const batches = serializeBatches(rows);
+  let batch = batches.next();
+  while (!batch.done) {
+    const statement = sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${batch.value})`;
+    // The next batch is built once the statement is sent, while PostgreSQL runs it.
+    [, batch] = await Promise.all([
+      statement.execute(database),
+      setImmediate().then(() => batches.next()),
+    ]);
   }
-  await insertBatch(batch);
 }

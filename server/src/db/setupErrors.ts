@@ -23,8 +23,9 @@ function describeServerError(
   config: pg.ClientConfig,
 ): string {
   switch (error.code) {
-    case SQL_STATE.invalidAuthorization:
     case SQL_STATE.invalidPassword:
+      return `PostgreSQL refused the password of the role "${config.user}": correct the role and password in DATABASE_URL.`;
+    case SQL_STATE.invalidAuthorization:
       return `PostgreSQL refused the login (${error.message}): create the role "${config.user}", or set DATABASE_URL to postgres://ROLE:PASSWORD@HOST/${config.database}.`;
     case SQL_STATE.insufficientPrivilege:
       return describePrivilegeError(error, config);

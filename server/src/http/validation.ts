@@ -1,0 +1,26 @@
+import type {FastifySchemaCompiler} from 'fastify';
+import {z} from 'zod';
+
+import {HttpError} from './httpError';
+
+const CHINESE_ERROR_MAP = z.locales.zhCN().localeError;
+
+/** Validates with zod, and reports the first issue in both languages. */
+export const compileValidator: FastifySchemaCompiler<z.ZodType> =
+  ({schema, httpPart}) =>
+  data => {
+    const result = schema.safeParse(data);
+    if (result.success) {
+      return {value: result.data};
+    }
+    const [issue] = result.error.issues;
+    const chineseResult = schema.safeParse(data, {error: CHINESE_ERROR_MAP});
+    const parameter = issue.path.join('.') || httpPart;
+    return {
+      error: new HttpError({
+        statusCode: 400,
+        zh: `参数 ${parameter} 有误（${chineseResult.error?.issues[0].message}）。`,
+        en: `The parameter ${parameter} is not valid (${issue.message}).`,
+      }),
+    };
+  };

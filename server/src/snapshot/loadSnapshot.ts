@@ -1,0 +1,95 @@
+import {isInsideBounds} from '@evenway/contract';
+import {setImmediate} from 'node:timers/promises';
+
+import {
+  type Catalogue,
+  createCatalogue,
+  loadGraphBytes,
+  loadStoredCity,
+  type StoredCity,
+} from '../catalogue';
+import type {Database} from '../db';
+import {loadRevisions, type Revisions} from '../db/imports';
+import {
+  createPanoramaIndex,
+  loadPanoramaRows,
+  type PanoramaIndex,
+} from '../panorama/panoramaIndex';
+import {createRouter, type Graph, loadGraph, type Router} from '../routing';
+import {applySurveyEntries, loadSurveyEntries} from '../survey/surveyEntries';
+
+/** What only a city import changes. */
+interface MapData {
+  storedCity: StoredCity;
+  graph: Graph;
+}
+
+/** An immutable in-memory copy of the database, which answers every request. */
+export interface Snapshot extends MapData {
+  revisions: Revisions;
+  catalogue: Catalogue;
+  panoramas: PanoramaIndex;
+  router: Router;
+}
+
+async function loadMapData(database: Database): Promise<MapData | null> {
+  const storedCity = await loadStoredCity(database);
+  return (
+    storedCity && {storedCity, graph: loadGraph(await loadGraphBytes(database))}
+  );
+}
+
+/** Reads in one transaction, so that a concurrent import is seen whole or not at all. */
+function loadDatasets(database: Database, previous: Snapshot | null) {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async transaction => {
+      const revisions = await loadRevisions(transaction);
+      const isSameMap = revisions.city === previous?.revisions.city;
+      return {
+        revisions,
+        mapData: isSameMap ? previous : await loadMapData(transaction),
+        surveyEntries: await loadSurveyEntries(transaction),
+        panoramaRows: await loadPanoramaRows(transaction),
+      };
+    });
+}
+
+/**
+ * Returns null if no city is stored. Reuses the map data of `previous` when
+ * only surveys or panoramas have changed.
+ */
+export async function loadSnapshot(
+  database: Database,
+  previous: Snapshot | null = null,
+): Promise<Snapshot | null> {
+  const {revisions, mapData, surveyEntries, panoramaRows} = await loadDatasets(
+    database,
+    previous,
+  );
+  if (!mapData) {
+    return null;
+  }
+  const {storedCity, graph} = mapData;
+  // Surveys and panoramas of a previously imported city stay stored but hidden.
+  const {bounds} = storedCity.city;
+  const facilities = applySurveyEntries(
+    storedCity.facilities,
+    surveyEntries,
+  ).filter(facility => isInsideBounds(facility, bounds));
+  const panoramas = createPanoramaIndex(
+    panoramaRows.filter(row => isInsideBounds(row, bounds)),
+  );
+
+  // Yielding between the stages lets the previous snapshot answer requests.
+  await setImmediate();
+  const catalogue = createCatalogue(storedCity, facilities);
+  await setImmediate();
+  const router = createRouter(graph, {
+    facilities,
+    findEntrances: catalogue.findEntrances,
+    hasPanorama: point => panoramas.findNearest(point) !== undefined,
+  });
+  return {storedCity, graph, revisions, catalogue, panoramas, router};
+}
