@@ -1,0 +1,59 @@
+import type {Map as MapLibreMap} from 'maplibre-gl';
+import {
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+
+import type {MapViewProps} from '@/services/map';
+
+import {createMap} from './createMap';
+import MapContent from './MapContent';
+
+interface MapLibreViewProps extends MapViewProps {
+  /** Receives the map once its style has loaded. */
+  ref?: Ref<MapLibreMap | null>;
+}
+
+export default function MapLibreView({ref, ...props}: MapLibreViewProps) {
+  const {colorScheme, language} = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
+  useImperativeHandle<MapLibreMap | null, MapLibreMap | null>(
+    ref,
+    () => loadedMap,
+    [loadedMap],
+  );
+
+  const reportError = useEffectEvent((error: unknown) => {
+    console.warn('The map failed to load.', error);
+    props.onLoadError();
+  });
+
+  useEffect(() => {
+    if (!containerRef.current) {
+      return;
+    }
+    const map = createMap(containerRef.current, {colorScheme, language});
+    map.on('error', ({error}) => reportError(error));
+    map.once('style.load', () => setLoadedMap(map));
+    return () => {
+      setLoadedMap(null);
+      map.remove();
+    };
+  }, [colorScheme, language]);
+
+  return (
+    <>
+      <div
+        ref={containerRef}
+        aria-hidden
+        style={{position: 'absolute', inset: 0}}
+      />
+      {loadedMap && <MapContent map={loadedMap} {...props} />}
+    </>
+  );
+}

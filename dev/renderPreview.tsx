@@ -1,0 +1,29 @@
+import {createRoot} from 'react-dom/client';
+
+import {i18n} from '@/i18n';
+import type {Backend} from '@/services/backend';
+
+import App from '../App';
+import {APP_ONLY_QUERY} from './previewUrls';
+import {createBrowserServices} from './services';
+import {simulatorControls} from './simulator/controls';
+import Workbench from './workbench/Workbench';
+
+import './page.css';
+
+/** Renders the app on `backend` and the browser's stand-ins. */
+export async function renderPreview(backend: Backend): Promise<void> {
+  window.simulator = simulatorControls;
+  i18n.on('languageChanged', language => {
+    document.documentElement.lang = language;
+  });
+
+  const app = <App services={await createBrowserServices(backend)} />;
+  createRoot(document.getElementById('root')!).render(
+    window.location.search === APP_ONLY_QUERY ? (
+      app
+    ) : (
+      <Workbench app={app} backend={backend} />
+    ),
+  );
+}

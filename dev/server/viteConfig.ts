@@ -1,0 +1,94 @@
+import {transformAsync} from '@babel/core';
+import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+import tailwindcss from 'tailwindcss';
+import type {CommonServerOptions, Connect, InlineConfig, Plugin} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+
+import {MAP_DATA_PATH} from '../map/tileSchema';
+import {API_PATH} from '../previewUrls';
+
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const PREVIEW_PAGE = 'dev/index.html';
+
+/** Without the worklets plugin, Reanimated's hooks never see a value change. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: /\.[jt]sx?$/,
+      code: /['"]worklet['"]|from ['"]react-native-reanimated['"]/,
+    },
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: {plugins: ['jsx', 'typescript']},
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return {code: result?.code ?? code, map: result?.map};
+    },
+  },
+};
+
+function servePreviewAtRoot({middlewares}: {middlewares: Connect.Server}) {
+  middlewares.use((request, _response, next) => {
+    request.url = request.url?.replace(/^\/(?=\?|$)/, `/${PREVIEW_PAGE}`);
+    next();
+  });
+}
+
+const previewPlugin: Plugin = {
+  name: 'preview',
+  // vite-plugin-rnw defines `global` as `window`, which a worker does not have.
+  config: () => ({define: {global: 'globalThis'}}),
+  configureServer: servePreviewAtRoot,
+  configurePreviewServer: servePreviewAtRoot,
+};
+
+export function createViteConfig(): InlineConfig {
+  return {
+    configFile: false,
+    root: ROOT_DIRECTORY,
+    appType: 'mpa',
+    logLevel: 'warn',
+    clearScreen: false,
+    envDir: false,
+    plugins: [
+      rnw({jsxImportSource: 'nativewind'}),
+      workletsPlugin,
+      previewPlugin,
+    ],
+    resolve: {alias: {'@': path.join(ROOT_DIRECTORY, 'src')}},
+    css: {
+      postcss: {
+        plugins: [tailwindcss(path.join(ROOT_DIRECTORY, 'tailwind.config.js'))],
+      },
+    },
+    optimizeDeps: {
+      entries: [PREVIEW_PAGE],
+      rolldownOptions: {plugins: [workletsPlugin]},
+    },
+  };
+}
+
+/** Returns the options to listen on `port` and to proxy to `serverUrl`. */
+export function createHttpOptions(
+  port: number,
+  serverUrl: string,
+): CommonServerOptions {
+  return {
+    port,
+    strictPort: true,
+    proxy: {
+      [`${API_PATH}/`]: {
+        target: serverUrl,
+        rewrite: url => url.slice(API_PATH.length),
+      },
+      // The Host header is kept, so the server's image URLs lead back here.
+      '/media/': {target: serverUrl},
+      [`${MAP_DATA_PATH}/`]: {target: serverUrl},
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type {Page} from '@playwright/test';
+
+import {APP_ONLY_QUERY} from '../../../dev/previewUrls';
+import type {FixedBackendOptions} from '../../support/fixedBackend';
+import {FIXED_BACKEND_PAGE} from './fixedBackendPage';
+import {type InitialDevice,presetDevice} from './simulator';
+
+interface LaunchOptions extends InitialDevice {
+  /** Hands the app the fixed-JSON backend in place of the real server. */
+  fixedBackend?: FixedBackendOptions;
+}
+
+export function createAppDriver(page: Page) {
+  const waitForRender = () =>
+    page.locator('#root > *').first().waitFor({state: 'attached'});
+
+  return {
+    /** Starts the app as a fresh install. Call it once a test. */
+    async launch({fixedBackend, ...device}: LaunchOptions = {}) {
+      await presetDevice(page, device);
+      if (fixedBackend) {
+        await page.addInitScript(options => {
+          window.fixedBackendOptions = options;
+        }, fixedBackend);
+      }
+      await page.goto(
+        `/${fixedBackend ? FIXED_BACKEND_PAGE : ''}${APP_ONLY_QUERY}`,
+      );
+      await waitForRender();
+    },
+
+    /** Kills and reopens the app. Stored data and the simulator's state remain. */
+    async restart() {
+      await page.reload();
+      await waitForRender();
+    },
+
+    /** Changes the fixed backend's options until the next restart. */
+    updateFixedBackend: (changes: FixedBackendOptions) =>
+      page.evaluate(options => {
+        Object.assign(window.fixedBackendOptions, options);
+      }, changes),
+  };
+}
