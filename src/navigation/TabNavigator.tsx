@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
+import ResumeTripSheet from '@/modals/ResumeTripSheet';
 import MapScreen from '@/screens/MapScreen';
 import MeScreen from '@/screens/MeScreen';
 import NearbyScreen from '@/screens/NearbyScreen';
@@ -13,14 +14,17 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 export default function TabNavigator() {
   return (
-    <Tabs.Navigator
-      screenOptions={{headerShown: false}}
-      screenLayout={renderScreenBoundary}
-      tabBar={props => <TabBar {...props} />}>
-      <Tabs.Screen name="Map" component={MapScreen} />
-      <Tabs.Screen name="Nearby" component={NearbyScreen} />
-      <Tabs.Screen name="Saved" component={SavedScreen} />
-      <Tabs.Screen name="Me" component={MeScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        screenOptions={{headerShown: false}}
+        screenLayout={renderScreenBoundary}
+        tabBar={props => <TabBar {...props} />}>
+        <Tabs.Screen name="Map" component={MapScreen} />
+        <Tabs.Screen name="Nearby" component={NearbyScreen} />
+        <Tabs.Screen name="Saved" component={SavedScreen} />
+        <Tabs.Screen name="Me" component={MeScreen} />
+      </Tabs.Navigator>
+      <ResumeTripSheet />
+    </>
   );
 }

@@ -1,5 +1,55 @@
-import ScreenFrame from '@/components/ScreenFrame';
+import {useAtomValue} from 'jotai';
+import {useState} from 'react';
+import {ScrollView} from 'react-native';
 
-export default function RouteSetupScreen() {
-  return <ScreenFrame />;
+import {defaultModeAtom} from '@/atoms/settings';
+import ScreenFrame from '@/components/ScreenFrame';
+import {followsWheelchairRules} from '@/models/routeWarnings';
+import type {StackScreenProps} from '@/navigation/params';
+
+import EndpointsSection from './sections/EndpointsSection';
+import LimitsSection from './sections/LimitsSection';
+import ModeSection from './sections/ModeSection';
+import RouteListSection from './sections/RouteListSection';
+import RouteMapSection from './sections/RouteMapSection';
+import StartSection from './sections/StartSection';
+import StatusSection from './sections/StatusSection';
+import WarningsSection from './sections/WarningsSection';
+import {useEndpoints} from './useEndpoints';
+import {useRouteOptions} from './useRouteOptions';
+import {useScaledWindowSize} from './useScaledWindowSize';
+
+/** In a shorter window, for its text size, the header scrolls with the routes. */
+const MIN_PINNED_HEADER_WINDOW_HEIGHT = 720;
+
+export default function RouteSetupScreen({
+  route: {params},
+}: StackScreenProps<'RouteSetup'>) {
+  const defaultMode = useAtomValue(defaultModeAtom);
+  const [mode, setMode] = useState(params.mode ?? defaultMode);
+  const endpoints = useEndpoints(params);
+  const options = useRouteOptions(endpoints, mode);
+
+  const isHeaderPinned =
+    useScaledWindowSize().height >= MIN_PINNED_HEADER_WINDOW_HEIGHT;
+  const header = (
+    <>
+      <EndpointsSection endpoints={endpoints} />
+      <ModeSection mode={mode} onChange={setMode} />
+      <RouteMapSection options={options} />
+    </>
+  );
+
+  return (
+    <ScreenFrame footer={<StartSection options={options} />}>
+      {isHeaderPinned ? header : null}
+      <ScrollView contentContainerClassName="pb-3">
+        {isHeaderPinned ? null : header}
+        <StatusSection endpoints={endpoints} query={options.query} />
+        <RouteListSection options={options} />
+        <WarningsSection options={options} />
+        {followsWheelchairRules(mode) ? <LimitsSection /> : null}
+      </ScrollView>
+    </ScreenFrame>
+  );
 }

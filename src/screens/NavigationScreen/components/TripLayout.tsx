@@ -1,0 +1,88 @@
+import {useAtomValue} from 'jotai';
+import {
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
+  useMemo,
+  useState,
+} from 'react';
+import {ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import ThemeScope from '@/components/ThemeScope';
+import {FLOATING_SHADOW} from '@/constant/theme';
+import {useTheme} from '@/hooks/useTheme';
+import type {MapPadding} from '@/services/map';
+import {cn} from '@/utils/cn';
+
+import {isHighContrastAtom} from '../atoms';
+
+/** A shorter gap between the header and the footer has no room for buttons. */
+const MIN_CONTROLS_GAP = 110;
+
+export interface BackdropProps {
+  padding: MapPadding;
+  showsControls: boolean;
+}
+
+interface TripLayoutProps extends PropsWithChildren {
+  header: ReactNode;
+  banners: ReactNode;
+  /** The map or the panorama, which fills the screen. */
+  Backdrop: ComponentType<BackdropProps>;
+}
+
+/** `children` form the footer. The header scrolls if the footer leaves it too little room. */
+export default function TripLayout({
+  header,
+  banners,
+  Backdrop,
+  children,
+}: TripLayoutProps) {
+  const appThemeName = useTheme().name;
+  const isHighContrast = useAtomValue(isHighContrastAtom);
+  const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const [top, setTop] = useState(0);
+  const [bottom, setBottom] = useState(0);
+  const padding = useMemo(() => ({top, bottom}), [top, bottom]);
+  const themeName = isHighContrast ? 'highContrast' : appThemeName;
+
+  return (
+    <ThemeScope name={themeName}>
+      {/* The dark theme's brand colour, behind the status bar, is light. */}
+      <StatusBar
+        barStyle={themeName === 'dark' ? 'dark-content' : 'light-content'}
+      />
+      <View className="flex-1 justify-between bg-surface">
+        <View
+          className="z-10 shrink"
+          onLayout={event => setTop(event.nativeEvent.layout.height)}>
+          <View
+            className={isHighContrast ? 'bg-surface' : 'bg-brand'}
+            style={{height: insets.top}}
+          />
+          <ScrollView className="grow-0" alwaysBounceVertical={false}>
+            {header}
+            {banners}
+          </ScrollView>
+        </View>
+        <View
+          className={cn(
+            'z-10 gap-2 bg-surface pt-3',
+            isHighContrast ? 'px-3' : 'rounded-t-sheet px-5',
+          )}
+          style={[FLOATING_SHADOW, {paddingBottom: insets.bottom + 12}]}
+          onLayout={event => setBottom(event.nativeEvent.layout.height)}>
+          {children}
+        </View>
+        <View className="absolute inset-0">
+          <Backdrop
+            padding={padding}
+            showsControls={height - top - bottom >= MIN_CONTROLS_GAP}
+          />
+        </View>
+      </View>
+    </ThemeScope>
+  );
+}

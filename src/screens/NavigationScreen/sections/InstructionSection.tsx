@@ -1,0 +1,94 @@
+import type {Step} from '@evenway/contract';
+import {mdiMapMarkerOffOutline} from '@mdi/js';
+import {useAtomValue} from 'jotai';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import Icon from '@/components/Icon';
+import Text from '@/components/Text';
+import {MANEUVER_ICONS} from '@/constant/routeIcons';
+import {getThresholds} from '@/guidance';
+import {useLanguage} from '@/hooks/useLanguage';
+import {formatDistance} from '@/utils/format';
+
+import {
+  currentStepAtom,
+  isOffRouteAtom,
+  isTrackingAtom,
+  routeAtom,
+  stepDistanceAtom,
+  stepIndexAtom,
+  wayToRouteAtom,
+} from '../atoms';
+import HeaderCard from '../components/HeaderCard';
+
+/** A component of its own, so that the ticking distance re-renders nothing else. */
+function StepDistance() {
+  return formatDistance(useAtomValue(stepDistanceAtom), useLanguage());
+}
+
+function FollowingStep({step}: {step: Step}) {
+  const {t} = useTranslation();
+
+  return (
+    <View
+      accessible
+      className="mx-2 mb-2 flex-row items-center gap-2 rounded-control bg-brand-tint px-3 py-2">
+      <Text variant="label" color="brand">
+        {t('guidance.then')}
+      </Text>
+      <Icon path={MANEUVER_ICONS[step.maneuver]} color="brand" />
+      <Text color="brand" numberOfLines={1} className="flex-1">
+        {step.instruction}
+      </Text>
+    </View>
+  );
+}
+
+function OffRouteCard() {
+  const {t} = useTranslation();
+  const wayToRoute = useAtomValue(wayToRouteAtom);
+
+  return (
+    <HeaderCard
+      icon={mdiMapMarkerOffOutline}
+      headline={t('guidance.offRouteHeadline')}
+      text={wayToRoute ?? t('guidance.offRoute')}
+    />
+  );
+}
+
+export default function InstructionSection() {
+  const {t} = useTranslation();
+  const {steps, mode} = useAtomValue(routeAtom);
+  const stepIndex = useAtomValue(stepIndexAtom);
+  const step = useAtomValue(currentStepAtom);
+  const isTracking = useAtomValue(isTrackingAtom);
+  const isOffRoute = useAtomValue(isOffRouteAtom);
+  if (isTracking && isOffRoute) {
+    return <OffRouteCard />;
+  }
+
+  const followingStep = steps[stepIndex + 1];
+  const showsFollowingStep =
+    stepIndex === 0 || step.distanceM <= getThresholds(mode).earlyCueM;
+  return (
+    <HeaderCard
+      icon={MANEUVER_ICONS[step.maneuver]}
+      headline={
+        isTracking ? (
+          <StepDistance />
+        ) : (
+          t('guidance.stepCounter', {
+            number: stepIndex + 1,
+            total: steps.length,
+          })
+        )
+      }
+      text={step.instruction}>
+      {followingStep && showsFollowingStep ? (
+        <FollowingStep step={followingStep} />
+      ) : null}
+    </HeaderCard>
+  );
+}
