@@ -60,6 +60,12 @@ function getCityBounds(
   );
 }
 
+export function createNoStreetsError(filePath: string): OperatorError {
+  return new OperatorError(
+    `${filePath} contains no streets: give a complete OpenStreetMap extract of a city.`,
+  );
+}
+
 /** Returns `requestedBounds` or the city's own. Throws if they hold no street. */
 export function requireCityBounds(
   filePath: string,
@@ -69,9 +75,7 @@ export function requireCityBounds(
 ): Bounds {
   const bounds = getCityBounds(outlines, extract);
   if (!bounds) {
-    throw new OperatorError(
-      `${filePath} contains no streets: give a complete OpenStreetMap extract of a city.`,
-    );
+    throw createNoStreetsError(filePath);
   }
   if (!requestedBounds) {
     return bounds;

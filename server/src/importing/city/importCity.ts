@@ -1,12 +1,17 @@
 import type {Bounds, MapDatum} from '@evenway/contract';
 import {iso1A2Code} from '@rapideditor/country-coder';
 
+import {toFacilityRecord} from '../../catalogue/rows';
 import {type Database, runImport} from '../../db';
 import {createGraphBuilder} from '../../routing';
 import {getLocalizedName} from '../osm/names';
 import {type OsmExtract, readOsmFile} from '../osm/readOsmFile';
 import {buildCatalogue} from './buildCatalogue';
-import {findDensestPoint, requireCityBounds} from './cityExtent';
+import {
+  createNoStreetsError,
+  findDensestPoint,
+  requireCityBounds,
+} from './cityExtent';
 import {inferCityName} from './cityName';
 import {countBy} from './collections';
 import {Collector} from './collector';
@@ -40,8 +45,9 @@ function buildCity(
     extract,
     options.bounds,
   );
+  // splice() releases the tags before the graph is built.
   const features = resolveFeatures(
-    collector.elements,
+    collector.elements.splice(0),
     geometry,
     bounds,
     skippedCounts,
@@ -96,7 +102,11 @@ export async function importCity(
   onProgress?.('building', 0.5);
   const graph = await graphBuilder.buildGraph(extract.geometry, {
     elevationPath,
+    facilities: catalogue.facilities.map(toFacilityRecord),
   });
+  if (graph.streetCount === 0) {
+    throw createNoStreetsError(filePath);
+  }
 
   onProgress?.('saving', 0);
   const outlines = createOutlineRows(collector.outlines, extract.geometry);

@@ -3,7 +3,7 @@ import type {LatLon} from '@evenway/contract';
 import {isInsideRings, type Ring} from '../../catalogue/polygons';
 import type {OutlineRow} from '../../catalogue/tables';
 import type {OsmGeometry} from '../osm/elements';
-import {createWayShape, type Shape} from '../osm/shapes';
+import {readLines, type Shape} from '../osm/shapes';
 import type {Outline} from './collector';
 
 const WKB_TYPE = {
@@ -48,6 +48,9 @@ function encodePolygon(rings: readonly Ring[]): string {
 
 /** Groups `rings` into polygons: each an outer ring followed by its holes. */
 function groupRings(rings: Ring[]): Ring[][] {
+  if (rings.length === 1) {
+    return [rings];
+  }
   const holes = rings.filter(ring =>
     isInsideRings(
       ring[0],
@@ -63,7 +66,7 @@ function groupRings(rings: Ring[]): Ring[][] {
 }
 
 /** Returns hexadecimal WKB, which is several times faster to write and parse than WKT. */
-function encodeShape({type, lines}: Shape): string {
+function encodeShape({type, lines}: Pick<Shape, 'type' | 'lines'>): string {
   const isArea = type === 'area';
   const parts = isArea
     ? groupRings(lines).map(encodePolygon)
@@ -82,9 +85,9 @@ export function* createOutlineRows(
   geometry: OsmGeometry,
 ): Generator<OutlineRow> {
   for (const {kind, subkind, name, wayIds, canBeArea} of outlines) {
-    const shape = createWayShape(wayIds, canBeArea, geometry);
+    const shape = readLines(wayIds, canBeArea, geometry);
     // An area whose rings the extract cuts open cannot be drawn.
-    if (shape && (shape.type === 'area' || !canBeArea)) {
+    if (shape.lines.length > 0 && (shape.type === 'area' || !canBeArea)) {
       yield {
         kind,
         subkind,

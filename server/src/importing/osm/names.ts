@@ -29,7 +29,10 @@ function splitScripts(name: string): Partial<LocalizedText> {
   if (!hasHanCharacter(name)) {
     return {en: name};
   }
-  const words = name.replace(MISSING_SPACE, ' ').split(/\s+/);
+  const words = name
+    .replaceAll(' )', ')')
+    .replace(MISSING_SPACE, ' ')
+    .split(/\s+/);
   let latinStart = words.findLastIndex(hasHanCharacter) + 1;
   // In `豐順新邨 V Fong Son San Chun V`, each half ends with the label.
   if (
@@ -61,13 +64,29 @@ function isLatinName(words: string[]): boolean {
   );
 }
 
+function getEnglishTag({'name:en': name}: OsmTags): string | undefined {
+  return name && (splitName(name).en ?? name);
+}
+
+/** Removes `englishName` if a mapper joined it on. Other Latin text, as in `Shell 油站`, stays. */
+function getChineseTag(
+  {'name:zh': name}: OsmTags,
+  englishName?: string,
+): string | undefined {
+  const {zh, en} = name ? splitName(name) : {};
+  return zh && en === englishName ? zh : name;
+}
+
 /** Returns the display name in each language, or null if `tags` has no name. */
 export function getLocalizedName(tags: OsmTags): LocalizedText | null {
   const local = tags.name ? splitName(tags.name) : {};
-  const zh =
-    tags['name:zh'] || local.zh || tags['name:zh-Hans'] || tags['name:zh-Hant'];
   // Beside Chinese, Portuguese is Macau's second official name. Elsewhere it is a translation.
-  const en = tags['name:en'] || (local.zh && tags['name:pt']) || local.en;
+  const en = getEnglishTag(tags) || (local.zh && tags['name:pt']) || local.en;
+  const zh =
+    getChineseTag(tags, en) ||
+    local.zh ||
+    tags['name:zh-Hans'] ||
+    tags['name:zh-Hant'];
   const fallback = local.en || zh || en;
   return fallback ? {zh: zh || fallback, en: en || fallback} : null;
 }

@@ -15,7 +15,7 @@ import type {OsmGeometry} from './elements';
 export interface Shape {
   type: 'point' | 'line' | 'area';
   /** The rings of an area or the parts of a line. Empty for a point. */
-  lines: LatLon[][];
+  readonly lines: LatLon[][];
   bounds: Bounds;
   /** A point on the line or inside the area. */
   position: LatLon;
@@ -52,9 +52,10 @@ export function joinRings(ways: readonly ArrayLike<number>[]): number[][] {
 }
 
 /** Returns the positions of the nodes that the extract contains. */
-function getPoints(nodeIndexes: Iterable<number>, {lats, lons}: OsmGeometry) {
+function getPoints(nodeIndexes: ArrayLike<number>, {lats, lons}: OsmGeometry) {
   const points: LatLon[] = [];
-  for (const index of nodeIndexes) {
+  for (let offset = 0; offset < nodeIndexes.length; offset++) {
+    const index = nodeIndexes[offset];
     if (index >= 0) {
       points.push({lat: lats[index], lon: lons[index]});
     }
@@ -102,6 +103,52 @@ export function createPointShape(position: LatLon): Shape {
   return {type: 'point', lines: [], bounds, position};
 }
 
+/** Returns the rings of the ways if `canBeArea` and they close, or else their lines. */
+export function readLines(
+  wayIds: readonly number[],
+  canBeArea: boolean,
+  geometry: OsmGeometry,
+): Pick<Shape, 'type' | 'lines'> {
+  const ways = wayIds
+    .map(id => geometry.getWayNodeIndexes(id))
+    .filter(way => way !== undefined);
+  let rings: ArrayLike<number>[] = [];
+  if (canBeArea) {
+    rings = ways.every(isClosed) ? ways : joinRings(ways);
+  }
+  if (rings.length === 0) {
+    const lines = ways.map(way => getPoints(way, geometry));
+    return {type: 'line', lines: lines.filter(line => line.length >= 2)};
+  }
+  const lines = rings
+    .map(ring => getPoints(ring, geometry))
+    .filter(ring => ring.length >= 4);
+  lines.forEach(closeRing);
+  return {type: 'area', lines};
+}
+
+/** Reads its points again on first use: most shapes never need them, and a city has millions. */
+class WayShape implements Shape {
+  private cachedLines?: LatLon[][];
+
+  constructor(
+    readonly type: Shape['type'],
+    readonly bounds: Bounds,
+    readonly position: LatLon,
+    private readonly wayIds: readonly number[],
+    private readonly geometry: OsmGeometry,
+  ) {}
+
+  get lines(): LatLon[][] {
+    this.cachedLines ??= readLines(
+      this.wayIds,
+      this.type === 'area',
+      this.geometry,
+    ).lines;
+    return this.cachedLines;
+  }
+}
+
 /**
  * Builds the shape of a way, or of the member ways of a multipolygon. Returns
  * null if the extract contains too few of their nodes.
@@ -111,27 +158,16 @@ export function createWayShape(
   canBeArea: boolean,
   geometry: OsmGeometry,
 ): Shape | null {
-  const ways = wayIds
-    .map(id => geometry.getWayNodeIndexes(id))
-    .filter(way => way !== undefined);
-  let rings: Iterable<number>[] = [];
-  if (canBeArea) {
-    rings = ways.every(isClosed) ? ways : joinRings(ways);
-  }
-  const isArea = rings.length > 0;
-  const lines = (isArea ? rings : ways)
-    .map(nodeIndexes => getPoints(nodeIndexes, geometry))
-    .filter(points => points.length >= (isArea ? 4 : 2));
+  const {type, lines} = readLines(wayIds, canBeArea, geometry);
   if (lines.length === 0) {
     return null;
   }
   const bounds = getBoundsOfPoints(lines.length > 1 ? lines.flat() : lines[0]);
-  if (!isArea) {
-    return {type: 'line', lines, bounds, position: getMiddlePoint(lines[0])};
-  }
-  lines.forEach(closeRing);
-  const position = getInteriorPoint(lines, bounds);
-  return {type: 'area', lines, bounds, position};
+  const position =
+    type === 'area'
+      ? getInteriorPoint(lines, bounds)
+      : getMiddlePoint(lines[0]);
+  return new WayShape(type, bounds, position, wayIds, geometry);
 }
 
 /** Closes a ring whose first node was clipped from the extract. */

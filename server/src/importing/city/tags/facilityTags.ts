@@ -23,6 +23,24 @@ import {
 
 const FOOTWAY_CLASSES = ['footway', 'path', 'pedestrian', 'corridor'];
 
+/** Every rule below needs one of these keys, or the value `elevator` or `ramp`. */
+const FACILITY_KEYS = new Set([
+  'wheelchair',
+  'toilets:wheelchair',
+  'elevator',
+  'ramp',
+  'ramp:wheelchair',
+  'parking_space',
+  'disabled',
+  'access:disabled',
+  'capacity:disabled',
+  'capacity:wheelchair',
+  'wheelchair:places',
+  'armrest',
+  'tactile_paving',
+  'traffic_signals:sound',
+]);
+
 interface CategoryRule {
   matches(tags: OsmTags): boolean;
   /** Returns whether the element is the facility, not a place or street that has one. */
@@ -122,7 +140,24 @@ export const CATEGORY_RULES: Record<FacilityCategory, CategoryRule> = {
   },
 };
 
+/** Rejects most elements in one pass, which is faster than applying every rule. */
+function hasFacilityTag(tags: OsmTags): boolean {
+  for (const key in tags) {
+    if (
+      FACILITY_KEYS.has(key) ||
+      tags[key] === 'elevator' ||
+      tags[key] === 'ramp'
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
 export function getFacilityCategories(tags: OsmTags): FacilityCategory[] {
+  if (!hasFacilityTag(tags)) {
+    return [];
+  }
   return FACILITY_CATEGORIES.filter(category =>
     CATEGORY_RULES[category].matches(tags),
   );

@@ -10,8 +10,10 @@ const CHECK_DATE_KEYS = [
   'survey_date',
   'last_checked',
 ];
-const FORMER_USE_KEYS = ['disused', 'abandoned', 'was'].flatMap(prefix =>
-  ['shop', 'amenity', 'tourism', 'leisure'].map(key => `${prefix}:${key}`),
+const FORMER_USE_KEYS = new Set(
+  ['disused', 'abandoned', 'was'].flatMap(prefix =>
+    ['shop', 'amenity', 'tourism', 'leisure'].map(key => `${prefix}:${key}`),
+  ),
 );
 const CURRENT_USE_KEYS = [
   'shop',
@@ -54,7 +56,8 @@ export function isOutOfUse(tags: OsmTags): boolean {
         'disused',
         'abandoned',
       ])) ||
-    (FORMER_USE_KEYS.some(hasKey) && !CURRENT_USE_KEYS.some(hasKey))
+    (Object.keys(tags).some(key => FORMER_USE_KEYS.has(key)) &&
+      !CURRENT_USE_KEYS.some(hasKey))
   );
 }
 
