@@ -59,12 +59,13 @@ const LIMITED_ACCESS_FACTOR = 1.5;
 /** Hazards are ranked apart from costs. This only keeps the landmarks from pointing at them. */
 const BARRED_WAY_FACTOR = 20;
 const EASY_SLOPE_PERCENT = 5;
-const MAX_SLOPE_PERCENT = 30;
-const COST_PER_SLOPE_PERCENT = 0.06;
+const MAX_SLOPE_PERCENT = 15;
+/** A slope this far above the easy one doubles the cost. */
+const DOUBLING_SLOPE_EXCESS = 6;
 
 function getSlopeSurcharge(percent: number): number {
   const excess = Math.min(percent, MAX_SLOPE_PERCENT) - EASY_SLOPE_PERCENT;
-  return Math.max(0, excess) * COST_PER_SLOPE_PERCENT;
+  return excess > 0 ? (excess / DOUBLING_SLOPE_EXCESS) ** 2 : 0;
 }
 
 function getSlopeFactor(streets: StreetGraph, edge: number): number {

@@ -15,7 +15,9 @@ export class FacilityStates {
     readonly sites: FacilitySites,
     closedIds: readonly string[] = [],
   ) {
-    this.closedIds = new Set(closedIds);
+    this.closedIds = new Set(
+      closedIds.map(id => sites.facilitiesById.get(id)?.id ?? id),
+    );
   }
 
   isClosed({id, status}: FacilityRecord): boolean {

@@ -1,5 +1,6 @@
 import {isOutOfService} from '@evenway/contract';
 
+import {indexFacilitiesById} from '../../catalogue/facilityId';
 import type {FacilityRecord} from '../../catalogue/records';
 import type {EdgeIndex} from '../graph/EdgeIndex';
 import {findIndexesByOsmId} from '../graph/osmIds';
@@ -8,6 +9,7 @@ import {type Site, SITE_LOCATORS} from './locateSite';
 
 /** The facilities that affect routes, by the edges and nodes that they belong to. */
 export interface FacilitySites {
+  facilitiesById: Map<string, FacilityRecord>;
   facilitiesByEdge: Map<number, FacilityRecord[]>;
   facilitiesByNode: Map<number, FacilityRecord[]>;
   /** The edges whose cost changes if the facility closes. */
@@ -71,6 +73,7 @@ export function findFacilitySites(
   );
   const getElements = createElementLookup(streets, facilities);
   const sites: FacilitySites = {
+    facilitiesById: indexFacilitiesById(allFacilities),
     facilitiesByEdge: new Map(),
     facilitiesByNode: new Map(),
     edgesByFacilityId: new Map(),

@@ -1,29 +1,17 @@
-import {
-  type AccessValue,
-  getBoundsAround,
-  getBoundsOfPoints,
-  getDistanceM,
-  type LatLon,
-  type Route,
-  type RouteRequest,
-  type WheelchairLimits,
-} from '@evenway/contract';
+import type {LatLon, Route, RouteRequest} from '@evenway/contract';
 
-import type {FacilityRecord} from '../../catalogue/records';
-import {
-  createSpatialIndex,
-  type SpatialIndex,
-} from '../../catalogue/spatialIndex';
+import {createRadiusSearch, type RadiusSearch} from '../../catalogue/matches';
+import type {Entrance, FacilityRecord} from '../../catalogue/records';
 import type {RoutingContext} from '../context';
 import {createHazard, type Hazard} from '../costs/hazards';
-import {sortByDistance} from '../graph/EdgeIndex';
-import type {FacilityStates} from './FacilityStates';
+import type {TripRules} from '../costs/tripRules';
 
 /** A position at which a route may end. */
 export interface Target {
   kind: Route['endsAt'];
   position: LatLon;
-  access: AccessValue;
+  /** Whether it is a door that is known to suit a wheelchair. */
+  isAccessible: boolean;
   /** Hazards of the target itself, such as a narrow door. */
   hazards: Hazard[];
   /** The cost of ending here instead of at the best target. */
@@ -33,90 +21,81 @@ export interface Target {
 export const PARKING_RADIUS_M = 300;
 const MAX_TARGET_COUNT = 20;
 
-/** In metres of detour. An accessible door wins unless only a hazard leads to it. */
-const DOOR_PENALTIES: Record<AccessValue, number> = {
-  yes: 0,
-  limited: 2000,
-  unknown: 2000,
-  no: 2000,
-};
+/** Large enough that an accessible door wins unless only a hazard leads to it. */
+const OTHER_DOOR_PENALTY_M = 2000;
 
 export function createTarget(kind: Target['kind'], {lat, lon}: LatLon): Target {
   return {
     kind,
     position: {lat, lon},
-    access: 'unknown',
+    isAccessible: false,
     hazards: [],
     penalty: 0,
   };
 }
 
-function sortByDistanceTo<Item extends LatLon>(point: LatLon, items: Item[]) {
-  return sortByDistance(
-    items.map(item => ({item, distanceM: getDistanceM(point, item)})),
+function createDoor(
+  entrance: Entrance,
+  {facilities, limits}: TripRules,
+): Target {
+  const door = createTarget('entrance', entrance);
+  const facility = facilities.sites.facilitiesById.get(
+    entrance.facilityId ?? '',
   );
+  const widthCm = facility?.attributes.doorWidthCm ?? Infinity;
+  if (facility && facilities.isClosed(facility)) {
+    door.hazards.push(createHazard('closed_entrance', 0, 0));
+  }
+  if (entrance.access === 'no') {
+    door.hazards.push(createHazard('inaccessible_entrance', 0, 0));
+  }
+  if (widthCm < limits.minWidthCm) {
+    door.hazards.push(createHazard('narrow', 0, 0, widthCm));
+  }
+  door.isAccessible = entrance.access === 'yes' && door.hazards.length === 0;
+  door.penalty = door.isAccessible ? 0 : OTHER_DOOR_PENALTY_M;
+  return door;
 }
 
 /** Chooses the doors and the parking at which a trip can end. */
 export class TargetFinder {
-  private readonly findParkingInBounds: SpatialIndex<FacilityRecord>;
-  private readonly entrancesById: Map<string | null, FacilityRecord>;
+  private readonly findParkingAround: RadiusSearch<FacilityRecord>;
 
   constructor(private readonly context: RoutingContext) {
-    const {facilities} = context;
-    this.findParkingInBounds = createSpatialIndex(
-      facilities.filter(({category}) => category === 'accessible_parking'),
-      facility => getBoundsOfPoints([facility]),
-    );
-    this.entrancesById = new Map(
-      facilities
-        .filter(({category}) => category === 'accessible_entrance')
-        .map(facility => [facility.id, facility]),
+    this.findParkingAround = createRadiusSearch(
+      context.facilities.filter(
+        ({category}) => category === 'accessible_parking',
+      ),
     );
   }
 
   /** Returns the accessible parking in service around `destination`, nearest first. */
-  findParking(destination: LatLon, facilities: FacilityStates): Target[] {
-    const parking = this.findParkingInBounds(
-      getBoundsAround(destination, PARKING_RADIUS_M),
-    );
-    return sortByDistanceTo(destination, parking)
-      .filter(
-        ({item, distanceM}) =>
-          distanceM <= PARKING_RADIUS_M && !facilities.isClosed(item),
-      )
+  findParking({destination}: RouteRequest, {facilities}: TripRules): Target[] {
+    return this.findParkingAround(
+      destination,
+      PARKING_RADIUS_M,
+      parking => !facilities.isClosed(parking),
+    )
       .slice(0, MAX_TARGET_COUNT)
-      .map(({item}) => createTarget('parking', item));
+      .map(({record}) => createTarget('parking', record));
   }
 
-  /** Returns the destination's doors, or none if nothing is known about any of them. */
-  findDoors(
+  /** Returns the doors, and the destination itself if nothing is known about any of them. */
+  findWheelchairTargets(
     {destination, destinationId}: RouteRequest,
-    facilities: FacilityStates,
-    limits: WheelchairLimits,
+    rules: TripRules,
   ): Target[] {
     const entrances = this.context.findEntrances(destination, destinationId);
-    if (entrances.every(({access}) => access === 'unknown')) {
-      return [];
-    }
-    const doors = sortByDistanceTo(destination, entrances).map(({item}) => {
-      const facility = this.entrancesById.get(item.facilityId);
-      const widthCm = facility?.attributes.doorWidthCm ?? Infinity;
-      const door = createTarget('entrance', item);
-      if (facility && facilities.isClosed(facility)) {
-        door.hazards.push(createHazard('closed_entrance', 0, 0));
-      }
-      if (item.access === 'no') {
-        door.hazards.push(createHazard('inaccessible_entrance', 0, 0));
-      }
-      if (widthCm < limits.minWidthCm) {
-        door.hazards.push(createHazard('narrow', 0, 0, widthCm));
-      }
-      const access = door.hazards.length > 0 ? 'no' : item.access;
-      return {...door, access, penalty: DOOR_PENALTIES[access]};
-    });
-    return doors
-      .sort((first, second) => first.penalty - second.penalty)
+    const doors = entrances
+      .map(entrance => createDoor(entrance, rules))
+      .sort(
+        (first, second) =>
+          first.penalty - second.penalty ||
+          first.hazards.length - second.hazards.length,
+      )
       .slice(0, MAX_TARGET_COUNT);
+    return entrances.every(({access}) => access === 'unknown')
+      ? [createTarget('destination', destination), ...doors]
+      : doors;
   }
 }

@@ -17,7 +17,11 @@ import {
   type TurnRestriction,
 } from '../tags/turnRestriction';
 import {readStatedKerbCm} from '../tags/values';
-import {readWayAttributes, type WayAttributes} from '../tags/wayAttributes';
+import {
+  canBeArea,
+  readWayAttributes,
+  type WayAttributes,
+} from '../tags/wayAttributes';
 import {InternTable} from './InternTable';
 
 /** A routable way, or a multipolygon, whose `osmId` is negated. */
@@ -106,8 +110,4 @@ export class ElementCollector implements OsmHandler {
       nameIndex: name ? this.names.intern(name) : -1,
     };
   }
-}
-
-function canBeArea({kind}: WayAttributes): boolean {
-  return kind === 'square' || kind === 'platform' || kind === 'lift';
 }

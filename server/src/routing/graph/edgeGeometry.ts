@@ -21,8 +21,8 @@ const METRES_PER_LAT_UNIT = METRES_PER_DEGREE_LAT / UNITS_PER_DEGREE;
 /** A bearing is taken over this distance, so that a kink in the drawing does not decide it. */
 const BEARING_BASELINE_M = 12;
 
-/** A projection this close to a node is moved onto the node. */
-const NODE_TOLERANCE_M = 0.1;
+/** A position this close to a point of an edge is moved onto that point. */
+const VERTEX_TOLERANCE_M = 0.1;
 
 /** The position on an edge that is nearest some point. */
 export interface Projection extends LatLon {
@@ -93,8 +93,10 @@ export function locateOnArc(
   const lonScale = getMetresPerLonUnit(streets, edge);
   for (let index = firstIndex; index < lastIndex; index++) {
     const segmentM = getSegmentLengthM(streets, index, lonScale);
-    if (remainingM < segmentM) {
-      return index + remainingM / segmentM;
+    if (remainingM < segmentM - VERTEX_TOLERANCE_M) {
+      return remainingM < VERTEX_TOLERANCE_M
+        ? index
+        : index + remainingM / segmentM;
     }
     remainingM -= segmentM;
   }
@@ -182,10 +184,10 @@ export function projectOntoEdge(
 }
 
 function clampToNodes(offsetM: number, lengthM: number): number {
-  if (offsetM < NODE_TOLERANCE_M) {
+  if (offsetM < VERTEX_TOLERANCE_M) {
     return 0;
   }
-  return lengthM - offsetM < NODE_TOLERANCE_M ? lengthM : offsetM;
+  return lengthM - offsetM < VERTEX_TOLERANCE_M ? lengthM : offsetM;
 }
 
 /** Returns the node that `projection` lies on, or null inside an edge. */

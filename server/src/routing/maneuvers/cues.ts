@@ -54,6 +54,18 @@ function findNamingLeg({streets}: TripRules, legs: Leg[], index: number): Leg {
   return first;
 }
 
+/** Returns the index of the first leg that ends more than a sidestep beyond the start of leg `startIndex`. */
+function skipJog(legs: Leg[], startIndex: number): number {
+  let index = startIndex;
+  while (
+    index < legs.length - 1 &&
+    getRunLengthM(legs, startIndex, index + 1) <= MAX_JOG_M
+  ) {
+    index++;
+  }
+  return index;
+}
+
 /** Turns the legs and features of a route into cues, from the departure to the last turn. */
 class CueBuilder {
   readonly cues: Cue[] = [];
@@ -70,10 +82,7 @@ class CueBuilder {
 
   build(features: Feature[]): Cue[] {
     const {legs} = this;
-    const departureIndex = Math.max(
-      0,
-      legs.findIndex(leg => leg.startM + leg.lengthM > MAX_JOG_M),
-    );
+    const departureIndex = skipJog(legs, 0);
     this.addCue(0, [], null, departureIndex);
     let featureIndex = 0;
     let lastSilentIndex = departureIndex;
@@ -90,10 +99,14 @@ class CueBuilder {
         features[featureIndex].legIndex === index
       ) {
         const feature = features[featureIndex++];
-        this.addFeature(feature);
+        const exitIndex =
+          feature.type === 'lift'
+            ? skipJog(legs, feature.endLegIndex)
+            : feature.endLegIndex;
+        this.addFeature(feature, exitIndex);
         // The instruction for a lift or a roundabout also says how to leave it.
         if (feature.type === 'lift' || feature.type === 'roundabout') {
-          lastSilentIndex = feature.endLegIndex;
+          lastSilentIndex = exitIndex;
         }
       }
       if (this.rules.traveller === 'visually_impaired') {
@@ -129,6 +142,7 @@ class CueBuilder {
     const {legIndex, turns} = this.lastCue;
     const gapM = this.getTurnGapM(index);
     if (turns.length > 1 || gapM > MAX_TURN_GAPS_M[getTransport(traveller)]) {
+      this.dropOvertakenName(index);
       this.addCue(index, [turn], null);
       return;
     }
@@ -150,13 +164,27 @@ class CueBuilder {
     }
   }
 
-  private addFeature(feature: Feature): void {
+  /** A crossing or a climb does not name the way beyond it if a turn at `index` follows at once. */
+  private dropOvertakenName(index: number): void {
+    const cue = this.lastCue;
+    const {feature} = cue;
+    if (
+      feature &&
+      feature.type !== 'lift' &&
+      feature.type !== 'roundabout' &&
+      feature.endLegIndex >= index
+    ) {
+      cue.onto = this.legs[feature.legIndex];
+    }
+  }
+
+  private addFeature(feature: Feature, exitIndex: number): void {
     const {legIndex, turns} = this.lastCue;
     if (this.getTurnGapM(feature.legIndex) <= MAX_JOG_M) {
       this.cues.pop();
-      this.addCue(legIndex, turns, feature, feature.endLegIndex);
+      this.addCue(legIndex, turns, feature, exitIndex);
     } else {
-      this.addCue(feature.legIndex, [], feature, feature.endLegIndex);
+      this.addCue(feature.legIndex, [], feature, exitIndex);
     }
   }
 

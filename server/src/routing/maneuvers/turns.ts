@@ -8,7 +8,7 @@ import {
   getArcWay,
   reverseArc,
 } from '../graph/streetGraph';
-import {isRoad} from '../tags/wayAttributes';
+import {canBeArea, isRoad} from '../tags/wayAttributes';
 import {getBranches} from './crossings';
 import type {Leg} from './routeLine';
 
@@ -86,7 +86,11 @@ export function findTurn(
   if (size >= MIN_TURN_ANGLE) {
     return classifyTurn(angle);
   }
-  if (keepsName && getArcName(streets, rival) !== leg.name) {
+  // The lines across an open area are not ways that a traveller can see.
+  if (
+    canBeArea(leg.way) ||
+    (keepsName && getArcName(streets, rival) !== leg.name)
+  ) {
     return null;
   }
   return angle < getArcTurnAngle(streets, previous.arc, rival)

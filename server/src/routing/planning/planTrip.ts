@@ -115,13 +115,9 @@ function planToDestination(
   targetFinder: TargetFinder,
 ): Plan[] {
   const {request, rules} = trip;
-  const doors =
-    rules.traveller === 'wheelchair'
-      ? targetFinder.findDoors(request, rules.facilities, rules.limits)
-      : [];
   const targets =
-    doors.length > 0
-      ? doors
+    rules.traveller === 'wheelchair'
+      ? targetFinder.findWheelchairTargets(request, rules)
       : [createTarget('destination', request.destination)];
   const destinations = snapTargets(trip, targets);
   if (destinations.length === 0) {
@@ -143,7 +139,7 @@ export function planTrip(trip: Trip, targetFinder: TargetFinder): Plan[] {
   }
   const parking =
     rules.traveller === 'driving'
-      ? targetFinder.findParking(request.destination, rules.facilities)
+      ? targetFinder.findParking(request, rules)
       : [];
   const plans = planToParking(trip, origins, parking);
   return plans.length > 0

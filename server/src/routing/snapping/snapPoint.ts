@@ -1,6 +1,6 @@
 import {getBearing, getTurnAngle, type LatLon} from '@evenway/contract';
 
-import {getTransport, type Traveller} from '../costs/tripRules';
+import type {Traveller} from '../costs/tripRules';
 import {
   getBearingOnArc,
   getProjectedNode,
@@ -26,7 +26,9 @@ export interface SnapQuery {
 
 interface Candidate {
   projection: Projection;
-  /** The distance plus penalties for ways that the point is unlikely to be on. */
+  /** For a way that the point is unlikely to be on. */
+  penaltyM: number;
+  /** The distance plus the penalty. */
   scoreM: number;
 }
 
@@ -101,12 +103,10 @@ function findCandidates(
   for (const radiusM of SEARCH_RADII_M) {
     candidates = edgeIndex
       .findWithin(query.position, radiusM, acceptEdge)
-      .map(projection => ({
-        projection,
-        scoreM:
-          projection.distanceM +
-          getPenaltyM(edgeIndex.streets, projection, query),
-      }))
+      .map(projection => {
+        const penaltyM = getPenaltyM(edgeIndex.streets, projection, query);
+        return {projection, penaltyM, scoreM: projection.distanceM + penaltyM};
+      })
       .sort((first, second) => first.scoreM - second.scoreM);
     if (candidates.length > 0 && getMaxScoreM(candidates[0]) <= radiusM) {
       break;
@@ -153,14 +153,16 @@ export function snapPoint(
     ? 0
     : getMaxScoreM(best);
   const snaps = [best.projection];
-  for (const {projection, scoreM} of candidates.slice(1)) {
+  for (const {projection, penaltyM, scoreM} of candidates.slice(1)) {
     const node = getProjectedNode(streets, projection);
-    if (
-      (node !== null &&
-        snaps.some(snap => getProjectedNode(streets, snap) === node)) ||
-      (scoreM < maxScoreM &&
-        !snaps.some(snap => isOnSameSide(query.position, snap, projection)))
-    ) {
+    const sharesNode =
+      node !== null &&
+      snaps.some(snap => getProjectedNode(streets, snap) === node);
+    const isRival =
+      scoreM < maxScoreM &&
+      penaltyM <= best.penaltyM &&
+      !snaps.some(snap => isOnSameSide(query.position, snap, projection));
+    if (sharesNode || isRival) {
       snaps.push(projection);
     }
   }

@@ -249,6 +249,10 @@ export function isRoad(way: WayAttributes): boolean {
   return way.roadClass !== null;
 }
 
+export function canBeArea({kind}: WayAttributes): boolean {
+  return kind === 'square' || kind === 'platform' || kind === 'lift';
+}
+
 export function isStairway(way: WayAttributes): boolean {
   return way.kind === 'steps' || way.kind === 'escalator';
 }

@@ -77,10 +77,18 @@ function createWarnings(
   if (rules.traveller === 'driving') {
     return [];
   }
+  const stretches = findStretches(rules, legs);
+  // A door on the path has been reported already, as the last node.
+  const isDoorReported = stretches.some(
+    ({startM}) => startM === end.distanceAlongM,
+  );
+  const doorHazards = plan.target.hazards.filter(
+    ({kind}) => !isDoorReported || kind === 'closed_entrance',
+  );
   return [
     ...getEndStretches(start, plan.isOriginDetached, []),
-    ...findStretches(rules, legs),
-    ...getEndStretches(end, plan.isTargetDetached, plan.target.hazards),
+    ...stretches,
+    ...getEndStretches(end, plan.isTargetDetached, doorHazards),
   ].map(stretch => createWarning(phrasebook, stretch));
 }
 

@@ -82,11 +82,10 @@ function describeWayAhead(
     return phrasebook.describeContinuation(way);
   }
   const isSameWay = way === getWayLabel(narration, previous.onto);
-  return phrasebook.describeTurns(
-    turns,
-    isSameWay && !onto.name ? null : way,
-    isSameWay,
-  );
+  const isWorthNaming =
+    onto.name !== null ||
+    !(isSameWay || (isRoad(onto.way) && isRoad(previous.onto.way)));
+  return phrasebook.describeTurns(turns, isWorthNaming ? way : null, isSameWay);
 }
 
 /** Puts `action` between the turn that leads to it and the new street that follows it. */
@@ -134,20 +133,18 @@ function describeActions(
           onto.name?.[language] ?? null,
         ),
       ];
-    case 'lift': {
-      const exit = legs.at(feature.endLegIndex);
+    case 'lift':
       return [
         turns.length > 0 ? phrasebook.describeTurns(turns, null, false) : null,
         phrasebook.describeLift(feature.level),
-        exit
+        feature.endLegIndex < legs.length
           ? describeHeading(
               narration,
               onto,
-              rules.streets.arcBearings[exit.arc],
+              rules.streets.arcBearings[onto.arc],
             )
           : null,
       ].filter(clause => clause !== null);
-    }
     case 'crossing': {
       const action = phrasebook.describeCrossing(
         feature,
@@ -239,12 +236,11 @@ function getTargetDirection(
 
 export function getArrivalInstruction(
   {phrasebook}: Narration,
-  {kind, access, position}: Target,
+  {kind, isAccessible, position}: Target,
   end: LatLon,
   bearing: number,
 ): string {
-  const noun =
-    kind === 'entrance' && access === 'yes' ? 'accessible_entrance' : kind;
+  const noun = isAccessible ? 'accessible_entrance' : kind;
   return phrasebook.joinActions([
     phrasebook.describeArrival(
       noun,

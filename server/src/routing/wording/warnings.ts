@@ -84,8 +84,8 @@ export function findStretches(rules: TripRules, legs: Leg[]): Stretch[] {
       ) {
         addStretch(stretches, {
           ...hazard,
-          startM: startM + hazard.startM - span.startM,
-          endM: startM + hazard.endM - span.startM,
+          startM: startM + (hazard.startM - span.startM),
+          endM: startM + (hazard.endM - span.startM),
           position: getPositionOnArc(rules.streets, span.arc, hazard.startM),
         });
       }
