@@ -44,12 +44,16 @@ describeOn(['android'], () => {
     return service;
   }
 
+  function emitProviderError() {
+    const [, onError] = Geolocation.watchPosition.mock.lastCall;
+    onError({code: 2, message: 'No location provider available.'});
+  }
+
   async function startServiceWithProviderDisabled() {
     setStatuses({checked: ['granted', 'granted']});
     const service = await startService();
     service.location.watchPosition(jest.fn(), {inBackground: false});
-    const [, onError] = Geolocation.watchPosition.mock.lastCall;
-    onError({code: 2, message: 'No location provider available.'});
+    emitProviderError();
     return service;
   }
 
@@ -115,10 +119,20 @@ describeOn(['android'], () => {
     );
   });
 
-  test('registers the failed watch again in the foreground', async () => {
-    await startServiceWithProviderDisabled();
+  test('recovers in the foreground once location is switched on', async () => {
+    const {history} = await startServiceWithProviderDisabled();
     await setAppState('active');
+    await advanceTime(1000);
     expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+    expect(history).toEqual(['granted', 'unavailable', 'granted']);
+  });
+
+  test('stays unavailable in the foreground if location is still off', async () => {
+    const {history} = await startServiceWithProviderDisabled();
+    await setAppState('active');
+    emitProviderError();
+    await advanceTime(1000);
+    expect(history).toEqual(['granted', 'unavailable']);
   });
 });
 

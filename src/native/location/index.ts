@@ -7,6 +7,8 @@ import {watchForeground} from '../watchForeground';
 import {getPlatformPermissions} from './permissions';
 import {createSharedWatch} from './sharedWatch';
 
+const PROVIDER_PROBE_MS = 1000;
+
 export function createLocationService(): LocationService {
   const {checkPermission, showPrompt} = getPlatformPermissions();
   const listeners = new Set<(permission: LocationPermission) => void>();
@@ -21,18 +23,31 @@ export function createLocationService(): LocationService {
   });
 
   function publishPermission(nextPermission: LocationPermission) {
+    sharedWatch.setPermission(nextPermission);
     if (nextPermission !== permission) {
       permission = nextPermission;
-      sharedWatch.setPermission(nextPermission);
       listeners.forEach(listener => listener(nextPermission));
     }
     return nextPermission;
   }
 
-  async function refreshPermission() {
-    const status = await checkPermission();
-    // Only a new watch can tell whether the provider is still disabled.
+  /** Only a new watch reveals, by failing, that the provider is still disabled. */
+  async function probeProvider(status: LocationPermission) {
     isProviderDisabled = false;
+    sharedWatch.setPermission(status);
+    const unsubscribe = sharedWatch.watchPosition(() => {}, {
+      inBackground: false,
+    });
+    await new Promise<void>(resolve => setTimeout(resolve, PROVIDER_PROBE_MS));
+    unsubscribe();
+    return isProviderDisabled ? 'unavailable' : status;
+  }
+
+  async function refreshPermission() {
+    let status = await checkPermission();
+    if (isProviderDisabled) {
+      status = await probeProvider(status);
+    }
     return publishPermission(
       status === 'denied' && isPromptBlocked ? 'blocked' : status,
     );
