@@ -4,13 +4,13 @@ import {SvgXml} from 'react-native-svg';
 
 import {MARKER_ARTWORK} from '@/constant/markerImages';
 import type {MapMarker, MapViewport, MapViewProps} from '@/services/map';
-
-import PlainMapLines from './PlainMapLines';
 import {
   createPlainProjection,
   type PlainProjection,
   type Size,
-} from './plainProjection';
+} from '@/utils/plainProjection';
+
+import PlainMapLines from './PlainMapLines';
 
 const MARKER_HIT_RADIUS_PX = 24;
 

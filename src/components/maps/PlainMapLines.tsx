@@ -4,8 +4,7 @@ import Svg, {Circle, Polyline} from 'react-native-svg';
 
 import {getOverlayStyle} from '@/constant/mapStyle';
 import type {MapViewProps} from '@/services/map';
-
-import type {PlainProjection} from './plainProjection';
+import type {PlainProjection} from '@/utils/plainProjection';
 
 interface PlainMapLinesProps extends Pick<
   MapViewProps,

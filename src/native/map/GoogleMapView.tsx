@@ -6,8 +6,8 @@ import MapView, {
   type MarkerPressEvent,
 } from 'react-native-maps';
 
-import type {Size} from '@/components/maps/plainProjection';
 import type {MapViewProps} from '@/services/map';
+import type {Size} from '@/utils/plainProjection';
 
 import {hasMapsApiKey} from '../config';
 import {fromMapCoordinate} from './datum';

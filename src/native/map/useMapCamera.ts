@@ -3,12 +3,9 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import type MapView from 'react-native-maps';
 import type {Camera, Details, Region} from 'react-native-maps';
 
-import {
-  createPlainProjection,
-  type Size,
-} from '@/components/maps/plainProjection';
 import {CAMERA_ANIMATION_MS} from '@/constant/mapStyle';
 import type {MapCamera, MapViewProps} from '@/services/map';
+import {createPlainProjection, type Size} from '@/utils/plainProjection';
 
 import {fromMapCoordinate, toMapCoordinate} from './datum';
 
