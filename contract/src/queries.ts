@@ -11,7 +11,10 @@ const MAX_LIST_LENGTH = 20;
 
 /** Parses a query-string value as a number. A blank value is an error, not zero. */
 function createNumberParameter(schema: z.ZodNumber) {
-  return z.string().trim().min(1).transform(Number).pipe(schema);
+  return z
+    .string()
+    .transform(text => Number(text.trim() || NaN))
+    .pipe(schema);
 }
 
 /** Parses a comma-separated query-string value. */

@@ -1,3 +1,4 @@
+import {MAX_ID_LENGTH} from '@evenway/contract';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import fastifyStatic from '@fastify/static';
@@ -23,6 +24,8 @@ import {compileValidator} from './validation';
 const REQUEST_TIMEOUT_MS = 30_000;
 /** A smaller reply fits in one TCP segment uncompressed. */
 const COMPRESSION_THRESHOLD_BYTES = 1400;
+/** Up to this size, compressing takes about as long as setting up a stream. */
+const SYNC_COMPRESSION_LIMIT_BYTES = 256 * 1024;
 
 async function registerPlugins(app: FastifyInstance, config: Config) {
   if (config.rateLimitPerMinute > 0) {
@@ -34,6 +37,7 @@ async function registerPlugins(app: FastifyInstance, config: Config) {
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    syncThreshold: SYNC_COMPRESSION_LIMIT_BYTES,
     threshold: COMPRESSION_THRESHOLD_BYTES,
     zlibOptions: {level: zlibConstants.Z_BEST_SPEED},
   });
@@ -56,6 +60,7 @@ export async function buildApp(
     frameworkErrors: handleError,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
+    routerOptions: {maxParamLength: MAX_ID_LENGTH},
     trustProxy: config.trustProxy.length > 0 && config.trustProxy,
   });
   app.removeContentTypeParser('text/plain');

@@ -13,6 +13,8 @@ function getReplyForStatus(statusCode = 500): ErrorReply {
       return ERROR_REPLIES.path_not_found;
     case 413:
       return ERROR_REPLIES.body_too_large;
+    case 414:
+      return ERROR_REPLIES.id_too_long;
     case 415:
       return ERROR_REPLIES.unsupported_content_type;
     case 429:

@@ -1,3 +1,5 @@
+import {MAX_ID_LENGTH} from '@evenway/contract';
+
 import type {LocalizedText} from '../catalogue/records';
 
 export const MAX_BODY_KIB = 32;
@@ -17,6 +19,11 @@ export const ERROR_REPLIES = {
     statusCode: 400,
     zh: '参数 lat 和 lon 必须同时提供。',
     en: 'The parameters lat and lon must be given together.',
+  },
+  id_too_long: {
+    statusCode: 400,
+    zh: `参数 id 超过 ${MAX_ID_LENGTH} 个字符。`,
+    en: `The parameter id is longer than ${MAX_ID_LENGTH} characters.`,
   },
   path_not_found: {
     statusCode: 404,

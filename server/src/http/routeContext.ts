@@ -11,8 +11,8 @@ export interface RouteContext {
   /** Throws a 503 `HttpError` while no city is loaded. */
   requireSnapshot(): Snapshot;
   isDatabaseAvailable(): boolean;
-  /** Returns the URL to which a path in `MEDIA_DIR` is appended. */
-  getMediaBaseUrl(request: FastifyRequest): string;
+  /** `mediaPath` is relative to `MEDIA_DIR`. */
+  getMediaUrl(request: FastifyRequest, mediaPath: string): string;
 }
 
 export function createRouteContext(
@@ -32,8 +32,9 @@ export function createRouteContext(
       }
       return snapshot;
     },
-    getMediaBaseUrl({protocol, host}) {
-      return (publicUrl ?? `${protocol}://${host}`) + MEDIA_URL_PREFIX;
+    getMediaUrl({protocol, host}, mediaPath) {
+      const baseUrl = publicUrl ?? `${protocol}://${host}`;
+      return baseUrl + MEDIA_URL_PREFIX + mediaPath;
     },
   };
 }

@@ -20,7 +20,7 @@ export const compileValidator: FastifySchemaCompiler<z.ZodType> =
       error: new HttpError({
         statusCode: 400,
         zh: `参数 ${parameter} 有误（${chineseResult.error?.issues[0].message}）。`,
-        en: `The parameter ${parameter} is not valid (${issue.message}).`,
+        en: `Check the parameter ${parameter}. ${issue.message}.`,
       }),
     };
   };

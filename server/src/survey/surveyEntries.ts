@@ -4,6 +4,7 @@ import type {
   FacilityStatus,
 } from '@evenway/contract';
 
+import {indexFacilitiesById} from '../catalogue/facilityId';
 import {FACILITY_LABELS} from '../catalogue/facilityLabels';
 import type {FacilityRecord, LocalizedText} from '../catalogue/records';
 import type {Database} from '../db';
@@ -80,12 +81,20 @@ export function applySurveyEntries(
   mapFacilities: readonly FacilityRecord[],
   entries: readonly SurveyEntry[],
 ): FacilityRecord[] {
+  const mapFacilitiesById = indexFacilitiesById(mapFacilities);
   const facilitiesById = new Map(
     mapFacilities.map(facility => [facility.id, facility]),
   );
-  for (const {id, fields, fallback} of entries) {
-    const facility = facilitiesById.get(id) ?? fallback;
-    facilitiesById.set(id, applySurveyFields(facility, fields));
+  // A re-import may merge a surveyed facility into another. Later surveys are
+  // stored under the merged facility's own id, so that entry applies last.
+  const orderedEntries = [
+    ...entries.filter(entry => !facilitiesById.has(entry.id)),
+    ...entries.filter(entry => facilitiesById.has(entry.id)),
+  ];
+  for (const entry of orderedEntries) {
+    const id = mapFacilitiesById.get(entry.id)?.id ?? entry.id;
+    const facility = facilitiesById.get(id) ?? entry.fallback;
+    facilitiesById.set(id, applySurveyFields(facility, entry.fields));
   }
   return [...facilitiesById.values()];
 }

@@ -2,6 +2,7 @@ import {
   facilitiesQuerySchema,
   type Facility,
   facilitySchema,
+  type Language,
 } from '@evenway/contract';
 import type {FastifyRequest} from 'fastify';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
@@ -9,13 +10,18 @@ import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import type {FacilityRecord} from '../../catalogue/records';
 import {ERROR_REPLIES, HttpError} from '../httpError';
 import {getLanguage} from '../language';
+import {createListSerializer, JSON_CONTENT_TYPE} from '../listSerializer';
 import type {RouteContext} from '../routeContext';
-import {createResponseSchemas, idParamsSchema} from './schemas';
+import {
+  createListResponseSchemas,
+  createResponseSchemas,
+  idParamsSchema,
+} from './schemas';
 
 const FACILITIES_SCHEMA = {
   summary: 'List facilities within a radius, or search them',
   querystring: facilitiesQuerySchema,
-  response: createResponseSchemas(facilitySchema.array()),
+  response: createListResponseSchemas(facilitySchema),
 };
 
 const FACILITY_SCHEMA = {
@@ -24,31 +30,41 @@ const FACILITY_SCHEMA = {
   response: createResponseSchemas(facilitySchema),
 };
 
+function localizeFacility(
+  record: FacilityRecord,
+  language: Language,
+): Omit<Facility, 'photos'> {
+  return {
+    id: record.id,
+    category: record.category,
+    name: record.name[language],
+    lat: record.lat,
+    lon: record.lon,
+    address: record.address[language],
+    attributes: record.attributes,
+    status: record.status,
+    lastVerified: record.lastVerified,
+    source: 'catalogue',
+  };
+}
+
+const serializeFacilities = createListSerializer(localizeFacility, 'photos');
+
 export const facilityRoutes: FastifyPluginAsyncZod<RouteContext> = async (
   app,
-  {requireSnapshot, getMediaBaseUrl},
+  {requireSnapshot, getMediaUrl},
 ) => {
-  function createLocalizer(request: FastifyRequest) {
-    const language = getLanguage(request);
-    const mediaBaseUrl = getMediaBaseUrl(request);
-    return (record: FacilityRecord): Facility => ({
-      id: record.id,
-      category: record.category,
-      name: record.name[language],
-      lat: record.lat,
-      lon: record.lon,
-      address: record.address[language],
-      attributes: record.attributes,
-      status: record.status,
-      photos: record.photoPaths.map(photoPath => mediaBaseUrl + photoPath),
-      lastVerified: record.lastVerified,
-      source: 'catalogue',
-    });
+  function getPhotoUrls(request: FastifyRequest, record: FacilityRecord) {
+    return record.photoPaths.map(photoPath => getMediaUrl(request, photoPath));
   }
 
-  app.get('/facilities', {schema: FACILITIES_SCHEMA}, request => {
+  app.get('/facilities', {schema: FACILITIES_SCHEMA}, (request, reply) => {
     const records = requireSnapshot().catalogue.findFacilities(request.query);
-    return records.map(createLocalizer(request));
+    const json = serializeFacilities(
+      records.map(record => [record, getPhotoUrls(request, record)]),
+      getLanguage(request),
+    );
+    reply.type(JSON_CONTENT_TYPE).send(json);
   });
 
   app.get('/facilities/:id', {schema: FACILITY_SCHEMA}, request => {
@@ -56,7 +72,9 @@ export const facilityRoutes: FastifyPluginAsyncZod<RouteContext> = async (
     if (!record) {
       throw new HttpError(ERROR_REPLIES.facility_not_found);
     }
-    const localizeFacility = createLocalizer(request);
-    return localizeFacility(record);
+    return {
+      ...localizeFacility(record, getLanguage(request)),
+      photos: getPhotoUrls(request, record),
+    };
   });
 };

@@ -7,7 +7,7 @@ import {createResponseSchemas} from './schemas';
 
 export const panoramaRoutes: FastifyPluginAsyncZod<RouteContext> = async (
   app,
-  {requireSnapshot, getMediaBaseUrl},
+  {requireSnapshot, getMediaUrl},
 ) => {
   app.get(
     '/panorama',
@@ -24,7 +24,7 @@ export const panoramaRoutes: FastifyPluginAsyncZod<RouteContext> = async (
         throw new HttpError(ERROR_REPLIES.panorama_not_found);
       }
       const {image_path: imagePath, ...panorama} = row;
-      return {imageUrl: getMediaBaseUrl(request) + imagePath, ...panorama};
+      return {imageUrl: getMediaUrl(request, imagePath), ...panorama};
     },
   );
 };

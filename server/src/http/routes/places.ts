@@ -8,19 +8,26 @@ import {
   positionQuerySchema,
   searchQuerySchema,
 } from '@evenway/contract';
+import type {FastifyReply} from 'fastify';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 
 import type {PlaceMatch} from '../../catalogue';
+import type {PlaceRecord} from '../../catalogue/records';
 import type {Snapshot} from '../../snapshot/loadSnapshot';
 import {ERROR_REPLIES, HttpError} from '../httpError';
 import {getLanguage} from '../language';
+import {createListSerializer, JSON_CONTENT_TYPE} from '../listSerializer';
 import type {RouteContext} from '../routeContext';
-import {createResponseSchemas, idParamsSchema} from './schemas';
+import {
+  createListResponseSchemas,
+  createResponseSchemas,
+  idParamsSchema,
+} from './schemas';
 
 function localizePlace(
-  {record, distanceM}: PlaceMatch,
+  record: PlaceRecord,
   language: Language,
-): Place {
+): Omit<Place, 'distanceM'> {
   return {
     id: record.id,
     name: record.name[language],
@@ -29,9 +36,22 @@ function localizePlace(
     address: record.address[language],
     serviceType: record.serviceType,
     access: record.access,
-    distanceM: Math.round(distanceM * 100) / 100,
     lastVerified: record.lastVerified,
   };
+}
+
+function roundToCentimetres(distanceM: number): number {
+  return Math.round(distanceM * 100) / 100;
+}
+
+const serializePlaces = createListSerializer(localizePlace, 'distanceM');
+
+function sendMatches(reply: FastifyReply, matches: PlaceMatch[]): void {
+  const json = serializePlaces(
+    matches.map(match => [match.record, roundToCentimetres(match.distanceM)]),
+    getLanguage(reply.request),
+  );
+  reply.type(JSON_CONTENT_TYPE).send(json);
 }
 
 /** Returns the position in the query, or the city centre if it has none. */
@@ -48,13 +68,13 @@ function getAnchor({lat, lon}: Partial<LatLon>, snapshot: Snapshot): LatLon {
 const SEARCH_SCHEMA = {
   summary: 'Search places by name or address',
   querystring: searchQuerySchema,
-  response: createResponseSchemas(placeSchema.array()),
+  response: createListResponseSchemas(placeSchema),
 };
 
 const NEARBY_SCHEMA = {
   summary: 'List service places within a radius',
   querystring: nearbyQuerySchema,
-  response: createResponseSchemas(placeSchema.array()),
+  response: createListResponseSchemas(placeSchema),
 };
 
 const PLACE_SCHEMA = {
@@ -68,20 +88,14 @@ export const placeRoutes: FastifyPluginAsyncZod<RouteContext> = async (
   app,
   {requireSnapshot},
 ) => {
-  app.get('/search', {schema: SEARCH_SCHEMA}, request => {
+  app.get('/search', {schema: SEARCH_SCHEMA}, ({query}, reply) => {
     const snapshot = requireSnapshot();
-    const language = getLanguage(request);
-    return snapshot.catalogue
-      .searchPlaces(request.query.q, getAnchor(request.query, snapshot))
-      .map(match => localizePlace(match, language));
+    const anchor = getAnchor(query, snapshot);
+    sendMatches(reply, snapshot.catalogue.searchPlaces(query.q, anchor));
   });
 
-  app.get('/nearby', {schema: NEARBY_SCHEMA}, request => {
-    const {catalogue} = requireSnapshot();
-    const language = getLanguage(request);
-    return catalogue
-      .findNearbyPlaces(request.query)
-      .map(match => localizePlace(match, language));
+  app.get('/nearby', {schema: NEARBY_SCHEMA}, ({query}, reply) => {
+    sendMatches(reply, requireSnapshot().catalogue.findNearbyPlaces(query));
   });
 
   app.get('/places/:id', {schema: PLACE_SCHEMA}, request => {
@@ -91,6 +105,9 @@ export const placeRoutes: FastifyPluginAsyncZod<RouteContext> = async (
       throw new HttpError(ERROR_REPLIES.place_not_found);
     }
     const distanceM = getDistanceM(getAnchor(request.query, snapshot), record);
-    return localizePlace({record, distanceM}, getLanguage(request));
+    return {
+      ...localizePlace(record, getLanguage(request)),
+      distanceM: roundToCentimetres(distanceM),
+    };
   });
 };

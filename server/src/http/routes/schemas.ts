@@ -12,3 +12,8 @@ export function createResponseSchemas<Schema extends z.ZodType>(
     '5xx': errorResponseSchema,
   };
 }
+
+/** The handler's payload is untyped, since it sends a list already serialised. */
+export function createListResponseSchemas(itemSchema: z.ZodType) {
+  return createResponseSchemas<z.ZodType>(itemSchema.array());
+}

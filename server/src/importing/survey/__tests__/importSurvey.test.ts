@@ -173,6 +173,19 @@ describe('a city re-import', () => {
     });
   });
 
+  test('follows a facility that the map merges into another', async () => {
+    await city.importSurveyText('id,status\nn11-accessible_toilet,closed');
+
+    await importEditedCity(xml =>
+      xml.replace(
+        /<node id="11".*?<\/node>/s,
+        node => node.replace('"11"', '"9"') + node,
+      ),
+    );
+
+    expect((await getFacility('n9-accessible_toilet')).status).toBe('closed');
+  });
+
   test('keeps a surveyed facility that the map no longer has', async () => {
     await city.importSurveyText(LIFT_REPAIR);
 
