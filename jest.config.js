@@ -14,6 +14,8 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  // These import the server's router, so Vitest runs them.
+  testPathIgnorePatterns: ['<rootDir>/test/guidance'],
   testTimeout: 60_000,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
