@@ -80,20 +80,18 @@ function findStations(
     : findMatches(createNameQuery(name), MAX_RESULT_COUNT);
 }
 
-/** Returns the places that `input` names, nearest to `anchor` first. */
-export function searchPlaces(
+function findPlaces(
   index: TextIndex<PlaceRecord>,
-  input: string,
+  text: string,
   anchor: LatLon,
 ): Match<PlaceRecord>[] {
-  const text = normalizeText(input);
   if (text === '') {
     return [];
   }
   const matches = findDirectMatches(index, text, anchor);
-  const baseName = KIND_BY_KEYWORD.has(text) ? text : removeStationSuffix(text);
-  if (baseName !== text) {
-    matches.push(...findStations(index, baseName, anchor));
+  const stationName = removeStationSuffix(text);
+  if (stationName !== text && !KIND_BY_KEYWORD.has(text)) {
+    matches.push(...findStations(index, stationName, anchor));
   }
   if (matches.length > 0) {
     return mergeMatches(matches);
@@ -104,7 +102,23 @@ export function searchPlaces(
       return fallbackMatches;
     }
   }
-  // An unmapped house number still finds its street.
-  const shorterText = normalizeText(baseName.replace(HOUSE_NUMBER, ''));
-  return shorterText === text ? [] : searchPlaces(index, shorterText, anchor);
+  return [];
+}
+
+/** Returns the places that `input` names, nearest to `anchor` first. */
+export function searchPlaces(
+  index: TextIndex<PlaceRecord>,
+  input: string,
+  anchor: LatLon,
+): Match<PlaceRecord>[] {
+  const text = normalizeText(input);
+  const matches = findPlaces(index, text, anchor);
+  if (matches.length > 0) {
+    return matches;
+  }
+  // An unmapped house number still finds its street, and a missing station its namesake.
+  const shorterText = normalizeText(
+    removeStationSuffix(text).replace(HOUSE_NUMBER, ''),
+  );
+  return shorterText === text ? [] : findPlaces(index, shorterText, anchor);
 }

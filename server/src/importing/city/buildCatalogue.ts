@@ -79,10 +79,13 @@ export function buildCatalogue(
     facilities: facilityClusters.map(cluster =>
       createFacilityRow(cluster, namer, formatAddress),
     ),
-    buildings: entranceIndex.buildings.map(({key, shape, entrances}) => ({
-      id: key,
-      rings: shape.lines,
-      entrances,
-    })),
+    buildings: Array.from(
+      entranceIndex.buildings,
+      ([key, {shape, entrances}]) => ({
+        id: key,
+        rings: shape.lines,
+        entrances,
+      }),
+    ),
   };
 }

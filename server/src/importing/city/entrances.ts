@@ -22,8 +22,7 @@ const SHARED_BUILDING_TYPES = [
   'transportation',
 ];
 
-export interface Building {
-  key: string;
+interface Building {
   subkind: string;
   shape: Shape;
   entrances: Entrance[];
@@ -82,8 +81,8 @@ export function assignStationEntrances(
 
 /** Links the public doors and gates of an extract to buildings and places. */
 export class EntranceIndex {
-  /** The buildings that have an entrance. */
-  readonly buildings: Building[] = [];
+  /** The buildings that have an entrance, by key. An Overpass export can repeat one. */
+  readonly buildings = new Map<string, Building>();
   private readonly entrancesByKey: Map<string, Entrance>;
   private readonly entrancesByNodeIndex = new Map<
     number,
@@ -115,10 +114,10 @@ export class EntranceIndex {
       const shape =
         entrances.length > 0 && createWayShape(wayIds, true, geometry);
       if (shape && shape.type === 'area') {
-        this.buildings.push({key, subkind, shape, entrances});
+        this.buildings.set(key, {subkind, shape, entrances});
       }
     }
-    this.buildingIndex = new ShapeIndex(this.buildings);
+    this.buildingIndex = new ShapeIndex([...this.buildings.values()]);
     this.tenantIndex = new ShapeIndex(
       sites.filter(site => site.shape.type === 'point'),
     );

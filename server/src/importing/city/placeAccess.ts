@@ -14,10 +14,13 @@ import {
 } from './tags/access';
 
 /** Combines the values of duplicates. Values that disagree give `limited`. */
-function mergeAccess(values: readonly AccessValue[]): AccessValue {
+function mergeAccess(
+  values: readonly AccessValue[],
+  fallback: AccessValue = 'unknown',
+): AccessValue {
   const knownValues = values.filter(value => value !== 'unknown');
   return knownValues.every(value => value === knownValues[0])
-    ? (knownValues[0] ?? 'unknown')
+    ? (knownValues[0] ?? fallback)
     : 'limited';
 }
 
@@ -43,19 +46,19 @@ export function getPlaceAccess(
   ownEntrances: readonly Entrance[],
   categoriesInside: ReadonlySet<FacilityCategory>,
 ): PlaceAccess {
-  function readAccess(
-    getValue: (tags: OsmTags) => AccessValue,
-    fallback: AccessValue,
-  ) {
-    const value = mergeAccess(tagSets.map(getValue));
-    return value === 'unknown' ? fallback : value;
-  }
-  const getPresence = (category: FacilityCategory) =>
-    categoriesInside.has(category) ? 'yes' : 'unknown';
   return {
-    entrance: readAccess(getEntranceAccess, getBestDoorAccess(ownEntrances)),
-    toilet: readAccess(getPublicToiletAccess, getPresence('accessible_toilet')),
-    parking: readAccess(getParkingAccess, getPresence('accessible_parking')),
+    entrance: mergeAccess(
+      tagSets.map(getEntranceAccess),
+      getBestDoorAccess(ownEntrances),
+    ),
+    toilet: mergeAccess(
+      tagSets.map(getPublicToiletAccess),
+      categoriesInside.has('accessible_toilet') ? 'yes' : 'unknown',
+    ),
+    parking: mergeAccess(
+      tagSets.map(getParkingAccess),
+      categoriesInside.has('accessible_parking') ? 'yes' : 'unknown',
+    ),
   };
 }
 

@@ -40,7 +40,6 @@ const isoDateSchema = z.iso.date();
 
 /** Returns whether the element is vacant, disused, abandoned or not yet built. */
 export function isOutOfUse(tags: OsmTags): boolean {
-  const hasKey = (key: string) => tags[key] !== undefined;
   return (
     tags.disused === 'yes' ||
     tags.abandoned === 'yes' ||
@@ -49,7 +48,7 @@ export function isOutOfUse(tags: OsmTags): boolean {
     tags.landuse === 'construction' ||
     isOneOf(tags.building, ['construction', 'proposed']) ||
     isOneOf(tags.highway, ['construction', 'proposed']) ||
-    (hasKey('public_transport') &&
+    (tags.public_transport !== undefined &&
       isOneOf(tags.railway, [
         'construction',
         'proposed',
@@ -57,7 +56,7 @@ export function isOutOfUse(tags: OsmTags): boolean {
         'abandoned',
       ])) ||
     (Object.keys(tags).some(key => FORMER_USE_KEYS.has(key)) &&
-      !CURRENT_USE_KEYS.some(hasKey))
+      !CURRENT_USE_KEYS.some(key => key in tags))
   );
 }
 
