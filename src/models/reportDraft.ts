@@ -7,8 +7,8 @@ import {z} from 'zod';
 
 import {reportStateSchema, userReportSchema} from './report';
 
-/** The form's fields exactly as typed, so they may be missing or invalid. */
-const reportFormValuesSchema = z.object({
+/** The form's fields in display order, exactly as typed: they may be invalid. */
+export const reportFormValuesSchema = z.object({
   category: facilityCategorySchema.nullable(),
   name: z.string(),
   status: facilityStatusSchema,

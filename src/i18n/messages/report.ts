@@ -12,7 +12,8 @@ export default defineMessages({
     save: 'Save report',
     savedNotice: 'Report saved on this phone',
     details: 'Details (optional)',
-    characterCount: '{{length}} of {{max}} characters',
+    characterCount: '{{length}} of {{max}}',
+    notSure: 'Not sure',
     field: {
       category: 'Category',
       name: 'Name',
@@ -44,10 +45,8 @@ export default defineMessages({
     },
     position: {
       hint: 'Drag the pin or tap the map.',
-      unsetHint: 'Tap the map, or use a button below.',
-      unset: 'No position yet',
+      unsetHint: 'Not set yet. Tap the map, or use a button below.',
       fromUser: '{{distance}} from you',
-      atUser: 'At your location',
       useMyLocation: 'Use my location',
       locating: 'Finding you…',
       choosePlace: 'Choose a place',
@@ -121,7 +120,8 @@ export default defineMessages({
     save: '保存上报',
     savedNotice: '上报已保存到本机',
     details: '详细信息（选填）',
-    characterCount: '已输入{{length}}字，最多{{max}}字',
+    characterCount: '{{length}}/{{max}}字',
+    notSure: '不确定',
     field: {
       category: '设施类别',
       name: '名称',
@@ -153,10 +153,8 @@ export default defineMessages({
     },
     position: {
       hint: '拖动图钉或点按地图来调整位置。',
-      unsetHint: '点按地图，或使用下方按钮。',
-      unset: '尚未选择位置',
+      unsetHint: '尚未选择。请点按地图，或使用下方按钮。',
       fromUser: '距你{{distance}}',
-      atUser: '在你当前的位置',
       useMyLocation: '使用我的位置',
       locating: '正在定位…',
       choosePlace: '选择地点',

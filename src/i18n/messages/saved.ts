@@ -8,7 +8,10 @@ export default defineMessages({
       added: 'Added to Saved',
       removed: 'Removed from Saved',
     },
-    tab: {favorites: 'Favourites', reports: 'My Reports'},
+    tab: {
+      favorites: 'Favourites ({{itemCount}})',
+      reports: 'My Reports ({{itemCount}})',
+    },
     delete: 'Delete',
     deleteItem: 'Delete {{name}}',
     deleted: 'Deleted {{name}}',
@@ -24,6 +27,7 @@ export default defineMessages({
       emptyTitle: 'No reports yet',
       emptyMessage:
         'Found a ramp, lift or toilet that the map is missing? Report it, and it shows on your map at once.',
+      start: 'Start a report',
       untitled: 'Unnamed report',
       unsavedChanges: 'Unsaved changes',
       share: 'Share reports',
@@ -40,7 +44,10 @@ export default defineMessages({
       added: '已收藏',
       removed: '已取消收藏',
     },
-    tab: {favorites: '收藏夹', reports: '我的上报'},
+    tab: {
+      favorites: '收藏夹（{{itemCount}}）',
+      reports: '我的上报（{{itemCount}}）',
+    },
     delete: '删除',
     deleteItem: '删除{{name}}',
     deleted: '已删除{{name}}',
@@ -55,6 +62,7 @@ export default defineMessages({
       emptyTitle: '还没有上报',
       emptyMessage:
         '发现了地图上没有的坡道、电梯或卫生间？上报后，它会立即显示在你的地图上。',
+      start: '开始上报',
       untitled: '未命名的上报',
       unsavedChanges: '有未保存的修改',
       share: '分享上报',

@@ -1,0 +1,68 @@
+import {mdiTrashCanOutline} from '@mdi/js';
+import {type PropsWithChildren, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import Icon from '@/components/Icon';
+import IconButton from '@/components/IconButton';
+import Text from '@/components/Text';
+
+const SWIPE_THRESHOLD = 120;
+
+interface DeletableRowProps extends PropsWithChildren {
+  name: string;
+  onDelete: () => void;
+}
+
+function SwipeBackground() {
+  const {t} = useTranslation();
+
+  return (
+    <View
+      aria-hidden
+      className="flex-1 flex-row items-center justify-end gap-2 bg-negative-tint px-5">
+      <Icon path={mdiTrashCanOutline} color="negative" />
+      <Text variant="label" color="negative">
+        {t('saved.delete')}
+      </Text>
+    </View>
+  );
+}
+
+/** A swipe to the left deletes the row, and so does the button at its end. */
+export default function DeletableRow({
+  name,
+  onDelete,
+  children,
+}: DeletableRowProps) {
+  const {t} = useTranslation();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function handleSwipe() {
+    onDelete();
+    // The list recycles this row for another item, and a deletion can fail.
+    swipeableRef.current?.reset();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={SWIPE_THRESHOLD}
+      renderRightActions={() => <SwipeBackground />}
+      onSwipeableOpen={handleSwipe}>
+      <View className="flex-row items-start bg-surface pr-2">
+        <View className="flex-1">{children}</View>
+        <IconButton
+          label={t('saved.deleteItem', {name})}
+          icon={mdiTrashCanOutline}
+          color="content-muted"
+          className="-ml-4 mt-2.5"
+          onPress={onDelete}
+        />
+      </View>
+    </Swipeable>
+  );
+}

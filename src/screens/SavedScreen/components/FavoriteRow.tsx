@@ -1,0 +1,42 @@
+import {useSetAtom} from 'jotai';
+
+import {deleteFavoriteAtom} from '@/atoms/deletion';
+import FacilityRow from '@/components/FacilityRow';
+import PlaceRow from '@/components/PlaceRow';
+import {useFavoriteRefresh} from '@/hooks/useFavoriteRefresh';
+import type {Favorite} from '@/models/favorite';
+import {useStackNavigation} from '@/navigation/useStackNavigation';
+
+import type {DeletionHandler} from '../hooks/useUndoableDeletion';
+import DeletableRow from './DeletableRow';
+
+interface FavoriteRowProps {
+  favorite: Favorite;
+  onDeleted: DeletionHandler;
+}
+
+export default function FavoriteRow({favorite, onDeleted}: FavoriteRowProps) {
+  const navigation = useStackNavigation();
+  const deleteFavorite = useSetAtom(deleteFavoriteAtom);
+  useFavoriteRefresh(favorite.snapshot);
+
+  return (
+    <DeletableRow
+      name={favorite.label}
+      onDelete={() => onDeleted(favorite.label, deleteFavorite(favorite.id))}>
+      {favorite.kind === 'facility' ? (
+        <FacilityRow
+          facility={favorite.snapshot}
+          onPress={facility =>
+            navigation.navigate('FacilityDetail', {facility})
+          }
+        />
+      ) : (
+        <PlaceRow
+          place={favorite.snapshot}
+          onPress={place => navigation.navigate('PlaceDetail', {place})}
+        />
+      )}
+    </DeletableRow>
+  );
+}

@@ -1,0 +1,69 @@
+import {useSetAtom} from 'jotai';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {deleteReportAtom} from '@/atoms/deletion';
+import Badge from '@/components/Badge';
+import ListRow from '@/components/ListRow';
+import ReportStateBadge from '@/components/reports/ReportStateBadge';
+import {FACILITY_SYMBOLS, PLACE_SYMBOLS} from '@/constant/symbols';
+import {useLanguage} from '@/hooks/useLanguage';
+import {applyReport} from '@/models/reportOverlay';
+import {useStackNavigation} from '@/navigation/useStackNavigation';
+import {formatDate} from '@/utils/format';
+
+import type {ReportEntry} from '../atoms';
+import type {DeletionHandler} from '../hooks/useUndoableDeletion';
+import DeletableRow from './DeletableRow';
+
+interface ReportRowProps extends ReportEntry {
+  onDeleted: DeletionHandler;
+}
+
+function ReportRow({report, hasUnsavedEdit, onDeleted}: ReportRowProps) {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const navigation = useStackNavigation();
+  const deleteReport = useSetAtom(deleteReportAtom);
+  const {category, name, status} =
+    report.state === 'draft' ? report.values : report;
+  const title = name.trim() || t('saved.reports.untitled');
+
+  function openReport() {
+    if (report.state === 'draft') {
+      navigation.navigate('Report', {kind: 'edit', reportId: report.id});
+    } else {
+      navigation.navigate('FacilityDetail', {facility: applyReport(report)});
+    }
+  }
+
+  return (
+    <DeletableRow
+      name={title}
+      onDelete={() => onDeleted(title, deleteReport(report.id))}>
+      <ListRow
+        symbol={category ? FACILITY_SYMBOLS[category] : PLACE_SYMBOLS.other}
+        title={title}
+        facts={[
+          ...(category ? [t(`common.category.${category}`)] : []),
+          t(`common.status.${status}`),
+          formatDate(report.updatedAt, language),
+        ]}
+        clauses={[
+          t(`report.state.${report.state}`),
+          hasUnsavedEdit && t('saved.reports.unsavedChanges'),
+        ]}
+        onPress={openReport}>
+        <View className="flex-row flex-wrap gap-1.5">
+          <ReportStateBadge state={report.state} />
+          {hasUnsavedEdit ? (
+            <Badge tone="caution" label={t('saved.reports.unsavedChanges')} />
+          ) : null}
+        </View>
+      </ListRow>
+    </DeletableRow>
+  );
+}
+
+export default memo(ReportRow);
