@@ -1,4 +1,5 @@
 import {defineConfig} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
 import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -18,7 +19,7 @@ function findChromium(): string {
 }
 
 // Workers inherit the id, so that concurrent runs keep their output apart.
-process.env.JOURNEY_RUN_ID ??= String(process.pid);
+process.env.JOURNEY_RUN_ID ??= randomUUID().slice(0, 8);
 
 export default defineConfig({
   testDir: 'test/journeys',
