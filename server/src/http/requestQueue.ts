@@ -3,12 +3,25 @@ import type {HookHandlerDoneFunction, preHandlerHookHandler} from 'fastify';
 import {ERROR_REPLIES, HttpError} from './httpError';
 
 export const MAX_QUEUE_LENGTH = 256;
-export const QUEUE_TIMEOUT_MS = 5000;
+/** Just under the app's request timeout, after which nobody reads the reply. */
+export const QUEUE_TIMEOUT_MS = 9000;
 const TIME_SLICE_MS = 5;
+const MAX_YIELD_ITERATION_COUNT = 32;
 
 interface QueuedRequest {
   enqueuedAtMs: number;
   runHandler: HookHandlerDoneFunction;
+}
+
+/** Node.js accepts one connection per iteration, so a single yield starves new clients. */
+async function yieldToEventLoop(): Promise<void> {
+  const deadlineMs = performance.now() + TIME_SLICE_MS;
+  for (let index = 0; index < MAX_YIELD_ITERATION_COUNT; index++) {
+    await new Promise(resolve => setImmediate(resolve));
+    if (performance.now() > deadlineMs) {
+      return;
+    }
+  }
 }
 
 /**
@@ -31,7 +44,7 @@ export function createRequestQueue(): preHandlerHookHandler {
       queue.shift();
     }
     if (queue.length > 0) {
-      setImmediate(runTimeSlice);
+      yieldToEventLoop().then(runTimeSlice);
     }
   }
 

@@ -6,6 +6,7 @@ import {getErrorCode, getErrorMessage, OperatorError} from '../errors';
 import {createSnapshotWatcher} from '../snapshot/watchSnapshot';
 import {buildApp} from './buildApp';
 
+const LISTEN_BACKLOG = 4096;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -25,7 +26,7 @@ export interface RunningServer {
 async function bindPort(app: FastifyInstance, {host, port}: Config) {
   await app.ready();
   try {
-    return await app.listen({host, port});
+    return await app.listen({host, port, backlog: LISTEN_BACKLOG});
   } catch (error) {
     throw new OperatorError(
       getErrorCode(error) === 'EADDRINUSE'
