@@ -35,6 +35,8 @@ export default defineConfig({
     baseURL: process.env.PREVIEW_URL,
     viewport: {width: 390, height: 844},
     hasTouch: true,
+    // Without a GPU, each frame of a map animation is drawn in software.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},

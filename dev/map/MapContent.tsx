@@ -4,7 +4,7 @@ import type {
   Map as MapLibreMap,
   MapMouseEvent,
 } from 'maplibre-gl';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useMemo} from 'react';
 
 import type {MapViewProps} from '@/services/map';
 
@@ -21,16 +21,21 @@ import {fromLngLat, useMapCamera} from './useMapCamera';
 
 const ROUTE_HIT_SLOP = 10;
 
+/** Redraws only when the content of `value` changes, not its identity. */
 function useOverlay<Value>(
   map: MapLibreMap,
   sourceId: OverlaySourceId,
   value: Value | undefined,
   toFeatures: (value: Value) => Feature[],
 ): void {
-  useEffect(() => {
+  const json = useMemo(() => {
     const features = value === undefined ? [] : toFeatures(value);
-    map.getSource<GeoJSONSource>(sourceId)?.setData(toCollection(features));
-  }, [map, sourceId, value, toFeatures]);
+    return JSON.stringify(toCollection(features));
+  }, [value, toFeatures]);
+
+  useEffect(() => {
+    map.getSource<GeoJSONSource>(sourceId)?.setData(JSON.parse(json));
+  }, [map, sourceId, json]);
 }
 
 /** Keeps a loaded `map` in step with the other props. */

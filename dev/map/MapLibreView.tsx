@@ -1,5 +1,7 @@
 import type {Map as MapLibreMap} from 'maplibre-gl';
 import {
+  type ComponentProps,
+  memo,
   type Ref,
   useEffect,
   useEffectEvent,
@@ -18,10 +20,19 @@ interface MapLibreViewProps extends MapViewProps {
   ref?: Ref<MapLibreMap | null>;
 }
 
+/** The map of a covered screen keeps its last props, so that it does not redraw. */
+const PausableMapContent = memo<
+  ComponentProps<typeof MapContent> & {isPaused: boolean}
+>(
+  props => <MapContent {...props} />,
+  (_previousProps, nextProps) => nextProps.isPaused,
+);
+
 export default function MapLibreView({ref, ...props}: MapLibreViewProps) {
   const {colorScheme, language} = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
+  const [isHidden, setIsHidden] = useState(false);
   useImperativeHandle<MapLibreMap | null, MapLibreMap | null>(
     ref,
     () => loadedMap,
@@ -40,7 +51,15 @@ export default function MapLibreView({ref, ...props}: MapLibreViewProps) {
     const map = createMap(containerRef.current, {colorScheme, language});
     map.on('error', ({error}) => reportError(error));
     map.once('style.load', () => setLoadedMap(map));
+    const observer = new ResizeObserver(([{contentRect}]) => {
+      setIsHidden(contentRect.height === 0);
+      if (contentRect.height > 0) {
+        map.resize();
+      }
+    });
+    observer.observe(containerRef.current);
     return () => {
+      observer.disconnect();
       setLoadedMap(null);
       map.remove();
     };
@@ -53,7 +72,9 @@ export default function MapLibreView({ref, ...props}: MapLibreViewProps) {
         aria-hidden
         style={{position: 'absolute', inset: 0}}
       />
-      {loadedMap && <MapContent map={loadedMap} {...props} />}
+      {loadedMap && (
+        <PausableMapContent map={loadedMap} isPaused={isHidden} {...props} />
+      )}
     </>
   );
 }

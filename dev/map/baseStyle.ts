@@ -7,45 +7,8 @@ import type {
 
 import {FONT_FAMILY} from '@/constant/theme';
 
+import {MAP_COLORS, type MapColors} from './mapColors';
 import {MAX_TILE_ZOOM, type MapClass, SEA_PATH, TILES_PATH} from './tileSchema';
-
-const MAP_COLORS = {
-  light: {
-    land: '#F3F2EE',
-    water: '#B9DAEA',
-    park: '#D3E8CA',
-    plaza: '#FAF8F3',
-    building: '#E5E3DD',
-    buildingEdge: '#D6D3CB',
-    street: '#FFFFFF',
-    streetEdge: '#D9D7D1',
-    mainStreet: '#FFF6DC',
-    mainStreetEdge: '#E3D5AE',
-    path: '#BDB7AA',
-    railway: '#A9AFB8',
-    label: '#565E68',
-    parkLabel: '#41693A',
-    waterLabel: '#35667F',
-  },
-  dark: {
-    land: '#1B2025',
-    water: '#10293A',
-    park: '#1B2F26',
-    plaza: '#242A31',
-    building: '#262C33',
-    buildingEdge: '#2F363E',
-    street: '#363E47',
-    streetEdge: '#171B1F',
-    mainStreet: '#4A525B',
-    mainStreetEdge: '#171B1F',
-    path: '#59636E',
-    railway: '#5A636E',
-    label: '#B4BDC7',
-    parkLabel: '#8FBF9B',
-    waterLabel: '#82B2CE',
-  },
-};
-type MapColors = typeof MAP_COLORS.light;
 
 /** Line widths in px at zoom 16. */
 const STREET_WIDTHS = {lane: 4.5, street: 9, main_street: 13};
@@ -69,7 +32,7 @@ function scaleWidth(width: number, edgeWidth = 0): ExpressionSpecification {
 
 function createFillLayer(
   mapClass: MapClass,
-  color: string,
+  color: string | ExpressionSpecification,
   edgeColor = color,
 ): LayerSpecification {
   return {
@@ -100,6 +63,18 @@ function createLineLayer(
       ...(dashes && {'line-dasharray': dashes}),
     },
   };
+}
+
+/** Buildings emerge from the land as the map zooms in, so wide views stay quiet. */
+function createBuildingLayer(colors: MapColors): LayerSpecification {
+  const fadeIn = (color: string, endZoom: number): ExpressionSpecification =>
+    // prettier-ignore
+    ['interpolate', ['linear'], ['zoom'], 12.5, colors.land, endZoom, color];
+  return createFillLayer(
+    'building',
+    fadeIn(colors.building, 14.5),
+    fadeIn(colors.buildingEdge, 16.5),
+  );
 }
 
 /** All edges lie under all surfaces, so that streets merge at junctions. */
@@ -200,7 +175,7 @@ export function createBaseLayers(
     createFillLayer('water', colors.water),
     createLineLayer('waterway', 'water', colors.water, scaleWidth(4)),
     createFillLayer('plaza', colors.plaza, colors.streetEdge),
-    createFillLayer('building', colors.building, colors.buildingEdge),
+    createBuildingLayer(colors),
     createLineLayer('path', 'path', colors.path, scaleWidth(0.8, 0.5)),
     createLineLayer('steps', 'steps', colors.path, scaleWidth(4), [0.3, 0.3]),
     ...createStreetLayers(colors),

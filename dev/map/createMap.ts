@@ -65,7 +65,7 @@ export function createMap(
     fadeDuration: 0,
     // The app shows the data's credit itself.
     attributionControl: false,
-    // `useMapCamera` resizes the map, and skips the zero size of a hidden screen.
+    // `MapLibreView` resizes the map, and skips the zero size of a hidden screen.
     trackResize: false,
   });
   map.touchZoomRotate.disableRotation();

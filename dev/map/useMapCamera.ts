@@ -114,23 +114,20 @@ export function useMapCamera(
         hasUserMovedRef.current ||= originalEvent !== undefined;
       }),
       map.on('moveend', () => reportViewport(hasUserMovedRef.current)),
+      map.on('resize', () => updateCamera()),
     ];
-    const observer = new ResizeObserver(([{contentRect}]) => {
-      if (contentRect.height > 0) {
-        map.resize();
-        updateCamera();
-      }
-    });
-    observer.observe(map.getContainer());
-    return () => {
+    return () =>
       subscriptions.forEach(subscription => subscription.unsubscribe());
-      observer.disconnect();
-    };
   }, [map]);
 
+  // A new `camera` object brings the map back, even if its value is the same.
   useEffect(() => {
-    hasUserMovedRef.current = false;
+    if (hasUserMovedRef.current) {
+      hasUserMovedRef.current = false;
+      updateCamera();
+    }
   }, [camera]);
 
-  useEffect(() => updateCamera(), [camera, padding.top, padding.bottom]);
+  const cameraJson = JSON.stringify(camera);
+  useEffect(() => updateCamera(), [cameraJson, padding.top, padding.bottom]);
 }

@@ -8,6 +8,11 @@ export interface Feature {
   tags: Tags;
 }
 
+export const IN_SERVICE: Tags = {
+  operational_status: 'open',
+  check_date: '2026-09-14',
+};
+
 export function createNode(point: Point, tags: Tags): Feature {
   return {points: [point], tags};
 }

@@ -1,8 +1,15 @@
 import {transformAsync} from '@babel/core';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import type {Plugin as PostcssPlugin} from 'postcss';
 import tailwindcss from 'tailwindcss';
-import type {CommonServerOptions, Connect, InlineConfig, Plugin} from 'vite';
+import {
+  type CommonServerOptions,
+  type Connect,
+  type InlineConfig,
+  type Plugin,
+  withFilter,
+} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 import {MAP_DATA_PATH} from '../map/tileSchema';
@@ -17,7 +24,7 @@ const workletsPlugin: Plugin = {
   transform: {
     filter: {
       id: /\.[jt]sx?$/,
-      code: /['"]worklet['"]|from ['"]react-native-reanimated['"]/,
+      code: /from ['"]react-native-reanimated['"]/,
     },
     async handler(code, filename) {
       const result = await transformAsync(code, {
@@ -29,6 +36,32 @@ const workletsPlugin: Plugin = {
       });
       return {code: result?.code ?? code, map: result?.map};
     },
+  },
+};
+
+/**
+ * Two of vite-plugin-rnw's transforms parse every dependency, which triples the
+ * start-up time. Only React Native packages need them.
+ */
+function createReactNativePlugins() {
+  return withFilter(rnw({jsxImportSource: 'nativewind'}), {
+    pluginNamePattern: ['treat-js-files-as-jsx', 'vite-plugin-commonjs'],
+    transform: {id: /node_modules\/(react-native-(?!web\/)|@shopify\/)/},
+  });
+}
+
+/**
+ * On the web, Paper gives a hovered control an inline background. A phone has
+ * no hover, so Tailwind's `bg-*` classes must keep priority.
+ */
+const backgroundPriorityPlugin: PostcssPlugin = {
+  postcssPlugin: 'background-priority',
+  Rule(rule) {
+    if (/[.:]bg-/.test(rule.selector)) {
+      rule.walkDecls('background-color', declaration => {
+        declaration.important = true;
+      });
+    }
   },
 };
 
@@ -55,15 +88,14 @@ export function createViteConfig(): InlineConfig {
     logLevel: 'warn',
     clearScreen: false,
     envDir: false,
-    plugins: [
-      rnw({jsxImportSource: 'nativewind'}),
-      workletsPlugin,
-      previewPlugin,
-    ],
+    plugins: [createReactNativePlugins(), workletsPlugin, previewPlugin],
     resolve: {alias: {'@': path.join(ROOT_DIRECTORY, 'src')}},
     css: {
       postcss: {
-        plugins: [tailwindcss(path.join(ROOT_DIRECTORY, 'tailwind.config.js'))],
+        plugins: [
+          tailwindcss(path.join(ROOT_DIRECTORY, 'tailwind.config.js')),
+          backgroundPriorityPlugin,
+        ],
       },
     },
     optimizeDeps: {

@@ -2,6 +2,7 @@ import {
   createNameTags,
   createNode,
   createWay,
+  IN_SERVICE,
   type Feature,
   type Tags,
 } from '../features';
@@ -18,13 +19,14 @@ const CROSSING_HALF_LENGTH_M = 8;
 const CROSSING_YS = JUNCTION_YS.slice(0, -1).map(y => y - 14);
 
 const PAVED = {highway: 'footway', surface: 'paving_stones', incline: '1%'};
-const TACTILE = {tactile_paving: 'yes'};
+const TACTILE = {tactile_paving: 'yes', ...IN_SERVICE};
 const LOWERED_KERB = {kerb: 'lowered'};
 const RAISED_KERB = {kerb: 'raised', 'kerb:height': '14 cm'};
 const ZEBRA = {crossing: 'uncontrolled', 'crossing:markings': 'zebra'};
 const AUDIBLE_SIGNAL = {
   crossing: 'traffic_signals',
   'traffic_signals:sound': 'yes',
+  ...IN_SERVICE,
 };
 
 function createCrossing(
@@ -102,11 +104,6 @@ export const AVENUE: Feature[] = [
   ...createPavement(PAVEMENT_X, TACTILE),
   ...JUNCTION_YS.flatMap(createSideStreetCrossings),
   ...CROSSING_YS.flatMap(y =>
-    createCrossing(
-      [-PAVEMENT_X, y],
-      [PAVEMENT_X, y],
-      AUDIBLE_SIGNAL,
-      LOWERED_KERB,
-    ),
+    createCrossing([-PAVEMENT_X, y], [PAVEMENT_X, y], ZEBRA, LOWERED_KERB),
   ),
 ];

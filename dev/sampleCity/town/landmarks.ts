@@ -2,13 +2,20 @@ import {
   createNameTags,
   createNode,
   createWay,
+  IN_SERVICE,
   type Feature,
   type Tags,
 } from '../features';
 import {closeRing, parsePoints, type Point} from '../plane';
-import {createFootway, createLevelEntrance, createSteps} from './paths';
+import {
+  createFootway,
+  createLevelEntrance,
+  createRamp,
+  createSteps,
+} from './paths';
 
 const FULLY_ACCESSIBLE = {wheelchair: 'yes', 'toilets:wheelchair': 'yes'};
+const DRIVEWAY = {highway: 'service', surface: 'asphalt'};
 const STEPPED_ENTRANCE = {entrance: 'yes', wheelchair: 'no'};
 
 function createLandmark(name: string, outline: string, tags: Tags): Feature {
@@ -21,9 +28,10 @@ function createLandmark(name: string, outline: string, tags: Tags): Feature {
 
 function createCarPark(name: string, street: Point, bay: Point): Feature[] {
   return [
-    createWay([street, bay], {highway: 'service', surface: 'asphalt'}),
+    createWay([street, bay], DRIVEWAY),
     createNode(bay, {
       amenity: 'parking',
+      ...IN_SERVICE,
       'capacity:disabled': '4',
       ...createNameTags(name),
     }),
@@ -47,11 +55,7 @@ const MUSEUM = [
   createSteps('32,-95 45,-95', 12),
   createNode([45, -95], STEPPED_ENTRANCE),
   createFootway('160,-105 145,-105'),
-  createFootway('145,-105 125,-105', {
-    incline: '5%',
-    wheelchair: 'yes',
-    ramp: 'yes',
-  }),
+  createRamp('145,-105 125,-105', '5%'),
   createLevelEntrance([125, -105], 120),
   ...createCarPark(
     '灯笼街停车场 Lantern Street car park',
@@ -89,7 +93,7 @@ const HOSPITAL = [
   ),
   createFootway('555,10 575,10'),
   createLevelEntrance([575, 10], 200),
-  ...createCarPark('医院停车场 Hospital car park', [535, 10], [555, 10]),
+  createWay(parsePoints('535,10 555,10'), DRIVEWAY),
 ];
 
 const LIBRARY = [
@@ -158,10 +162,6 @@ export const LANDMARKS: Feature[] = [
       wheelchair: 'yes',
     },
   ),
-  createFootway('70,-373 76,-398', {
-    incline: '-6%',
-    wheelchair: 'yes',
-    ramp: 'yes',
-  }),
+  createRamp('70,-373 76,-398', '-6%'),
   createLevelEntrance([76, -398], 150),
 ];

@@ -1,4 +1,10 @@
-import {createNameTags, createNode, createWay, type Feature} from '../features';
+import {
+  createNameTags,
+  createNode,
+  createWay,
+  IN_SERVICE,
+  type Feature,
+} from '../features';
 import {
   closeRing,
   createOval,
@@ -65,6 +71,7 @@ export const LANDSCAPE: Feature[] = [
     amenity: 'toilets',
     wheelchair: 'yes',
     opening_hours: '06:00-22:00',
+    ...IN_SERVICE,
   }),
   createNode([-200, -186], BENCH),
   createNode([-130, -411], BENCH),

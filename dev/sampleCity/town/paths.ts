@@ -1,4 +1,10 @@
-import {createNode, createWay, type Feature, type Tags} from '../features';
+import {
+  createNode,
+  createWay,
+  IN_SERVICE,
+  type Feature,
+  type Tags,
+} from '../features';
 import {parsePoints, type Point} from '../plane';
 
 export function createFootway(points: string, tags: Tags = {}): Feature {
@@ -19,10 +25,15 @@ export function createSteps(points: string, stepCount: number): Feature {
   });
 }
 
+export function createRamp(points: string, incline: string): Feature {
+  return createFootway(points, {incline, wheelchair: 'yes', ...IN_SERVICE});
+}
+
 export function createLevelEntrance(point: Point, widthCm: number): Feature {
   return createNode(point, {
     entrance: 'main',
     wheelchair: 'yes',
     width: `${widthCm} cm`,
+    ...IN_SERVICE,
   });
 }

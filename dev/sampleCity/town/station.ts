@@ -1,4 +1,10 @@
-import {createNameTags, createNode, createWay, type Feature} from '../features';
+import {
+  createNameTags,
+  createNode,
+  createWay,
+  IN_SERVICE,
+  type Feature,
+} from '../features';
 import {closeRing, parsePoints, type Point, smoothLine} from '../plane';
 import {createFootway, createLevelEntrance, createSteps} from './paths';
 
@@ -6,7 +12,12 @@ import {createFootway, createLevelEntrance, createSteps} from './paths';
 export const WEST_LIFT: Point = [-90, 372];
 export const EAST_LIFT: Point = [90, 372];
 
-const LIFT = {highway: 'elevator', wheelchair: 'yes', level: '0;1'};
+const LIFT = {
+  highway: 'elevator',
+  wheelchair: 'yes',
+  level: '0;1',
+  ...IN_SERVICE,
+};
 const DECK = {bridge: 'yes', layer: '1', level: '1'};
 
 /** A bridge over the railway, with a lift and a flight of steps at each end. */
@@ -62,6 +73,7 @@ export const STATION: Feature[] = [
     wheelchair: 'yes',
     level: '0',
     opening_hours: '05:30-23:30',
+    ...IN_SERVICE,
   }),
   ...createFootbridge(WEST_LIFT, '西天桥电梯 West footbridge lift', 480),
   ...createFootbridge(EAST_LIFT, '东天桥电梯 East footbridge lift', 486),

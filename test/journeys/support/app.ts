@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {APP_ONLY_QUERY} from '../../../dev/previewUrls';
 import type {FixedBackendOptions} from '../../support/fixedBackend';
 import {FIXED_BACKEND_PAGE} from './fixedBackendPage';
-import {type InitialDevice,presetDevice} from './simulator';
+import {type InitialDevice, presetDevice} from './simulator';
 
 interface LaunchOptions extends InitialDevice {
   /** Hands the app the fixed-JSON backend in place of the real server. */

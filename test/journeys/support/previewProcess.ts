@@ -11,7 +11,11 @@ import {build, preview} from 'vite';
 
 import {loadSampleCity} from '../../../dev/sampleCity/loadSampleCity';
 import {registerMapRoutes} from '../../../dev/server/mapRoutes';
-import {createHttpOptions, createViteConfig, PREVIEW_PAGE} from '../../../dev/server/viteConfig';
+import {
+  createHttpOptions,
+  createViteConfig,
+  PREVIEW_PAGE,
+} from '../../../dev/server/viteConfig';
 import {runCommand} from '../../../server/src/cli/runCommand';
 import {parseConfig} from '../../../server/src/config';
 import {createTestDatabase} from '../../../server/src/db/__tests__/testDatabase';
@@ -19,7 +23,10 @@ import {startServer} from '../../../server/src/http/startServer';
 import {importCity} from '../../../server/src/importing/city/importCity';
 import {FIXED_BACKEND_PAGE} from './fixedBackendPage';
 
-const BUILD_DIRECTORY = path.join(tmpdir(), `evenway-build-${process.env.JOURNEY_RUN_ID}`);
+const BUILD_DIRECTORY = path.join(
+  tmpdir(),
+  `evenway-build-${process.env.JOURNEY_RUN_ID}`,
+);
 
 const cleanups: (() => Promise<void>)[] = [];
 
