@@ -1,4 +1,5 @@
 import {getDistanceM, type LatLon} from '@evenway/contract';
+import isEqual from 'fast-deep-equal';
 import {atom} from 'jotai';
 import {selectAtom} from 'jotai/utils';
 
@@ -12,10 +13,17 @@ export const locationPermissionAtom = atom<LocationPermission | null>(null);
 /** Changes every second. Screens read `coarsePositionAtom` instead. */
 export const locationFixAtom = atom<LocationFix | null>(null);
 
-/** The user's position, updated only after a move of 25 m. */
-export const coarsePositionAtom = selectAtom<LocationFix | null, LatLon | null>(
+/** The user's position, which a fix at the same spot does not change. */
+export const positionAtom = selectAtom<LocationFix | null, LatLon | null>(
   locationFixAtom,
   fix => fix && {lat: fix.lat, lon: fix.lon},
+  isEqual,
+);
+
+/** The user's position, updated only after a move of 25 m. */
+export const coarsePositionAtom = selectAtom<LatLon | null, LatLon | null>(
+  positionAtom,
+  position => position,
   (previous, next) =>
     previous && next
       ? getDistanceM(previous, next) < COARSE_POSITION_THRESHOLD_M

@@ -11,13 +11,12 @@ import {
 
 import {lastPlaceAtom} from './anchor';
 import {responseCacheAtom} from './services';
-import {createStoredAtom} from './storedAtoms';
+import {createStoredList} from './storedAtoms';
 
 /** Newest first. */
-export const searchHistoryAtom = createStoredAtom(
+export const searchHistoryAtom = createStoredList(
   'search/history',
-  searchEntrySchema.array(),
-  () => [],
+  searchEntrySchema,
 );
 
 export const recordSearchAtom = atom(

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import type {MapSymbol} from '@/constant/symbols';
 import {useLanguage} from '@/hooks/useLanguage';
+import {useTheme} from '@/hooks/useTheme';
 import {
   formatDistance,
   formatSpokenDistance,
@@ -12,6 +13,9 @@ import {
 import SymbolDisc from './SymbolDisc';
 import Text from './Text';
 import Touchable, {type TouchableProps} from './Touchable';
+
+/** Fits a distance such as "12.3 km" at the normal text size. */
+const LEADING_COLUMN_WIDTH = 56;
 
 interface ListRowProps extends TouchableProps {
   symbol: MapSymbol;
@@ -38,6 +42,7 @@ export default function ListRow({
   ...props
 }: ListRowProps) {
   const language = useLanguage();
+  const {textScale} = useTheme();
   const hasDistance = distanceM !== undefined;
   const spokenDistance =
     hasDistance && formatSpokenDistance(distanceM, language);
@@ -48,20 +53,18 @@ export default function ListRow({
         [title, spokenDistance, ...clauses, ...facts],
         language,
       )}
-      className="flex-row items-start gap-3 bg-surface px-5 py-3.5"
+      className="flex-row items-start gap-2 bg-surface py-3.5 pl-3 pr-5"
       {...props}>
-      <SymbolDisc symbol={symbol} size={40} />
+      <View
+        className="items-center gap-1"
+        style={{minWidth: LEADING_COLUMN_WIDTH * textScale}}>
+        <SymbolDisc symbol={symbol} size={40} />
+        {hasDistance ? (
+          <Text variant="badge">{formatDistance(distanceM, language)}</Text>
+        ) : null}
+      </View>
       <View className="flex-1 gap-1">
-        <View className="flex-row items-start gap-3">
-          <Text variant="label" className="flex-1">
-            {title}
-          </Text>
-          {hasDistance ? (
-            <Text variant="label" color="brand">
-              {formatDistance(distanceM, language)}
-            </Text>
-          ) : null}
-        </View>
+        <Text variant="label">{title}</Text>
         {facts.length > 0 ? (
           <Text variant="caption" color="content-muted">
             {joinFacts(facts)}

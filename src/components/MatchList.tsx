@@ -24,7 +24,7 @@ const getItemType = ({item}: Match) =>
 const getKey = (match: Match) => `${getItemType(match)}/${match.item.id}`;
 
 function Separator() {
-  return <View className="ml-[72px] h-px bg-divider" />;
+  return <View className="mx-5 h-px bg-divider" />;
 }
 
 export default function MatchList({

@@ -31,18 +31,24 @@ const USER_COLOR = '#1A73E8';
 const DOT_SIZE = 26;
 const PIN_SIZE = 38;
 const SELECTED_PIN_SIZE = 52;
+const CLUSTER_BADGE_CANVAS_SIZE = 50;
+
+function createArtwork(size: number, elements: string): MarkerArtwork {
+  return {
+    size,
+    svg: `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${size} ${size}">${elements}</svg>`,
+  };
+}
 
 function drawDisc(size: number, color: string, overlay = ''): MarkerArtwork {
   const centre = size / 2;
   const circle = `circle cx="${centre}" cy="${centre}"`;
-  return {
+  return createArtwork(
     size,
-    svg:
-      `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${size} ${size}">` +
-      `<${circle} r="${centre}" fill="${content}" fill-opacity="0.2"/>` +
+    `<${circle} r="${centre}" fill="${content}" fill-opacity="0.2"/>` +
       `<${circle} r="${centre - 2.5}" fill="${color}" stroke="${WHITE}" stroke-width="2.5"/>` +
-      `${overlay}</svg>`,
-  };
+      overlay,
+  );
 }
 
 function drawPin(size: number, symbol: MapSymbol, overlay = ''): MarkerArtwork {
@@ -66,15 +72,16 @@ function drawClosedPin({icon}: MapSymbol): MarkerArtwork {
   );
 }
 
+/** A badge for the corner of the pin that represents a cluster of `count` items. */
 function drawCluster(count: number): MarkerArtwork {
-  const isExact = count < 10;
-  const size = isExact ? PIN_SIZE : 46;
-  const label = isExact ? `${count}` : `${count}+`;
-  return drawDisc(
-    size,
-    brand,
-    `<text x="${size / 2}" y="${size / 2 + 5}" text-anchor="middle" fill="${WHITE}" ` +
-      `font-family="${FONT_FAMILY}, sans-serif" font-size="14" font-weight="700">${label}</text>`,
+  const label = count < 10 ? `+${count - 1}` : `${count}+`;
+  const width = 9 + label.length * 7;
+  const left = CLUSTER_BADGE_CANVAS_SIZE - width - 1;
+  return createArtwork(
+    CLUSTER_BADGE_CANVAS_SIZE,
+    `<rect x="${left}" y="1" width="${width}" height="17" rx="8.5" fill="${content}" stroke="${WHITE}" stroke-width="1.5"/>` +
+      `<text x="${left + width / 2}" y="13.7" text-anchor="middle" fill="${WHITE}" ` +
+      `font-family="${FONT_FAMILY}, sans-serif" font-size="12" font-weight="700">${label}</text>`,
   );
 }
 

@@ -6,6 +6,7 @@ import {searchCentreAtom} from '@/atoms/anchor';
 import type {Anchor} from '@/models/anchor';
 
 import {useCity} from './useCity';
+import {useSearchedPlace} from './useSearchedPlace';
 import {useUserInCity} from './useUserInCity';
 
 /** Returns the user if inside the city, else the city centre. */
@@ -31,12 +32,15 @@ export function useDefaultAnchor(): Anchor | undefined {
 export function useAnchor(): Anchor | undefined {
   const {t} = useTranslation();
   const centre = useAtomValue(searchCentreAtom);
+  const searchedPlace = useSearchedPlace();
   const defaultAnchor = useDefaultAnchor();
 
-  const searchedAnchor = useMemo(
+  const searchedArea = useMemo(
     () =>
-      centre?.kind === 'area' ? {...centre, name: t('map.pointOnMap')} : centre,
+      centre?.kind === 'area'
+        ? {...centre, name: t('map.pointOnMap')}
+        : undefined,
     [centre, t],
   );
-  return searchedAnchor ?? defaultAnchor;
+  return searchedPlace ?? searchedArea ?? defaultAnchor;
 }

@@ -1,6 +1,7 @@
 import type {Facility, FacilityAttributes, Language} from '@evenway/contract';
 
 import {i18n} from '@/i18n';
+import detailMessages from '@/i18n/messages/detail';
 
 import type {AttributeName} from './report';
 
@@ -11,16 +12,20 @@ export const ATTRIBUTE_NAMES = [
   'floor',
 ] as const;
 
-// prettier-ignore
-const HOURS_TOKENS = ['24/7', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su', 'PH', 'off'] as const;
+const HOURS_WORD_PATTERN = /24\/7|[A-Za-z]+/g;
 
-/** Translates the tokens of OpenStreetMap's `opening_hours`; other text is kept. */
+/** Translates OpenStreetMap's `opening_hours`. Text with other words is kept as is. */
 function formatHours(hours: string, language: Language): string {
-  const translatedHours = hours.replace(/24\/7|[A-Za-z]+/g, word => {
-    const token = HOURS_TOKENS.find(candidate => candidate === word);
-    return token ? i18n.t(`detail.hours.${token}`, {lng: language}) : word;
-  });
-  return translatedHours.replace(/,(?=\S)/g, ', ');
+  const translations = new Map<string, string>(
+    Object.entries(detailMessages[language].hours),
+  );
+  const words = hours.match(HOURS_WORD_PATTERN) ?? [];
+  if (!words.every(word => translations.has(word))) {
+    return hours;
+  }
+  return hours
+    .replace(HOURS_WORD_PATTERN, word => translations.get(word) ?? word)
+    .replace(/,(?=\S)/g, ', ');
 }
 
 /** Returns the value with its unit, or undefined if it is unknown. */

@@ -1,26 +1,18 @@
-import {
-  type Bounds,
-  isOutOfService,
-  type LatLon,
-  toCoordinate,
-} from '@evenway/contract';
+import {type Bounds, isOutOfService, toCoordinate} from '@evenway/contract';
 import Supercluster from 'supercluster';
 
 import {CLUSTER_SIZES, type MarkerImage} from '@/constant/markerImages';
+import type {MapMarker} from '@/services/map';
 
 import type {CatalogueItem} from './distance';
 
 const TILE_SIZE_PX = 256;
-const CLUSTER_RADIUS_PX = 36;
+const CLUSTER_RADIUS_PX = 42;
 
-/** One marker: a single item, or a cluster of items that would overlap. */
-export interface PinGroup extends LatLon {
-  id: string;
-  image: MarkerImage;
-  items: [CatalogueItem, ...CatalogueItem[]];
-}
+/** Items whose pins would overlap. The first one's pin represents them all. */
+export type PinGroup = [CatalogueItem, ...CatalogueItem[]];
 
-export function getPinImage(item: CatalogueItem): MarkerImage {
+function getPinImage(item: CatalogueItem): MarkerImage {
   if (!('category' in item)) {
     return item.serviceType;
   }
@@ -29,12 +21,50 @@ export function getPinImage(item: CatalogueItem): MarkerImage {
     : item.category;
 }
 
+function getPinMarker(item: CatalogueItem): MapMarker {
+  const {id, lat, lon, name} = item;
+  return {id, lat, lon, title: name, image: getPinImage(item)};
+}
+
 function getClusterImage(itemCount: number): MarkerImage {
   const sizes = CLUSTER_SIZES.filter(size => size <= itemCount);
   return `cluster_${sizes.at(-1) ?? CLUSTER_SIZES[0]}`;
 }
 
-/** Returns the markers inside `bounds`. Their number is limited by its area at `zoom`. */
+/** Returns the pin of `group`, and a count badge over it if it is a cluster. */
+export function getGroupMarkers(group: PinGroup): MapMarker[] {
+  const pin = getPinMarker(group[0]);
+  return group.length === 1
+    ? [pin]
+    : [
+        pin,
+        {...pin, id: `${pin.id}/count`, image: getClusterImage(group.length)},
+      ];
+}
+
+/** Returns the enlarged pin of `item`. A closed facility keeps its grey one. */
+export function getSelectedMarker(item: CatalogueItem): MapMarker {
+  const pin = getPinMarker(item);
+  const symbolName = 'category' in item ? item.category : item.serviceType;
+  return pin.image === symbolName
+    ? {...pin, image: `${symbolName}_selected`}
+    : pin;
+}
+
+/** Rare kinds come first, so that common ones cannot hide them; closed facilities last. */
+function sortByPriority(items: readonly CatalogueItem[]): CatalogueItem[] {
+  const countsByImage = new Map<MarkerImage, number>();
+  for (const image of items.map(getPinImage)) {
+    countsByImage.set(image, (countsByImage.get(image) ?? 0) + 1);
+  }
+  const getRank = (item: CatalogueItem) =>
+    'status' in item && isOutOfService(item.status)
+      ? items.length
+      : (countsByImage.get(getPinImage(item)) ?? 0);
+  return [...items].sort((a, b) => getRank(a) - getRank(b));
+}
+
+/** Returns the groups inside `bounds`. Their number is limited by its area at `zoom`. */
 export function groupPins(
   items: readonly CatalogueItem[],
   {west, south, east, north}: Bounds,
@@ -42,36 +72,28 @@ export function groupPins(
 ): PinGroup[] {
   // Indexing one level is quick, and lets the radius follow a fractional zoom.
   const level = Math.floor(zoom);
-  const index = new Supercluster<{item: CatalogueItem}, object>({
+  const index = new Supercluster<{item: CatalogueItem; rank: number}, object>({
     minZoom: level,
     maxZoom: level,
     extent: TILE_SIZE_PX,
     radius: CLUSTER_RADIUS_PX / 2 ** (zoom - level),
   }).load(
-    items.map(item => ({
+    sortByPriority(items).map((item, rank) => ({
       type: 'Feature',
       geometry: {type: 'Point', coordinates: toCoordinate(item)},
-      properties: {item},
+      properties: {item, rank},
     })),
   );
 
   return index
     .getClusters([west, south, east, north], level)
-    .flatMap(({properties, geometry}) => {
-      const [first, ...others] =
-        'cluster_id' in properties
-          ? index
-              .getLeaves(properties.cluster_id, Infinity)
-              .map(leaf => leaf.properties.item)
-          : [properties.item];
-      if (!first) {
-        return [];
-      }
-      const [lon = first.lon, lat = first.lat] = geometry.coordinates;
-      const image =
-        others.length > 0
-          ? getClusterImage(others.length + 1)
-          : getPinImage(first);
-      return {id: first.id, lat, lon, image, items: [first, ...others]};
-    });
+    .map(({properties}) =>
+      'cluster_id' in properties
+        ? index
+            .getLeaves(properties.cluster_id, Infinity)
+            .sort((a, b) => a.properties.rank - b.properties.rank)
+            .map(leaf => leaf.properties.item)
+        : [properties.item],
+    )
+    .filter((members): members is PinGroup => members.length > 0);
 }

@@ -2,10 +2,12 @@ import type {Facility, FacilityCategory, LatLon} from '@evenway/contract';
 
 import {type CatalogueItem, findNearest, type Match} from './distance';
 import {passesFilter} from './filters';
-import {filterByText} from './textMatch';
+import {filterByText, isCategoryWord} from './textMatch';
 
-/** About as many rows as fit above the keyboard. */
-const VISIBLE_ROW_COUNT = 3;
+const MAX_BEST_MATCHES = 3;
+
+/** The fraction of a station's name that a query must spell out. */
+const MIN_NAME_COVERAGE = 0.5;
 
 interface SearchSources {
   query: string;
@@ -46,14 +48,44 @@ export function mergeSearchResults({
   );
 }
 
-/** Returns the places named exactly `query`, if nearer matches push them out of view. */
-export function findHiddenExactMatches(
-  matches: readonly Match[],
-  query: string,
-): Match[] {
-  const isExact = ({item}: Match) =>
-    'serviceType' in item && item.name.toLowerCase() === query.toLowerCase();
-  return matches.findIndex(isExact) < VISIBLE_ROW_COUNT
+/** The server ignores script and accents, so 妈阁 may be spelt 媽閣 in its results. */
+function findCatalogueSpelling(matches: readonly Match[], query: string) {
+  const names = matches.map(({item}) => item.name);
+  return (
+    names.find(
+      name => name.length === query.length && names[0]?.includes(name),
+    ) ?? query
+  );
+}
+
+function findNamedPlaces(matches: readonly Match[], query: string): Match[] {
+  const places = matches.filter(
+    ({item}) =>
+      'serviceType' in item &&
+      item.name.toLowerCase().includes(query.toLowerCase()),
+  );
+  const exactMatches = places.filter(
+    ({item}) => item.name.length === query.length,
+  );
+  if (exactMatches.length > 0) {
+    return exactMatches.slice(0, MAX_BEST_MATCHES);
+  }
+  // A station lends its name to its stops and car parks, so its own is the shortest.
+  return places
+    .filter(({item}) => 'access' in item && item.serviceType === 'transport')
+    .filter(({item}) => query.length / item.name.length >= MIN_NAME_COVERAGE)
+    .sort((a, b) => a.item.name.length - b.item.name.length)
+    .slice(0, 1);
+}
+
+/** Separates the places that `query` names, if a nearer match would precede them. */
+export function splitBestMatches(matches: readonly Match[], query: string) {
+  const namedPlaces = isCategoryWord(query)
     ? []
-    : matches.filter(isExact).slice(0, VISIBLE_ROW_COUNT);
+    : findNamedPlaces(matches, findCatalogueSpelling(matches, query));
+  const bestMatches = namedPlaces[0] === matches[0] ? [] : namedPlaces;
+  return {
+    bestMatches,
+    otherMatches: matches.filter(match => !bestMatches.includes(match)),
+  };
 }

@@ -42,3 +42,11 @@ export function filterByText<Item extends CatalogueItem>(
     return words.every(word => text.includes(word));
   });
 }
+
+/** True if `query` is a word for a facility category, such as "toilet". */
+export function isCategoryWord(query: string): boolean {
+  const word = normalizeText(query);
+  return [...KEYWORDS_BY_CATEGORY.values()].some(keywords =>
+    normalizeText(keywords).includes(word),
+  );
+}

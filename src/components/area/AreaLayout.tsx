@@ -77,7 +77,9 @@ export default function AreaLayout({
       ) : (
         <>
           <AreaList results={results} />
-          {listFooter}
+          {listFooter ? (
+            <View className="border-t border-divider pt-1">{listFooter}</View>
+          ) : null}
         </>
       )}
     </View>

@@ -1,26 +1,19 @@
 import type {LatLon} from '@evenway/contract';
-import {
-  mdiCrosshairsGps,
-  mdiFitToScreenOutline,
-  mdiMapMarkerPlusOutline,
-  mdiRefresh,
-} from '@mdi/js';
+import {mdiRefresh} from '@mdi/js';
 import {type PropsWithChildren, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import Button from '@/components/Button';
-import IconButton from '@/components/IconButton';
 import {FLOATING_SHADOW} from '@/constant/theme';
-import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
 import {useLocateUser} from '@/hooks/useLocateUser';
 import {type Anchor, getChosenPosition} from '@/models/anchor';
 import type {Match} from '@/models/distance';
 import {useStackNavigation} from '@/navigation/useStackNavigation';
 import type {MapMarker} from '@/services/map';
-import {cn} from '@/utils/cn';
 
 import ClusteredMap from './ClusteredMap';
+import MapButtons from './MapButtons';
 import {useAreaCamera} from './useAreaCamera';
 
 export interface AreaMapActions {
@@ -62,7 +55,6 @@ export default function AreaMap({
 }: AreaMapProps) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const isCompact = useIsCompactHeight();
   const locateUser = useLocateUser();
   const view = useAreaCamera(anchor, radiusM);
   const {pannedCentre} = view;
@@ -73,6 +65,11 @@ export default function AreaMap({
     () => ({top: headerHeight, bottom: panelHeight}),
     [headerHeight, panelHeight],
   );
+
+  function openReportForm() {
+    const position = pannedCentre ?? getChosenPosition(anchor);
+    navigation.navigate('Report', {kind: 'new', position});
+  }
 
   async function handleLocatePress() {
     if (await locateUser()) {
@@ -95,7 +92,7 @@ export default function AreaMap({
           onZoomRequest={view.zoomToBounds}
         />
       </View>
-      <View pointerEvents="box-none" className="min-h-[28%] grow">
+      <View pointerEvents="box-none" className="min-h-[136px] grow">
         {pannedCentre ? (
           <Button
             variant="text"
@@ -106,41 +103,15 @@ export default function AreaMap({
             onPress={() => onSearchArea(pannedCentre)}
           />
         ) : null}
-        <View
-          className={cn(
-            'absolute bottom-7 right-3 gap-2',
-            isCompact && 'flex-row',
-          )}>
-          {view.isFitted ? null : (
-            <IconButton
-              isFloating
-              label={t('map.fitRange')}
-              icon={mdiFitToScreenOutline}
-              onPress={view.fitArea}
-            />
-          )}
-          <IconButton
-            isFloating
-            label={t('map.reportFacility')}
-            icon={mdiMapMarkerPlusOutline}
-            onPress={() =>
-              navigation.navigate('Report', {
-                kind: 'new',
-                position: pannedCentre ?? getChosenPosition(anchor),
-              })
-            }
-          />
-          <IconButton
-            isFloating
-            label={t('map.locateMe')}
-            icon={mdiCrosshairsGps}
-            color={anchor.kind === 'user' ? 'brand' : 'content'}
-            onPress={handleLocatePress}
-          />
-        </View>
+        <MapButtons
+          isFollowingUser={anchor.kind === 'user'}
+          onReport={openReportForm}
+          onFitRange={view.isFitted ? undefined : view.fitArea}
+          onLocate={handleLocatePress}
+        />
       </View>
       <View
-        className="shrink rounded-t-sheet bg-surface"
+        className="max-h-[55%] shrink rounded-t-sheet bg-surface"
         style={FLOATING_SHADOW}
         onLayout={({nativeEvent}) => setPanelHeight(nativeEvent.layout.height)}>
         {children}

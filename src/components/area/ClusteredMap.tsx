@@ -7,7 +7,7 @@ import MatchRow from '@/components/MatchRow';
 import {useOpenDetail} from '@/hooks/useOpenDetail';
 import Sheet from '@/modals/Sheet';
 import type {CatalogueItem, Match} from '@/models/distance';
-import type {PinGroup} from '@/models/pinGroups';
+import {getGroupMarkers, type PinGroup} from '@/models/pinGroups';
 import type {MapMarker, MapViewport} from '@/services/map';
 
 import {usePinGroups} from './usePinGroups';
@@ -29,9 +29,7 @@ interface ClusteredMapProps extends Omit<
 function canExpand(group: PinGroup, zoom: number): boolean {
   return (
     zoom < MAX_EXPANSION_ZOOM &&
-    group.items.some(
-      item => getDistanceM(group, item) > MIN_EXPANSION_DISTANCE_M,
-    )
+    group.some(item => getDistanceM(group[0], item) > MIN_EXPANSION_DISTANCE_M)
   );
 }
 
@@ -49,27 +47,23 @@ export default function ClusteredMap({
   const [listedItems, setListedItems] = useState<CatalogueItem[]>([]);
 
   const markers = useMemo(() => {
-    const groupMarkers = groups.map(({items, ...marker}) => ({
-      ...marker,
-      title:
-        items.length > 1
-          ? t('map.cluster', {total: items.length})
-          : items[0].name,
-    }));
+    const groupMarkers = groups.flatMap(getGroupMarkers);
     return centreMarker ? [centreMarker, ...groupMarkers] : groupMarkers;
-  }, [groups, centreMarker, t]);
+  }, [groups, centreMarker]);
 
   function handleMarkerPress(markerId: string) {
-    const group = groups.find(({id}) => id === markerId);
+    const group = groups.find(candidate =>
+      getGroupMarkers(candidate).some(({id}) => id === markerId),
+    );
     if (!group) {
       return;
     }
-    if (group.items.length === 1) {
-      openDetail(group.items[0]);
+    if (group.length === 1) {
+      openDetail(group[0]);
     } else if (canExpand(group, viewport?.zoom ?? 0)) {
-      onZoomRequest(getBoundsOfPoints(group.items));
+      onZoomRequest(getBoundsOfPoints(group));
     } else {
-      setListedItems(group.items);
+      setListedItems(group);
     }
   }
 

@@ -22,7 +22,7 @@ function ViewSwitch({view, onViewChange}: ViewSwitchProps) {
   return (
     <Touchable
       aria-label={t(`map.showView.${otherView}`)}
-      className="min-w-14 items-center rounded-card bg-surface px-2 py-1"
+      className="min-w-14 items-center rounded-card border border-divider bg-surface px-2 py-1"
       style={FLOATING_SHADOW}
       onPress={() => onViewChange(otherView)}>
       <Icon path={VIEW_ICONS[otherView]} size={22} color="brand" />

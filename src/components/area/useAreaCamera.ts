@@ -1,7 +1,9 @@
 import {type Bounds, getBoundsAround, getDistanceM} from '@evenway/contract';
+import {useAtomValue} from 'jotai';
 import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 
-import type {Anchor} from '@/models/anchor';
+import {searchCentreAtom} from '@/atoms/anchor';
+import {type Anchor, getChosenPosition} from '@/models/anchor';
 import type {MapCamera, MapViewport} from '@/services/map';
 
 /** A pan shorter than this fraction of the radius still shows the same area. */
@@ -20,15 +22,20 @@ export function useAreaCamera(anchor: Anchor, radiusM: number) {
   }
 
   const handleAreaChoice = useEffectEvent(fitArea);
-  const chosenAnchor = anchor.kind === 'user' ? null : anchor;
-  useEffect(() => handleAreaChoice(), [chosenAnchor, radiusM]);
+  const chosenPosition = getChosenPosition(anchor);
+  // Its identity also changes when the user chooses the same place again.
+  const searchCentre = useAtomValue(searchCentreAtom);
+  useEffect(
+    () => handleAreaChoice(),
+    [searchCentre, chosenPosition?.lat, chosenPosition?.lon, radiusM],
+  );
 
   const handleAnchorMove = useEffectEvent(() => {
     if (isFitted) {
       fitArea();
     }
   });
-  useEffect(() => handleAnchorMove(), [anchor]);
+  useEffect(() => handleAnchorMove(), [anchor.lat, anchor.lon]);
 
   const zoomToBounds = useCallback((bounds: Bounds) => {
     setCamera({bounds});

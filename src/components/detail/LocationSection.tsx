@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import MapCanvas from '@/components/maps/MapCanvas';
 import Section from '@/components/Section';
 import type {CatalogueItem} from '@/models/distance';
-import {getPinImage} from '@/models/pinGroups';
+import {getSelectedMarker} from '@/models/pinGroups';
 
 import {TextDetailRow} from './DetailRow';
 
@@ -13,13 +13,9 @@ const ZOOM = 17;
 
 export default function LocationSection({item}: {item: CatalogueItem}) {
   const {t} = useTranslation();
-  const {id, lat, lon, name} = item;
-  const image = getPinImage(item);
+  const {lat, lon} = item;
   const camera = useMemo(() => ({centre: {lat, lon}, zoom: ZOOM}), [lat, lon]);
-  const markers = useMemo(
-    () => [{id, lat, lon, image, title: name}],
-    [id, lat, lon, image, name],
-  );
+  const markers = useMemo(() => [getSelectedMarker(item)], [item]);
 
   return (
     <Section title={t('detail.section.location')}>

@@ -1,4 +1,5 @@
 import {mdiMapOutline} from '@mdi/js';
+import {useIsFocused} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,9 +7,10 @@ import {View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {isOnlineAtom} from '@/atoms/connectivity';
-import {locationFixAtom} from '@/atoms/location';
+import {coarsePositionAtom, positionAtom} from '@/atoms/location';
 import Banner from '@/components/Banner';
 import Text from '@/components/Text';
+import {getTextStyle} from '@/constant/theme';
 import {useCity} from '@/hooks/useCity';
 import {useLanguage} from '@/hooks/useLanguage';
 import {useServices} from '@/hooks/useServices';
@@ -32,6 +34,14 @@ export interface MapCanvasProps extends Omit<MapViewProps, ProvidedProp> {
   padding?: MapPadding;
 }
 
+/** A hidden map is not redrawn for every fix. */
+function useVisibleUserPosition() {
+  const isFocused = useIsFocused();
+  return (
+    useAtomValue(isFocused ? positionAtom : coarsePositionAtom) ?? undefined
+  );
+}
+
 /**
  * The street map with the user's position and the data's credit. If the street
  * map cannot load, the same overlays are drawn on a plain plot.
@@ -46,7 +56,7 @@ export default function MapCanvas({
   const language = useLanguage();
   const colorScheme = useTheme().name === 'light' ? 'light' : 'dark';
   const isAnimated = !useReducedMotion();
-  const userPosition = useAtomValue(locationFixAtom) ?? undefined;
+  const userPosition = useVisibleUserPosition();
   const isOnline = useAtomValue(isOnlineAtom);
 
   const [hasFailed, setHasFailed] = useState(false);
@@ -88,9 +98,13 @@ export default function MapCanvas({
       ) : null}
       {city ? (
         <View
-          className="absolute right-0 max-w-[75%] rounded-tl-md bg-surface px-1.5"
-          style={{bottom: padding.bottom}}>
-          <Text variant="credit" color="content-muted">
+          className="absolute right-2 max-w-[85%] rounded-md bg-surface px-1"
+          style={{bottom: padding.bottom + 4}}>
+          {/* At a larger size it would cover the map. About repeats it, scalable. */}
+          <Text
+            color="content-muted"
+            style={getTextStyle('credit')}
+            allowFontScaling={false}>
             {city.attribution}
           </Text>
         </View>

@@ -72,7 +72,7 @@ export default function PlainMap({
     if (!projection) {
       return;
     }
-    const pressedMarker = markers.find(marker => {
+    const pressedMarker = [...markers].reverse().find(marker => {
       const {x, y} = projection.toPixel(marker);
       return Math.hypot(x - locationX, y - locationY) <= MARKER_HIT_RADIUS_PX;
     });

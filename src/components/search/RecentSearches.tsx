@@ -49,7 +49,7 @@ function ClearHistoryButton() {
         isDestructive
         title={t('search.history.confirmTitle')}
         message={t('search.history.confirmMessage')}
-        confirmLabel={t('search.history.clear')}
+        confirmLabel={t('search.history.confirm')}
         onConfirm={handleConfirm}
         onClose={() => setIsConfirming(false)}
       />

@@ -4,7 +4,13 @@ import {
   mdiMicrophoneOff,
   mdiStop,
 } from '@mdi/js';
-import {type ReactNode, useEffect, useEffectEvent, useRef} from 'react';
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 
@@ -12,9 +18,13 @@ import Banner from '@/components/Banner';
 import IconButton from '@/components/IconButton';
 import {getTextStyle} from '@/constant/theme';
 import {useTheme} from '@/hooks/useTheme';
+import {cn} from '@/utils/cn';
 
 import {useDictation} from './useDictation';
 import type {SearchText} from './useSearchText';
+
+/** The border of the whole field shows the focus instead. */
+const NO_OUTLINE = {outlineStyle: 'solid', outlineWidth: 0} as const;
 
 interface SearchFieldProps {
   search: SearchText;
@@ -32,6 +42,7 @@ export default function SearchField({
   const {t} = useTranslation();
   const {palette, textScale} = useTheme();
   const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
   const {isListening, failure, startDictation, stopDictation} = useDictation({
     onPartialText: changeText,
     onRecognized: submitText,
@@ -58,14 +69,18 @@ export default function SearchField({
 
   return (
     <View className="gap-2 px-5 pb-1.5 pt-3">
-      <View className="min-h-14 flex-row items-center rounded-card bg-surface-muted px-1">
+      <View
+        className={cn(
+          'min-h-14 flex-row items-center rounded-card border-2 bg-surface-muted px-0.5',
+          isFocused ? 'border-brand' : 'border-transparent',
+        )}>
         {leading}
         <TextInput
           ref={inputRef}
           role="searchbox"
           aria-label={t('search.label')}
           className="min-h-12 min-w-0 flex-1 px-1"
-          style={{fontFamily, fontSize, color: palette.content}}
+          style={[NO_OUTLINE, {fontFamily, fontSize, color: palette.content}]}
           placeholder={t(
             isListening ? 'search.dictation.listening' : 'search.placeholder',
           )}
@@ -76,6 +91,8 @@ export default function SearchField({
           autoComplete="off"
           enterKeyHint="search"
           value={text}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           onChangeText={handleChangeText}
           onSubmitEditing={() => submitText(text)}
         />

@@ -1,6 +1,6 @@
 import {mdiMapSearchOutline} from '@mdi/js';
 import {useAtom} from 'jotai';
-import {memo} from 'react';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -14,7 +14,7 @@ import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useLanguage} from '@/hooks/useLanguage';
 import {type Anchor, describeAnchor} from '@/models/anchor';
 import type {CatalogueItem} from '@/models/distance';
-import {findHiddenExactMatches} from '@/models/searchResults';
+import {splitBestMatches} from '@/models/searchResults';
 import {useStackNavigation} from '@/navigation/useStackNavigation';
 
 import type {SearchAnswer} from './useSearchResults';
@@ -53,56 +53,59 @@ function NoMatches({query}: {query: string}) {
   );
 }
 
-function ResultsHeader({
+function GroupHeading({children}: {children: string}) {
+  return (
+    <Text
+      role="heading"
+      variant="caption"
+      color="content-muted"
+      className="px-5 pt-2">
+      {children}
+    </Text>
+  );
+}
+
+function SearchResultList({
   answer: {query, matches},
   anchor,
   onPress,
 }: SearchResultListProps) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const exactMatches = findHiddenExactMatches(matches, query);
-  const summary = t('search.summary', {
+  const {bestMatches, otherMatches} = useMemo(
+    () => splitBestMatches(matches, query),
+    [matches, query],
+  );
+  const values = {
     count: matches.length,
     query,
     anchor: describeAnchor(anchor, language),
-  });
-  useAnnouncement(summary);
+  };
+  const summary = t('search.summary', values);
+  const hasMatches = matches.length > 0;
+  useAnnouncement(hasMatches ? summary : null);
 
-  const renderHeading = (text: string) => (
-    <Text
-      role="heading"
-      variant="caption"
-      color="content-muted"
-      className="px-5 pt-2">
-      {text}
-    </Text>
-  );
-
-  return (
-    <>
-      {exactMatches.length > 0 ? (
-        <View className="mb-2 border-b-8 border-surface-muted">
-          {renderHeading(t('search.exactMatch'))}
-          {exactMatches.map(match => (
-            <MatchRow key={match.item.id} {...match} onPress={onPress} />
-          ))}
-        </View>
-      ) : null}
-      {renderHeading(summary)}
-    </>
-  );
-}
-
-function SearchResultList(props: SearchResultListProps) {
-  const {query, matches} = props.answer;
+  const header =
+    bestMatches.length > 0 ? (
+      <>
+        <GroupHeading>{t('search.bestMatch')}</GroupHeading>
+        {bestMatches.map(match => (
+          <MatchRow key={match.item.id} {...match} onPress={onPress} />
+        ))}
+        <View className="mb-2 h-2 bg-surface-muted" />
+        <GroupHeading>{t('search.otherMatches', values)}</GroupHeading>
+      </>
+    ) : (
+      <GroupHeading>{summary}</GroupHeading>
+    );
 
   return (
     <MatchList
-      matches={matches}
+      matches={otherMatches}
       resetKey={query}
-      header={matches.length > 0 ? <ResultsHeader {...props} /> : undefined}
+      header={hasMatches ? header : undefined}
       emptyState={<NoMatches query={query} />}
-      onPress={props.onPress}
+      onPress={onPress}
     />
   );
 }

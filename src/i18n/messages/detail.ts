@@ -131,7 +131,7 @@ export default defineMessages({
       toilet: '无障碍卫生间',
       parking: '无障碍停车位',
     },
-    accessValue: {yes: '有', no: '没有', limited: '部分可用', unknown: '未知'},
+    accessValue: {yes: '有', no: '无', limited: '部分可用', unknown: '未知'},
     photoPosition: '第{{position}}张照片，共{{total}}张',
     photoUnavailable: '照片加载失败',
     previousPhoto: '上一张',

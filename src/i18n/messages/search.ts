@@ -3,13 +3,14 @@ import {defineMessages} from '../defineMessages';
 export default defineMessages({
   en: {
     label: 'Search places and facilities',
-    placeholder: 'Search places',
+    placeholder: 'Search here',
     clearText: 'Clear the search text',
     tooLong: 'Use {{limit}} characters or fewer.',
     summary_one: '{{count}} result for “{{query}}”, measured from {{anchor}}',
     summary_other:
       '{{count}} results for “{{query}}”, nearest to {{anchor}} first',
-    exactMatch: 'Exact match',
+    bestMatch: 'Best match',
+    otherMatches: 'Other results, nearest to {{anchor}} first',
     noMatches: 'No matches for “{{query}}”',
     unavailable: {
       title: 'Nothing saved matches this search',
@@ -26,6 +27,7 @@ export default defineMessages({
       clearLabel: 'Clear recent searches',
       confirmTitle: 'Clear recent searches?',
       confirmMessage: 'Their saved results are removed from this phone too.',
+      confirm: 'Clear searches',
       cleared: 'Recent searches cleared',
     },
     dictation: {
@@ -61,11 +63,12 @@ export default defineMessages({
   },
   zh: {
     label: '搜索地点和设施',
-    placeholder: '搜索地点和设施',
+    placeholder: '搜索地点',
     clearText: '清空搜索内容',
     tooLong: '最多输入{{limit}}个字。',
     summary_other: '“{{query}}”有{{count}}个结果，按离{{anchor}}的距离排序',
-    exactMatch: '名称完全匹配',
+    bestMatch: '最佳匹配',
+    otherMatches: '其他结果，按离{{anchor}}的距离排序',
     noMatches: '没有找到“{{query}}”',
     unavailable: {
       title: '已保存的数据中没有相关结果',
@@ -81,6 +84,7 @@ export default defineMessages({
       clearLabel: '清除最近搜索',
       confirmTitle: '清除最近搜索？',
       confirmMessage: '保存在本机的搜索结果也会一并删除。',
+      confirm: '全部清除',
       cleared: '已清除最近搜索',
     },
     dictation: {

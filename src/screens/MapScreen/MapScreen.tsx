@@ -4,6 +4,7 @@ import {facilityViewAtom, searchCentreAtom} from '@/atoms/anchor';
 import AreaLayout from '@/components/area/AreaLayout';
 import CategoryChips from '@/components/CategoryChips';
 import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
+import {useSearchedPlace} from '@/hooks/useSearchedPlace';
 
 import SearchLauncher from './components/SearchLauncher';
 import {useFacilityResults} from './hooks/useFacilityResults';
@@ -19,7 +20,8 @@ export default function MapScreen() {
   const [view, setView] = useAtom(facilityViewAtom);
   const setSearchCentre = useSetAtom(searchCentreAtom);
   const {results, categoryCounts, query} = useFacilityResults();
-  const {place, titleRef, searchFieldRef, closeSheet} = usePlaceSheet();
+  const place = useSearchedPlace();
+  const {titleRef, searchFieldRef, closeSheet} = usePlaceSheet();
   // The sheet's counts are the same filters, so a short screen omits the chips.
   const omitsChips = useIsCompactHeight() && place && view === 'map';
 

@@ -22,12 +22,12 @@ function SearchLauncher({ref, placeName}: SearchLauncherProps) {
 
   return (
     <View
-      className="flex-1 flex-row items-center rounded-card bg-surface pr-1"
+      className="flex-1 flex-row items-center rounded-card border border-divider bg-surface pr-1"
       style={FLOATING_SHADOW}>
       <Touchable
         ref={ref}
         aria-label={t('search.label')}
-        className="min-h-14 flex-1 flex-row items-center gap-2 rounded-card pl-3"
+        className="min-h-[54px] flex-1 flex-row items-center gap-2 rounded-card pl-3"
         onPress={() => navigation.navigate('Search')}>
         <Icon path={mdiMagnify} />
         <Text

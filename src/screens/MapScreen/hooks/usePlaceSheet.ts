@@ -60,5 +60,5 @@ export function usePlaceSheet() {
     }, [place, closeSheet]),
   );
 
-  return {place, titleRef, searchFieldRef, closeSheet};
+  return {titleRef, searchFieldRef, closeSheet};
 }

@@ -1,29 +1,31 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
 import RadiusControl from '@/components/area/RadiusControl';
-import ChipRow from '@/components/ChipRow';
-import Text from '@/components/Text';
-import type {AreaResults} from '@/models/areaResults';
-import type {CategoryCount} from '@/models/categoryCounts';
+import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
+import type {SearchedPlace} from '@/models/anchor';
 
-import CategoryCountTile from '../components/CategoryCountTile';
+import CategoryCounts, {type CategoryCountsProps} from './CategoryCounts';
+import PlaceAccessRow from './PlaceAccessRow';
 import PlaceActions from './PlaceActions';
 import PlaceSheetHeader, {type PlaceSheetHeaderProps} from './PlaceSheetHeader';
 
-interface PlaceSheetProps extends PlaceSheetHeaderProps {
-  results: AreaResults;
-  categoryCounts: CategoryCount[];
+interface PlaceSheetProps
+  extends
+    CategoryCountsProps,
+    Pick<PlaceSheetHeaderProps, 'titleRef' | 'onClose'> {
+  place: SearchedPlace;
 }
 
 export default function PlaceSheet({
+  place,
   results,
   categoryCounts,
-  ...headerProps
+  titleRef,
+  onClose,
 }: PlaceSheetProps) {
-  const {t} = useTranslation();
-  const {place, onClose} = headerProps;
-  const isLoaded = results.loadState === 'loaded';
+  const details = place.snapshot;
+  // On a short screen, pinned actions would leave no room for the content.
+  const pinsActions = !useIsCompactHeight();
 
   return (
     <View
@@ -31,28 +33,24 @@ export default function PlaceSheet({
       aria-label={place.name}
       className="shrink overflow-hidden rounded-t-sheet"
       onAccessibilityEscape={onClose}>
-      <ScrollView key={place.id} className="grow-0">
-        <PlaceSheetHeader {...headerProps} />
+      <ScrollView key={place.id} className="grow-0" persistentScrollbar>
+        <PlaceSheetHeader
+          name={place.name}
+          details={details}
+          titleRef={titleRef}
+          onClose={onClose}
+        />
+        {pinsActions ? null : <PlaceActions place={place} />}
+        {details ? <PlaceAccessRow place={details} /> : null}
         <View className="px-5 py-1">
           <RadiusControl
             radiusM={results.radiusM}
             onChange={results.setRadiusM}
           />
         </View>
-        {isLoaded && results.matches.length > 0 ? null : (
-          <View className="min-h-[68px] justify-center px-5 py-1">
-            <Text color="content-muted">{results.summary}</Text>
-          </View>
-        )}
-        {isLoaded && categoryCounts.some(({count}) => count > 0) ? (
-          <ChipRow label={t('map.counts')}>
-            {categoryCounts.map(count => (
-              <CategoryCountTile key={count.category} {...count} />
-            ))}
-          </ChipRow>
-        ) : null}
+        <CategoryCounts results={results} categoryCounts={categoryCounts} />
       </ScrollView>
-      <PlaceActions place={place} />
+      {pinsActions ? <PlaceActions place={place} /> : null}
     </View>
   );
 }

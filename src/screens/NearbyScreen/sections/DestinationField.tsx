@@ -29,7 +29,7 @@ function DestinationField({name}: {name: string | undefined}) {
   return (
     <Touchable
       aria-label={name ? t('nearby.destinationLabel', {name}) : title}
-      className="min-h-14 flex-1 flex-row items-center gap-1 rounded-card bg-surface py-1 pl-4 pr-3"
+      className="min-h-14 flex-1 flex-row items-center gap-1 rounded-card border border-divider bg-surface py-1 pl-4 pr-3"
       style={FLOATING_SHADOW}
       onPress={changeDestination}>
       <View className="flex-1">

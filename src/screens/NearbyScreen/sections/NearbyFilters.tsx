@@ -42,8 +42,7 @@ function FeatureChips({isFloating}: FiltersProps) {
     <Chip
       key={feature}
       role="checkbox"
-      label={t(`detail.feature.${feature}`)}
-      aria-label={t(`detail.accessibleFeature.${feature}`)}
+      label={t(`detail.accessibleFeature.${feature}`)}
       icon={mdiWheelchairAccessibility}
       isSelected={features.includes(feature)}
       isFloating={isFloating}
