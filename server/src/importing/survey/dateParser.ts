@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
 
+import {memoize} from '../osm/memoize';
 import {RowError} from './surveyRows';
 
 dayjs.extend(customParseFormat);
@@ -79,9 +80,10 @@ export function createDateParser(
     validTexts.every(text => parseIsoDate(text, formats)),
   );
   const fieldOrders = commonOrders.length > 0 ? commonOrders : FIELD_ORDERS;
-  return text =>
+  return memoize(text =>
     selectDate(
       text,
       fieldOrders.flatMap(formats => parseIsoDate(text, formats) ?? []),
-    );
+    ),
+  );
 }

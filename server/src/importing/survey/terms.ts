@@ -2,11 +2,12 @@ import {
   normalizeText,
   removeSpaces,
 } from '../../catalogue/search/normalizeText';
+import {memoize} from '../osm/memoize';
 
-function normalizeTerm(text: string): string {
+const normalizeTerm = memoize(text =>
   // Symbols are dropped, but `Slope (°)` must not match `Slope (%)`.
-  return removeSpaces(normalizeText(text.replace('°', 'degrees')));
-}
+  removeSpaces(normalizeText(text.replace('°', 'degrees'))),
+);
 
 /**
  * Returns a function that finds a key by its own name or a synonym, ignoring
