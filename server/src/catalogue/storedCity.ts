@@ -1,4 +1,6 @@
 import {getBoundsOfPoints} from '@evenway/contract';
+import {sql} from 'kysely';
+import {setImmediate} from 'node:timers/promises';
 
 import type {Database} from '../db';
 import {createRadiusSearch, type RadiusSearch} from './matches';
@@ -10,9 +12,9 @@ import type {
   StoredPlace,
 } from './records';
 import {toFacilityRecord, toPlaceRecord} from './rows';
-import {TextIndex} from './search/TextIndex';
+import {compareSpatially, TextIndex} from './search/TextIndex';
 import {createSpatialIndex, type SpatialIndex} from './spatialIndex';
-import type {BuildingRow} from './tables';
+import type {BuildingRow, PlaceRow} from './tables';
 
 const ATTRIBUTION = '© OpenStreetMap contributors, ODbL 1.0';
 /** Small enough that indexing one page does not delay requests. */
@@ -63,47 +65,61 @@ export async function loadFacilities(
 }
 
 export async function loadGraphBytes(database: Database): Promise<Uint8Array> {
-  const chunks = await database
-    .selectFrom('graph_chunks')
-    .selectAll()
+  const table = database.selectFrom('graph_chunks');
+  const chunks = await table
+    .select(['byte_offset', sql<number>`length(bytes)`.as('length')])
     .execute();
-  const byteCount = chunks.reduce((sum, chunk) => sum + chunk.bytes.length, 0);
-  const bytes = new Uint8Array(byteCount);
-  chunks.forEach(chunk => bytes.set(chunk.bytes, chunk.byte_offset));
+  const bytes = new Uint8Array(
+    chunks.reduce((sum, chunk) => sum + chunk.length, 0),
+  );
+  // Decoding each chunk in place avoids holding the graph in memory twice.
+  for (const {byte_offset: offset} of chunks) {
+    const {hex} = await table
+      .select(sql<string>`encode(bytes, 'hex')`.as('hex'))
+      .where('byte_offset', '=', offset)
+      .executeTakeFirstOrThrow();
+    Buffer.from(bytes.buffer).write(hex, offset, 'hex');
+  }
   return bytes;
 }
 
-async function loadPlaces(database: Database): Promise<PlaceIndexes> {
-  const places = database.selectFrom('places');
-  const {count} = await places
-    .select(database.fn.countAll().as('count'))
-    .executeTakeFirstOrThrow();
-  const loadPage = (afterId: string) =>
-    places
+async function loadPlaceEntries(database: Database) {
+  const entries: {place: StoredPlace; searchText: string}[] = [];
+  let rows: PlaceRow[];
+  do {
+    rows = await database
+      .selectFrom('places')
       .selectAll()
-      .where('id', '>', afterId)
+      .where('id', '>', entries.at(-1)?.place.id ?? '')
       .orderBy('id')
       .limit(PAGE_ROW_COUNT)
       .execute();
-
-  const placesById = new Map<string, StoredPlace>();
-  const placeTextIndex = new TextIndex<PlaceRecord>(Number(count));
-  let rows = await loadPage('');
-  while (rows.length > 0) {
     for (const row of rows) {
-      const place = toPlaceRecord(row);
-      placesById.set(place.id, place);
-      placeTextIndex.addRecord(place, row.search_text);
+      entries.push({place: toPlaceRecord(row), searchText: row.search_text});
     }
-    rows = await loadPage(rows[rows.length - 1].id);
+  } while (rows.length === PAGE_ROW_COUNT);
+  return entries;
+}
+
+async function loadPlaces(database: Database): Promise<PlaceIndexes> {
+  const entries = await loadPlaceEntries(database);
+  entries.sort((a, b) => compareSpatially(a.place, b.place));
+  const placesById = new Map<string, StoredPlace>();
+  const placeTextIndex = new TextIndex<PlaceRecord>(entries.length);
+  for (const {place, searchText} of entries) {
+    if (placesById.size % PAGE_ROW_COUNT === 0) {
+      await setImmediate();
+    }
+    placesById.set(place.id, place);
+    placeTextIndex.addRecord(place, searchText);
   }
-  const records = [...placesById.values()];
+  const places = [...placesById.values()];
   return {
     placesById,
-    mergedPlaces: records.filter(place => place.elementKeys !== place.id),
+    mergedPlaces: places.filter(place => place.elementKeys !== place.id),
     placeTextIndex,
     findServicePlaces: createRadiusSearch<PlaceRecord>(
-      records.filter(place => place.serviceType !== 'other'),
+      places.filter(place => place.serviceType !== 'other'),
     ),
   };
 }

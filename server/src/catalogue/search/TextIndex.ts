@@ -1,63 +1,55 @@
 import {
+  getBoundsOfPoints,
   getDistanceM,
   getMetresPerDegreeLon,
   type LatLon,
   METRES_PER_DEGREE_LAT,
 } from '@evenway/contract';
+import FlatQueue from 'flatqueue';
 
 import {compareMatches, type Entry, type Match} from '../matches';
+import {BUCKET_COUNT, visitBuckets} from './buckets';
 import type {TextQuery} from './textQueries';
 
 /** The cap on partial matches. Exact matches have none. */
 export const MAX_RESULT_COUNT = 50;
 
-const HASH_BIT_COUNT = 10;
-const BUCKET_COUNT = 2 ** HASH_BIT_COUNT;
 const BLOCK_SIZE = 32;
-const SPACE = ' '.charCodeAt(0);
-const NAME_DELIMITER = '|'.charCodeAt(0);
+const BAND_HEIGHT_DEGREES = 0.003;
 const MAX_PLANAR_DISTANCE_M = 100_000;
 const PLANAR_ERROR_FACTOR = 1.05;
-
-function mixHash(hash: number, code: number): number {
-  return Math.imul(hash ^ code, 0x9e3779b1);
-}
-
-/** Single characters have their own buckets, so that they stay selective. */
-function getSequenceBucket(hash: number): number {
-  return BUCKET_COUNT + (hash >>> (32 - HASH_BIT_COUNT));
-}
-
-/** Visits the bucket of each character, trigram and `|whole name|` in `text`. */
-function visitBuckets(text: string, visit: (bucket: number) => void): void {
-  let first = 0;
-  let second = 0;
-  let nameHash = 0;
-  for (let index = 0; index < text.length; index++) {
-    const code = text.charCodeAt(index);
-    if (code === NAME_DELIMITER) {
-      if (second !== 0) {
-        visit(getSequenceBucket(mixHash(nameHash, 1)));
-        visit(getSequenceBucket(mixHash(nameHash >>> 8, 2)));
-      }
-      first = second = nameHash = 0;
-    } else if (code !== SPACE) {
-      visit(code % BUCKET_COUNT);
-      if (first !== 0) {
-        visit(getSequenceBucket(mixHash(mixHash(first << 16, second), code)));
-      }
-      first = second;
-      second = code;
-      nameHash = mixHash(nameHash, code);
-    }
-  }
-}
 
 /** Returns a planar distance beyond which the haversine distance exceeds `distanceM`. */
 function getPruningDistanceM(distanceM: number): number {
   return distanceM < MAX_PLANAR_DISTANCE_M
-    ? distanceM * PLANAR_ERROR_FACTOR
+    ? (distanceM + 1) * PLANAR_ERROR_FACTOR
     : Infinity;
+}
+
+/** Keeps the records in `mask` that are in every bucket of at least one of `offsetLists`. */
+function filterBlock(
+  bits: Int32Array,
+  block: number,
+  mask: number,
+  offsetLists: readonly number[][],
+): number {
+  let union = 0;
+  for (const offsets of offsetLists) {
+    let intersection = mask;
+    for (let index = 0; intersection !== 0 && index < offsets.length; index++) {
+      intersection &= bits[offsets[index] + block];
+    }
+    union |= intersection;
+  }
+  return union;
+}
+
+/** Orders records in bands of latitude, so that consecutive ones lie close together. */
+export function compareSpatially(a: LatLon, b: LatLon): number {
+  return (
+    Math.floor(a.lat / BAND_HEIGHT_DEGREES) -
+      Math.floor(b.lat / BAND_HEIGHT_DEGREES) || a.lon - b.lon
+  );
 }
 
 /**
@@ -67,29 +59,33 @@ function getPruningDistanceM(distanceM: number): number {
 export class TextIndex<Item extends Entry> {
   private readonly records: Item[] = [];
   private readonly searchTexts: string[] = [];
-  private readonly lats: Float64Array;
-  private readonly lons: Float64Array;
   private readonly blockCount: number;
+  /** The west, south, east and north of each block of `BLOCK_SIZE` records. */
+  private readonly blockBounds: Float64Array;
   private readonly bits: Int32Array;
 
-  constructor(capacity: number) {
-    this.lats = new Float64Array(capacity);
-    this.lons = new Float64Array(capacity);
-    this.blockCount = Math.ceil(capacity / BLOCK_SIZE);
-    this.bits = new Int32Array(2 * BUCKET_COUNT * this.blockCount);
+  constructor(private readonly recordCount: number) {
+    this.blockCount = Math.ceil(recordCount / BLOCK_SIZE);
+    this.blockBounds = new Float64Array(4 * this.blockCount);
+    this.bits = new Int32Array(BUCKET_COUNT * this.blockCount);
   }
 
+  /** Searches are fastest if all `recordCount` records are added in `compareSpatially` order. */
   addRecord(record: Item, searchText: string): void {
     const {bits, blockCount} = this;
     const index = this.records.push(record) - 1;
     this.searchTexts.push(searchText);
-    this.lats[index] = record.lat;
-    this.lons[index] = record.lon;
     const block = Math.floor(index / BLOCK_SIZE);
     const mask = 1 << (index % BLOCK_SIZE);
     visitBuckets(searchText, bucket => {
       bits[bucket * blockCount + block] |= mask;
     });
+    if (index + 1 === Math.min((block + 1) * BLOCK_SIZE, this.recordCount)) {
+      const {west, south, east, north} = getBoundsOfPoints(
+        this.records.slice(block * BLOCK_SIZE),
+      );
+      this.blockBounds.set([west, south, east, north], 4 * block);
+    }
   }
 
   /** Returns the `limit` matches nearest to `anchor`, nearest first. */
@@ -97,61 +93,80 @@ export class TextIndex<Item extends Entry> {
     query: TextQuery,
     anchor: LatLon,
     limit: number,
-    isIncluded: (record: Item) => boolean = () => true,
+    isIncluded?: (record: Item) => boolean,
   ): Match<Item>[] {
-    const metresPerDegreeLon = getMetresPerDegreeLon(anchor.lat);
+    const masks = this.findCandidates(query);
+    const blocks = this.queueBlocks(masks, anchor);
     const matches: Match<Item>[] = [];
-    let maxSquaredM = Infinity;
-    this.visitCandidates(query, index => {
-      const northM = (this.lats[index] - anchor.lat) * METRES_PER_DEGREE_LAT;
-      const eastM = (this.lons[index] - anchor.lon) * metresPerDegreeLon;
-      if (northM * northM + eastM * eastM > maxSquaredM) {
-        return;
-      }
-      const record = this.records[index];
-      // A query with no substrings also visits the padding of the last block.
-      if (
-        record &&
-        isIncluded(record) &&
-        query.isMatch(this.searchTexts[index])
-      ) {
-        matches.push({record, distanceM: getDistanceM(anchor, record)});
-      }
-      if (matches.length === 2 * limit) {
-        matches.sort(compareMatches).length = limit;
-        maxSquaredM = getPruningDistanceM(matches[limit - 1].distanceM) ** 2;
-      }
-    });
-    return matches.sort(compareMatches).slice(0, limit);
-  }
-
-  private visitCandidates(
-    {substringLists}: TextQuery,
-    visit: (index: number) => void,
-  ): void {
-    const {bits, blockCount} = this;
-    const offsetLists = substringLists.map(substrings => {
-      const offsets = new Set<number>();
-      for (const substring of substrings) {
-        visitBuckets(substring, bucket => offsets.add(bucket * blockCount));
-      }
-      // Sequence buckets are the most selective, so they end the loop soonest.
-      return [...offsets].sort((a, b) => b - a);
-    });
-    for (let block = 0; block < blockCount; block++) {
-      let candidates = 0;
-      for (const offsets of offsetLists) {
-        let mask = ~0;
-        for (let index = 0; mask !== 0 && index < offsets.length; index++) {
-          mask &= bits[offsets[index] + block];
+    let maxDistanceM = Infinity;
+    while ((blocks.peekValue() ?? Infinity) < maxDistanceM) {
+      const block = blocks.pop() ?? 0;
+      const endIndex = Math.min((block + 1) * BLOCK_SIZE, this.recordCount);
+      for (let index = block * BLOCK_SIZE; index < endIndex; index++) {
+        if (
+          masks[block] & (1 << (index % BLOCK_SIZE)) &&
+          (!isIncluded || isIncluded(this.records[index])) &&
+          query.isMatch(this.searchTexts[index])
+        ) {
+          const record = this.records[index];
+          matches.push({record, distanceM: getDistanceM(anchor, record)});
         }
-        candidates |= mask;
       }
-      while (candidates !== 0) {
-        const bit = 31 - Math.clz32(candidates);
-        candidates ^= 1 << bit;
-        visit(block * BLOCK_SIZE + bit);
+      if (matches.length > limit) {
+        matches.sort(compareMatches).splice(limit);
+        maxDistanceM = getPruningDistanceM(matches[limit - 1].distanceM);
       }
     }
+    return matches.sort(compareMatches);
+  }
+
+  /** Queues the blocks that have candidates by their planar distance from `anchor`. */
+  private queueBlocks(
+    masks: Int32Array,
+    {lat, lon}: LatLon,
+  ): FlatQueue<number> {
+    const bounds = this.blockBounds;
+    const metresPerDegreeLon = getMetresPerDegreeLon(lat);
+    const queue = new FlatQueue<number>();
+    for (let block = 0; block < masks.length; block++) {
+      if (masks[block] !== 0) {
+        const offset = 4 * block;
+        const eastM =
+          Math.max(0, bounds[offset] - lon, lon - bounds[offset + 2]) *
+          metresPerDegreeLon;
+        const northM =
+          Math.max(0, bounds[offset + 1] - lat, lat - bounds[offset + 3]) *
+          METRES_PER_DEGREE_LAT;
+        queue.push(block, Math.sqrt(eastM * eastM + northM * northM));
+      }
+    }
+    return queue;
+  }
+
+  /** Returns the offset in `bits` of each bucket of `substrings`. */
+  private getOffsets(substrings: readonly string[]): number[] {
+    const offsets = new Set<number>();
+    for (const substring of substrings) {
+      visitBuckets(substring, bucket => offsets.add(bucket * this.blockCount));
+    }
+    // Sequence buckets are the most selective, so they go first.
+    return [...offsets].sort((a, b) => b - a);
+  }
+
+  /** Returns, for each block, a bit mask of the records that may match. */
+  private findCandidates({clauses}: TextQuery): Int32Array {
+    const masks = new Int32Array(this.blockCount).fill(~0);
+    for (const clause of clauses.toSorted((a, b) => a.length - b.length)) {
+      const offsetLists = clause.map(substrings => this.getOffsets(substrings));
+      for (let block = 0; block < masks.length; block++) {
+        masks[block] &&= filterBlock(
+          this.bits,
+          block,
+          masks[block],
+          offsetLists,
+        );
+      }
+    }
+    return masks;
   }
 }

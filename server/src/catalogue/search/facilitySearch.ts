@@ -9,7 +9,7 @@ import {FACILITY_LABELS, FACILITY_SYNONYMS} from '../facilityLabels';
 import {createRadiusSearch, type Match, mergeMatches} from '../matches';
 import type {FacilityRecord} from '../records';
 import {normalizeText} from './normalizeText';
-import {MAX_RESULT_COUNT, TextIndex} from './TextIndex';
+import {compareSpatially, MAX_RESULT_COUNT, TextIndex} from './TextIndex';
 import {createExactQuery, createNameQuery} from './textQueries';
 
 /** Every facility is accessible, so these words narrow nothing. */
@@ -52,7 +52,9 @@ export function createFacilitySearch(
   const findInRadius = createRadiusSearch(facilities);
   const index = new TextIndex<FacilityRecord>(facilities.length);
   const searchTexts = new Map(
-    facilities.map(facility => [facility, getSearchText(facility)]),
+    facilities
+      .toSorted(compareSpatially)
+      .map(facility => [facility, getSearchText(facility)]),
   );
   searchTexts.forEach((text, facility) => index.addRecord(facility, text));
 

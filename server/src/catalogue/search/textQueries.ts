@@ -10,10 +10,13 @@ import {
 /** A word long enough that one edit rarely turns it into another. */
 const TYPO_CANDIDATE = /^[a-z]{4,30}$/;
 
+/** Holds if a text contains, ignoring spaces, all substrings of at least one list. */
+type Clause = string[][];
+
 /** Each factory below takes normalised text. */
 export interface TextQuery {
-  /** A matching text contains, ignoring spaces, all substrings of at least one list. */
-  substringLists: string[][];
+  /** Conditions that every match meets, by which the index selects candidates. */
+  clauses: Clause[];
   isMatch(searchText: string): boolean;
 }
 
@@ -21,7 +24,7 @@ export interface TextQuery {
 export function createExactQuery(text: string): TextQuery {
   const wholeName = formatWholeName(removeSpaces(text));
   return {
-    substringLists: [[wholeName]],
+    clauses: [[[wholeName]]],
     isMatch: searchText => removeSpaces(searchText).includes(wholeName),
   };
 }
@@ -32,7 +35,7 @@ export function createNameQuery(text: string): TextQuery {
   const hasWords = createTermMatcher(words);
   const hasPhrase = createTermMatcher([text]);
   return {
-    substringLists: [words],
+    clauses: [[words]],
     isMatch: searchText =>
       (words.length > 1 && hasWords(getNames(searchText))) ||
       hasPhrase(getNamesAndRomanizations(searchText)),
@@ -41,14 +44,14 @@ export function createNameQuery(text: string): TextQuery {
 
 /** Matches words spread over the names, pinyin, address and kind. */
 export function createAnyFieldQuery(words: string[]): TextQuery {
-  return {substringLists: [words], isMatch: createTermMatcher(words)};
+  return {clauses: [[words]], isMatch: createTermMatcher(words)};
 }
 
 /** Matches inside words and numbers. */
 export function createInfixQuery(text: string): TextQuery {
   const words = text.split(' ');
   return {
-    substringLists: [words],
+    clauses: [[words]],
     isMatch: searchText => words.every(word => searchText.includes(word)),
   };
 }
@@ -75,30 +78,29 @@ function isWithinOneEdit(first: string, second: string): boolean {
   );
 }
 
-/** Matches the names if one edit to one Latin word of `text` is enough. */
-export function createTypoQuery(text: string): TextQuery {
-  const words = text.split(' ');
-  const variants = words
-    .filter(word => TYPO_CANDIDATE.test(word))
-    .map(word => {
-      const otherWords = words.filter(other => other !== word);
-      return {word, otherWords, hasOtherWords: createTermMatcher(otherWords)};
-    });
-  return {
-    // An edit changes at most two adjacent letters, and leaves the rest intact.
-    substringLists: variants.flatMap(({word, otherWords}) =>
-      Array.from({length: word.length - 1}, (_, index) => [
+/** An edit changes at most two adjacent letters, and leaves the rest intact. */
+function createTypoClause(word: string): Clause {
+  return TYPO_CANDIDATE.test(word)
+    ? Array.from({length: word.length - 1}, (_, index) => [
         word.slice(0, index),
         word.slice(index + 2),
-        ...otherWords,
-      ]),
-    ),
+      ])
+    : [[word]];
+}
+
+/** Matches words of the names, allowing one edit in each Latin word. */
+export function createTypoQuery(text: string): TextQuery {
+  const words = [...new Set(text.split(' '))];
+  const wordMatchers = words.map(word => createTermMatcher([word]));
+  return {
+    clauses: words.map(createTypoClause),
     isMatch(searchText) {
       const names = getNames(searchText);
-      return variants.some(
-        ({word, hasOtherWords}) =>
-          hasOtherWords(names) &&
-          names.split(/[ |]/).some(token => isWithinOneEdit(token, word)),
+      return words.every(
+        (word, index) =>
+          wordMatchers[index](names) ||
+          (TYPO_CANDIDATE.test(word) &&
+            names.split(/[ |]/).some(token => isWithinOneEdit(token, word))),
       );
     },
   };

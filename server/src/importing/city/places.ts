@@ -17,7 +17,7 @@ import {hasOwnName, isStation, isStop, type Site} from './sites';
 import {getLastVerified} from './tags/lifecycle';
 
 const MAX_ADDRESS_GAP_M = 100;
-const PARKING_OR_TAXI_WORD = /par[ckq]|garage|silo|taxi|停[车車]|的士|出租/i;
+const PARKING_OR_TAXI_WORD = /par[ckq]|garage|silo|taxi|停[车車泊]|的士|出租/i;
 const CHECKED_KEYS = ['wheelchair', 'toilets:wheelchair'];
 
 export interface PlaceContext {
