@@ -81,6 +81,10 @@ export const stepSchema = z.object({
   geometryIndex: z.int().nonnegative(),
   bearing: bearingSchema.describe('Bearing to take after the manoeuvre.'),
   street: z.string().nullable(),
+  turnSide: z
+    .enum(['left', 'right'])
+    .optional()
+    .describe('Side of the turn that the instruction starts with, if any.'),
 });
 export type Step = z.infer<typeof stepSchema>;
 

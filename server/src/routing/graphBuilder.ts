@@ -26,7 +26,7 @@ interface BuildOptions {
 }
 
 interface GraphBuilder extends OsmHandler {
-  /** Without any street, `bytes` is empty and cannot be loaded. */
+  /** Consumes the elements handled so far. Without any street, `bytes` is empty and cannot be loaded. */
   buildGraph(
     geometry: OsmGeometry,
     options: BuildOptions,
@@ -59,24 +59,31 @@ function prepareGraph(
   return {edgeIndex, networks, landmarks};
 }
 
+/** Returns null for an extract without streets. */
+function buildStreets(elements: ElementCollector, geometry: OsmGeometry) {
+  const lines = collectLines(elements, geometry);
+  if (lines.length === 0) {
+    return null;
+  }
+  const streets = buildStreetGraph(elements, lines, geometry);
+  streets.turnBans = resolveTurnBans(streets, elements.restrictions, geometry);
+  return {streets, streetCount: new Set(lines.map(line => line.way)).size};
+}
+
 export function createGraphBuilder(): GraphBuilder {
-  const elements = new ElementCollector();
+  let elements = new ElementCollector();
   return {
     handleNode: node => elements.handleNode(node),
     handleWay: way => elements.handleWay(way),
     handleRelation: relation => elements.handleRelation(relation),
     async buildGraph(geometry, {elevationPath, facilities = []}) {
-      const lines = collectLines(elements, geometry);
-      if (lines.length === 0) {
+      const result = buildStreets(elements, geometry);
+      // Frees the collected elements before the larger arrays are allocated.
+      elements = new ElementCollector();
+      if (!result) {
         return {bytes: new Uint8Array(), streetCount: 0};
       }
-      const streetCount = new Set(lines.map(line => line.way)).size;
-      const streets = buildStreetGraph(elements, lines, geometry);
-      streets.turnBans = resolveTurnBans(
-        streets,
-        elements.restrictions,
-        geometry,
-      );
+      const {streets, streetCount} = result;
       if (elevationPath !== undefined) {
         streets.slopeEstimates = await estimateSlopes(streets, elevationPath);
       }

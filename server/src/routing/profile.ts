@@ -8,7 +8,7 @@ import type {FacilitySites} from './facilities/facilitySites';
 import {FacilityStates} from './facilities/FacilityStates';
 import type {StreetGraph} from './graph/streetGraph';
 import type {Components} from './network/components';
-import {areLandmarksValid, buildLandmarks} from './search/landmarks';
+import {getValidTable} from './search/landmarks';
 import type {Graph} from './storedGraph';
 
 /** All that the search needs for one traveller. */
@@ -40,13 +40,12 @@ export function createProfile(
   const rules = createDefaultRules(graph.edgeIndex.streets, traveller, sites);
   const linkCosts = computeLinkCosts(rules, network);
   // Tactile paving or a signal from a survey lowers costs below those of the import.
-  const landmarks = areLandmarksValid(
+  const landmarks = getValidTable(
     graph.landmarks[traveller],
     network,
+    components,
     linkCosts,
-  )
-    ? graph.landmarks[traveller]
-    : buildLandmarks(network, components, linkCosts);
+  );
   return {
     network,
     components,

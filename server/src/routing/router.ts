@@ -15,7 +15,7 @@ import {planTrip} from './planning/planTrip';
 import type {Trip} from './planning/trip';
 import {createProfile} from './profile';
 import {AlternativeFinder} from './search/AlternativeFinder';
-import {SearchSpace} from './search/BidirectionalSearch';
+import {SearchSpace} from './search/SearchSpace';
 import {findCuts} from './snapping/cuts';
 import type {Graph} from './storedGraph';
 import {describeRoute} from './wording/describeRoute';
@@ -42,11 +42,14 @@ export function createRouter(graph: Graph, context: RoutingContext): Router {
     createProfile(graph, traveller, sites),
   );
   const targetFinder = new TargetFinder(context);
-  const stateCount = Math.max(
-    ...Object.values(networks).map(({network}) => network.stateArcs.length),
+  const searchSpace = new SearchSpace([
+    networks.foot.network,
+    networks.car.network,
+  ]);
+  const alternativeFinder = new AlternativeFinder(
+    streets,
+    searchSpace.stateCount,
   );
-  const searchSpace = new SearchSpace(stateCount);
-  const alternativeFinder = new AlternativeFinder(streets, stateCount);
 
   function createTrip(request: RouteRequest): Trip {
     const traveller = request.mode === 'panorama' ? 'wheelchair' : request.mode;

@@ -6,17 +6,18 @@ import {EdgeIndex} from './graph/EdgeIndex';
 import type {StreetGraph} from './graph/streetGraph';
 import type {Components} from './network/components';
 import {buildNetwork, type Network} from './network/network';
+import type {Landmarks} from './search/landmarks';
 import {mapTransports, type Transport} from './tags/access';
 
 /** The routing data of one city import. */
 export interface Graph {
   edgeIndex: EdgeIndex;
   networks: Record<Transport, {network: Network; components: Components}>;
-  landmarks: Record<Traveller, Uint16Array>;
+  landmarks: Record<Traveller, Landmarks>;
 }
 
 /** Increase it whenever `StoredGraph` or the numbering of a network's states changes. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 /** Omits the networks' links, which are quicker to rebuild than to read. */
 interface StoredGraph {

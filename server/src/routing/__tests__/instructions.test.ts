@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 
-import {drawMap, FOOTWAY, PAVEMENT, STREET} from './drawMap';
+import {CROSSING, drawMap, FOOTWAY, PAVEMENT, STREET} from './drawMap';
 
 const HIGH_STREET = {...STREET, name: '大街 High Street'};
 const OAK_LANE = {...STREET, name: '橡树巷 Oak Lane'};
@@ -165,4 +165,36 @@ test('an unnamed pavement takes the name of the street beside it, not of one acr
     {ways: {AB: PAVEMENT, CFD: HIGH_STREET, EF: OAK_LANE}},
   );
   expect(map.findRoute('AB').steps[0].street).toBe('High Street');
+});
+
+describe('a short crossing between two pavements', () => {
+  const drawCrossing = () =>
+    drawMap(
+      `
+      A----B
+      R----C----S
+           D----E`,
+      {
+        ways: {AB: PAVEMENT, DE: PAVEMENT, RCS: HIGH_STREET, BCD: CROSSING},
+        cellM: 5,
+      },
+    );
+
+  test.each([
+    ['en', 'Turn right, cross High Street and turn left along it'],
+    ['zh', '右转，横过大街，然后左转，沿该路前进'],
+  ])('is one step with both turns in %s', async (language, expected) => {
+    expect(
+      (await drawCrossing())
+        .findRoute('AE', {language})
+        .instructions.slice(1, -1),
+    ).toEqual([expected]);
+  });
+
+  test('gives the side of its first turn', async () => {
+    expect((await drawCrossing()).findRoute('AE').steps[1]).toMatchObject({
+      maneuver: 'crossing',
+      turnSide: 'right',
+    });
+  });
 });

@@ -7,8 +7,9 @@ import {findFacilitySites} from '../facilities/facilitySites';
 import {FacilityStates} from '../facilities/FacilityStates';
 import {getFullSpan} from '../graph/streetGraph';
 import {createProfile} from '../profile';
-import {BidirectionalSearch, SearchSpace} from '../search/BidirectionalSearch';
+import {BidirectionalSearch} from '../search/BidirectionalSearch';
 import {isLighter} from '../search/searchProblem';
+import {SearchSpace} from '../search/SearchSpace';
 import {buildGraph} from './drawMap';
 import {generateCity} from './generateCity';
 
@@ -63,7 +64,7 @@ describe.each([1, 2, 3])('in generated city %d', async seed => {
     traveller => {
       const profile = createProfile(graph, traveller, sites);
       const stateCount = profile.network.stateArcs.length;
-      const space = new SearchSpace(stateCount);
+      const space = new SearchSpace([profile.network]);
       const terminals = fc.array(
         fc.record({
           state: fc.nat(stateCount - 1),

@@ -47,7 +47,11 @@ function computeEdgeFlags(rules: TripRules): Uint8Array {
   const {streets, facilities} = rules;
   const strictRules = {...rules, limits: STRICTEST_LIMITS};
   const flags = new Uint8Array(streets.edgeLengthsM.length).fill(CHECK_NEVER);
-  for (let edge = 0; edge < flags.length; edge++) {
+  for (
+    let edge = 0;
+    rules.traveller === 'wheelchair' && edge < flags.length;
+    edge++
+  ) {
     const span = getFullSpan(streets, getForwardArc(edge));
     if (getSpanSeverity(strictRules, span) > 0) {
       flags[edge] =

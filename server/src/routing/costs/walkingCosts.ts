@@ -4,7 +4,7 @@ import {
   getForwardArc,
   getFullSpan,
   getNodeAttributes,
-  isCrossingPoint,
+  getEdge,
   type StreetGraph,
 } from '../graph/streetGraph';
 import type {Pavement, RoadClass} from '../tags/roads';
@@ -57,7 +57,7 @@ const WHEELCHAIR_KIND_FACTORS: KindFactors = new Map([
 const UNEVEN_SURFACE_FACTOR = 1.15;
 const LIMITED_ACCESS_FACTOR = 1.5;
 /** Hazards are ranked apart from costs. This only keeps the landmarks from pointing at them. */
-const BARRED_WAY_FACTOR = 20;
+const BARRED_EDGE_COST_M = 1000;
 const EASY_SLOPE_PERCENT = 5;
 const MAX_SLOPE_PERCENT = 15;
 /** A slope this far above the easy one doubles the cost. */
@@ -85,7 +85,7 @@ export const WHEELCHAIR_COSTS: CostModel = {
   getCostPerMetre({streets}, edge) {
     const way = getEdgeWay(streets, edge);
     if ((isStairway(way) && !way.hasRamp) || way.wheelchair === 'no') {
-      return BARRED_WAY_FACTOR;
+      return 1 + BARRED_EDGE_COST_M / streets.edgeLengthsM[edge];
     }
     const mayBeUneven =
       way.surface === 'uneven' ||
@@ -115,6 +115,27 @@ const SILENT_CROSSING_DETOUR_M = 101;
 const UNPAVED_CROSSING_DETOUR_M = 10;
 const OBSTACLE_COST_M = 50;
 
+function carriesTraffic({kind, roadClass}: WayAttributes): boolean {
+  return kind === 'street' && roadClass !== 'service';
+}
+
+/** Returns whether a street other than that of `edge` passes through `node`, or joins it there. */
+function crossesTraffic(
+  streets: StreetGraph,
+  edge: number,
+  node: number,
+): boolean {
+  const {nodeArcOffsets, nodeArcs} = streets;
+  let streetCount = 0;
+  for (let i = nodeArcOffsets[node]; i < nodeArcOffsets[node + 1]; i++) {
+    const other = getEdge(nodeArcs[i]);
+    streetCount += Number(
+      other !== edge && carriesTraffic(getEdgeWay(streets, other)),
+    );
+  }
+  return streetCount >= 2;
+}
+
 export const VISUALLY_IMPAIRED_COSTS: CostModel = {
   getCostPerMetre({streets, facilities}, edge) {
     const way = getEdgeWay(streets, edge);
@@ -130,7 +151,7 @@ export const VISUALLY_IMPAIRED_COSTS: CostModel = {
     const cost =
       getLiftCost(streets, edge, node) +
       (getNodeAttributes(streets, node).obstacle ? OBSTACLE_COST_M : 0);
-    if (!isCrossingPoint(streets, node)) {
+    if (!crossesTraffic(streets, edge, node)) {
       return cost;
     }
     const isAudible =

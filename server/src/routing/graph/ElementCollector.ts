@@ -37,6 +37,10 @@ export interface AreaRecord {
   wayIds: number[];
 }
 
+/** Tags that differ from way to way and never affect `readWayAttributes`. */
+const DESCRIPTIVE_KEY_PATTERN =
+  /name|^(?:ref|loc_ref|source|note|wiki|addr|check_date)/;
+
 /** Keeps what routing needs from the elements of an extract, and drops their tags. */
 export class ElementCollector implements OsmHandler {
   readonly wayAttributes = new InternTable<WayAttributes>();
@@ -48,6 +52,8 @@ export class ElementCollector implements OsmHandler {
   readonly attributeIndexesByNodeId = new Map<number, number>();
   /** The stated heights of the kerbs that are drawn as lines. */
   readonly kerbHeightsByWayId = new Map<number, number>();
+
+  private readonly attributeIndexesByTags = new Map<string, number>();
 
   constructor() {
     // Index 0 describes every node without tags.
@@ -66,14 +72,10 @@ export class ElementCollector implements OsmHandler {
     if (kerbCm !== null) {
       this.kerbHeightsByWayId.set(id, kerbCm);
     }
-    const attributes = readWayAttributes(tags);
-    if (!attributes) {
-      return;
-    }
-    const way = this.createRecord(id, tags, attributes);
-    if (canBeArea(attributes)) {
+    const way = this.createRecord(id, tags);
+    if (way && this.isAreaKind(way)) {
       this.areas.push({way, wayIds: [id]});
-    } else {
+    } else if (way) {
       this.ways.push(way);
     }
   }
@@ -84,10 +86,10 @@ export class ElementCollector implements OsmHandler {
     if (restriction) {
       this.restrictions.push(restriction);
     }
-    const attributes = tags.type === 'multipolygon' && readWayAttributes(tags);
-    if (attributes && canBeArea(attributes)) {
+    const way = tags.type === 'multipolygon' && this.createRecord(-id, tags);
+    if (way && this.isAreaKind(way)) {
       this.areas.push({
-        way: this.createRecord(-id, tags, attributes),
+        way,
         wayIds: members
           .filter(member => member.type === 'way')
           .map(member => member.id),
@@ -95,19 +97,47 @@ export class ElementCollector implements OsmHandler {
     }
   }
 
-  private createRecord(
-    osmId: number,
-    tags: OsmTags,
-    attributes: WayAttributes,
-  ): WayRecord {
-    const roadNumber = attributes.kind === 'street' && tags.ref?.split(';')[0];
+  private isAreaKind({attributeIndex}: WayRecord): boolean {
+    return canBeArea(this.wayAttributes.values[attributeIndex]);
+  }
+
+  private createRecord(osmId: number, tags: OsmTags): WayRecord | null {
+    const attributeIndex =
+      (tags.highway ?? tags.railway) ? this.getAttributeIndex(tags) : -1;
+    if (attributeIndex < 0) {
+      return null;
+    }
     const name =
       getLocalizedName(tags) ??
-      (roadNumber ? {zh: roadNumber, en: roadNumber} : null);
+      (this.wayAttributes.values[attributeIndex].kind === 'street'
+        ? readRoadNumber(tags)
+        : null);
     return {
       osmId,
-      attributeIndex: this.wayAttributes.intern(attributes),
+      attributeIndex,
       nameIndex: name ? this.names.intern(name) : -1,
     };
   }
+
+  /** Returns -1 for a way that nobody may use. Most ways repeat another's tags, which are read once. */
+  private getAttributeIndex(tags: OsmTags): number {
+    let cacheKey = '';
+    for (const key in tags) {
+      if (!DESCRIPTIVE_KEY_PATTERN.test(key)) {
+        cacheKey += `${key}=${tags[key]}\0`;
+      }
+    }
+    let index = this.attributeIndexesByTags.get(cacheKey);
+    if (index === undefined) {
+      const attributes = readWayAttributes(tags);
+      index = attributes ? this.wayAttributes.intern(attributes) : -1;
+      this.attributeIndexesByTags.set(cacheKey, index);
+    }
+    return index;
+  }
+}
+
+function readRoadNumber({ref}: OsmTags): LocalizedText | null {
+  const roadNumber = ref?.split(';')[0];
+  return roadNumber ? {zh: roadNumber, en: roadNumber} : null;
 }

@@ -1,5 +1,3 @@
-import {getTurnAngle} from '@evenway/contract';
-
 import type {LocalizedText} from '../../catalogue/records';
 import type {Transport} from '../tags/access';
 import type {NodeAttributes} from '../tags/nodeAttributes';
@@ -123,6 +121,13 @@ export function getOutgoingArcs(streets: StreetGraph, node: number): number[] {
   return arcs;
 }
 
+export function getNodeDegree(
+  {nodeArcOffsets}: StreetGraph,
+  node: number,
+): number {
+  return nodeArcOffsets[node + 1] - nodeArcOffsets[node];
+}
+
 export function getNodeEdges(streets: StreetGraph, node: number): number[] {
   return getOutgoingArcs(streets, node).map(getEdge);
 }
@@ -190,9 +195,9 @@ export function getArcTurnAngle(
   fromArc: number,
   toArc: number,
 ): number {
-  return getTurnAngle(
-    arcBearings[reverseArc(fromArc)] + 180,
-    arcBearings[toArc],
+  // Integer arithmetic, which is several times quicker than `getTurnAngle`.
+  return (
+    ((arcBearings[toArc] - arcBearings[reverseArc(fromArc)] + 360) % 360) - 180
   );
 }
 

@@ -1,5 +1,3 @@
-import {normalizeBearing} from '@evenway/contract';
-
 import type {LocalizedText} from '../../catalogue/records';
 import {
   getArcLengthM,
@@ -8,7 +6,7 @@ import {
   getArcWay,
   getEndNode,
   getNodeAttributes,
-  getOutgoingArcs,
+  getNodeDegree,
   reverseArc,
   type StreetGraph,
 } from '../graph/streetGraph';
@@ -42,25 +40,32 @@ export function getBranches(
   previous: Leg,
   leg: Leg,
 ): number[] {
-  return getOutgoingArcs(streets, leg.node).filter(
-    arc => arc !== leg.arc && arc !== reverseArc(previous.arc),
-  );
+  const {nodeArcOffsets, nodeArcs} = streets;
+  const branches: number[] = [];
+  for (
+    let i = nodeArcOffsets[leg.node];
+    i < nodeArcOffsets[leg.node + 1];
+    i++
+  ) {
+    if (nodeArcs[i] !== leg.arc && nodeArcs[i] !== reverseArc(previous.arc)) {
+      branches.push(nodeArcs[i]);
+    }
+  }
+  return branches;
 }
 
 /** Returns the side of the route on which all `branches` lie, or null if they lie on both. */
 function getCommonSide(
-  {arcBearings}: StreetGraph,
+  streets: StreetGraph,
   previous: Leg,
   leg: Leg,
   branches: number[],
 ): Side | null {
-  const ahead = arcBearings[leg.arc];
-  const behind = normalizeBearing(
-    arcBearings[reverseArc(previous.arc)] - ahead,
-  );
-  const rightCount = branches.filter(
-    arc => normalizeBearing(arcBearings[arc] - ahead) < behind,
-  ).length;
+  const angle = getArcTurnAngle(streets, previous.arc, leg.arc);
+  let rightCount = 0;
+  for (const arc of branches) {
+    rightCount += Number(getArcTurnAngle(streets, previous.arc, arc) > angle);
+  }
   if (rightCount === 0) {
     return 'left';
   }
@@ -94,21 +99,25 @@ function findSideStreet(
   legs: Leg[],
   index: number,
 ): Crossing | null {
-  const [previous, leg] = [legs[index - 1], legs[index]];
+  const previous = legs[index - 1];
+  const leg = legs[index];
   const branches = getStreetBranches(streets, previous, leg);
   if (branches.length === 0) {
     return null;
   }
-  const crossingNodes = [
-    leg.node,
-    ...branches
-      .filter(arc => getArcLengthM(streets, arc) <= MAX_JUNCTION_DISTANCE_M)
-      .map(arc => getEndNode(streets, arc)),
-  ].filter(node => isCrossingNode(streets, node));
+  const nodes = [leg.node];
+  for (const arc of branches) {
+    const node = getEndNode(streets, arc);
+    if (
+      getArcLengthM(streets, arc) <= MAX_JUNCTION_DISTANCE_M &&
+      isCrossingNode(streets, node)
+    ) {
+      nodes.unshift(node);
+    }
+  }
   // The walker may be on either pavement, so every branch needs its crossing.
   const isMapped =
-    isCrossingNode(streets, leg.node) ||
-    crossingNodes.length === branches.length;
+    isCrossingNode(streets, leg.node) || nodes.length > branches.length;
   return {
     type: 'crossing',
     legIndex: index,
@@ -117,7 +126,7 @@ function findSideStreet(
     name: getFirstName(streets, branches),
     side: getCommonSide(streets, previous, leg, branches),
     isMapped,
-    nodes: isMapped ? [...crossingNodes, leg.node] : [leg.node],
+    nodes: isMapped ? nodes : [leg.node],
   };
 }
 
@@ -133,7 +142,7 @@ function isApproach({way, startM, lengthM}: Leg, centreM: number): boolean {
 /** A crossing ends at a kerb, or where it meets another way. */
 function isCrossingEnd(streets: StreetGraph, node: number): boolean {
   return (
-    getOutgoingArcs(streets, node).length > 2 ||
+    getNodeDegree(streets, node) > 2 ||
     getNodeAttributes(streets, node).kerbCm !== null
   );
 }
@@ -181,15 +190,31 @@ function createPathCrossing(
   };
 }
 
+/** Some mappers repeat a crossing's tags on its kerbs, which are no crossings themselves. */
+function isBesideStreet(
+  streets: StreetGraph,
+  previous: Leg,
+  leg: Leg,
+): boolean {
+  return [reverseArc(previous.arc), leg.arc].some(
+    arc =>
+      getArcLengthM(streets, arc) <= MAX_KERB_DISTANCE_M &&
+      streets.nodeStreetCounts[getEndNode(streets, arc)] > 0,
+  );
+}
+
 function findPathCrossing(
   streets: StreetGraph,
   legs: Leg[],
   index: number,
 ): Crossing | null {
-  const [previous, leg] = [legs[index - 1], legs[index]];
-  const {kind} = getNodeAttributes(streets, leg.node);
-  const isTagged = kind === 'crossing' || kind === 'rail_crossing';
-  if (!isTagged && streets.nodeStreetCounts[leg.node] === 0) {
+  const previous = legs[index - 1];
+  const leg = legs[index];
+  const isTagged = isCrossingNode(streets, leg.node);
+  if (
+    streets.nodeStreetCounts[leg.node] === 0 &&
+    (!isTagged || isBesideStreet(streets, previous, leg))
+  ) {
     return null;
   }
   const branches = getStreetBranches(streets, previous, leg);

@@ -17,6 +17,8 @@ export interface Cue {
   /** None, one, or two in quick succession. */
   turns: Turn[];
   feature: Feature | null;
+  /** A turn that follows a short crossing at once. */
+  exitTurn: Turn | null;
   tactileChange: 'tactile_start' | 'tactile_end' | null;
   /** The leg that names the way ahead. */
   onto: Leg;
@@ -126,7 +128,14 @@ class CueBuilder {
     ontoIndex = legIndex,
   ): void {
     const onto = findNamingLeg(this.rules, this.legs, ontoIndex);
-    this.cues.push({legIndex, turns, feature, tactileChange: null, onto});
+    this.cues.push({
+      legIndex,
+      turns,
+      feature,
+      exitTurn: null,
+      tactileChange: null,
+      onto,
+    });
   }
 
   /** Returns the distance back to the last cue if that is only a turn, and Infinity otherwise. */
@@ -142,8 +151,7 @@ class CueBuilder {
     const {legIndex, turns} = this.lastCue;
     const gapM = this.getTurnGapM(index);
     if (turns.length > 1 || gapM > MAX_TURN_GAPS_M[getTransport(traveller)]) {
-      this.dropOvertakenName(index);
-      this.addCue(index, [turn], null);
+      this.addSeparateTurn(index, turn);
       return;
     }
     this.cues.pop();
@@ -164,18 +172,23 @@ class CueBuilder {
     }
   }
 
-  /** A crossing or a climb does not name the way beyond it if a turn at `index` follows at once. */
-  private dropOvertakenName(index: number): void {
-    const cue = this.lastCue;
+  private addSeparateTurn(index: number, turn: Turn): void {
+    const {legs, rules, lastCue: cue} = this;
     const {feature} = cue;
-    if (
-      feature &&
-      feature.type !== 'lift' &&
-      feature.type !== 'roundabout' &&
-      feature.endLegIndex >= index
-    ) {
-      cue.onto = this.legs[feature.legIndex];
+    if (feature && feature.endLegIndex >= index && !cue.exitTurn) {
+      const isShortCrossing =
+        feature.type === 'crossing' &&
+        getRunLengthM(legs, cue.legIndex, index) <= MAX_TURN_GAPS_M.foot;
+      // A visually impaired user needs the whole instruction for the crossing itself.
+      if (isShortCrossing && rules.traveller === 'wheelchair') {
+        cue.exitTurn = turn;
+        cue.onto = findNamingLeg(rules, legs, index);
+        return;
+      }
+      // The turn names the way ahead, so the feature must not.
+      cue.onto = legs[feature.legIndex];
     }
+    this.addCue(index, [turn], null);
   }
 
   private addFeature(feature: Feature, exitIndex: number): void {
@@ -224,12 +237,15 @@ class CueBuilder {
   }
 }
 
-/** Only a visually impaired route cues side streets. */
-function isCued({traveller}: TripRules, feature: Feature): boolean {
+/** Returns whether `feature` is a side street, or the second carriageway of the road just crossed. */
+function isMinorCrossing(feature: Feature, previous: Feature | null): boolean {
   return (
-    traveller === 'visually_impaired' ||
-    feature.type !== 'crossing' ||
-    feature.obstacle !== 'junction'
+    feature.type === 'crossing' &&
+    (feature.obstacle === 'junction' ||
+      (previous?.type === 'crossing' &&
+        previous.obstacle === feature.obstacle &&
+        previous.name === feature.name &&
+        previous.endLegIndex >= feature.legIndex))
   );
 }
 
@@ -239,7 +255,12 @@ export function findCues(
   legs: Leg[],
   features: Feature[],
 ): Cue[] {
-  return new CueBuilder(rules, legs).build(
-    features.filter(feature => isCued(rules, feature)),
-  );
+  const cuedFeatures =
+    rules.traveller === 'visually_impaired'
+      ? features
+      : features.filter(
+          (feature, index) =>
+            !isMinorCrossing(feature, index > 0 ? features[index - 1] : null),
+        );
+  return new CueBuilder(rules, legs).build(cuedFeatures);
 }

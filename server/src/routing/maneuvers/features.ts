@@ -4,7 +4,7 @@ import {
   canTravel,
   getArcWay,
   getNodeAttributes,
-  getOutgoingArcs,
+  getNodeDegree,
   type StreetGraph,
 } from '../graph/streetGraph';
 import {isRoad} from '../tags/wayAttributes';
@@ -74,7 +74,7 @@ function findClimb(
     leg =>
       getClimbType(rules, leg) === type &&
       isArcUphill(streets, leg.arc) === isUphill &&
-      getOutgoingArcs(streets, leg.node).length === 2,
+      getNodeDegree(streets, leg.node) === 2,
   );
   return {
     type,

@@ -35,6 +35,7 @@ export interface Network {
   stateArcs: Uint32Array;
   /** The state that each arc leads to, or -1 if it cannot be travelled. */
   arcStates: Int32Array;
+  /** Links are numbered in the order of their sources, so `outgoing.offsets` indexes them. */
   linkArcs: Uint32Array;
   linkSources: Uint32Array;
   linkTargets: Uint32Array;
@@ -200,6 +201,7 @@ export function buildNetwork(
     states,
     automaton,
   );
+  const outgoing = createAdjacency(linkSources, linkTargets, stateCount);
   return {
     transport,
     edgeZones,
@@ -208,8 +210,8 @@ export function buildNetwork(
     arcStates: states.historyStates.subarray(0, arcCount),
     linkArcs,
     linkSources,
-    linkTargets,
-    outgoing: createAdjacency(linkSources, linkTargets, stateCount),
+    linkTargets: outgoing.neighbours,
+    outgoing,
     incoming: createAdjacency(linkTargets, linkSources, stateCount),
   };
 }

@@ -7,7 +7,7 @@ import type {EdgeIndex} from '../graph/EdgeIndex';
 import type {Span} from '../graph/streetGraph';
 import type {Profile} from '../profile';
 import type {AlternativeFinder} from '../search/AlternativeFinder';
-import type {SearchSpace} from '../search/BidirectionalSearch';
+import type {SearchSpace} from '../search/SearchSpace';
 import type {Cuts} from '../snapping/cuts';
 
 /** One request, with all that is needed to plan it. */

@@ -12,15 +12,17 @@ import type {Path} from './searchProblem';
 
 const MAX_PATH_COUNT = 3;
 /** How much more than the best path an alternative may cost, in the order tried. */
-const COST_SLACKS = [0.06, 0.15, 0.3];
+const COST_SLACKS = [0.02, 0.04, 0.07, 0.12, 0.2, 0.3];
+/** Keeps the cost of unavoidable steps from widening the slack. */
+const MAX_COST_PER_METRE = 2;
 /** The share of the trip's length that must lie away from every better path. */
 const MIN_DISTINCT_SHARE = 0.3;
 /** How much more its distinct part may cost than the part that it replaces. */
 const MAX_DETOUR_RATIO = 0.5;
 /** The corridor widens with the trip, up to the width of a broad street or more. */
 const CELLS_PER_TRIP = 50;
-/** Bounds the work spent on alternatives. */
-const MAX_EXTRA_SETTLED_COUNT = 3000;
+/** Alternatives may take half the work of the best path, or this many states if that is more. */
+const MIN_SETTLED_BUDGET = 1000;
 
 /** Caches, for each state of one search tree, the length outside the corridor back to its root. */
 class TreeLengths {
@@ -43,7 +45,6 @@ export class AlternativeFinder {
   private readonly forwardLengths: TreeLengths;
   private readonly backwardLengths: TreeLengths;
   private readonly visitedNodes: IndexSet;
-  private readonly stack: Uint32Array;
 
   constructor(
     private readonly streets: StreetGraph,
@@ -53,20 +54,18 @@ export class AlternativeFinder {
     this.forwardLengths = new TreeLengths(stateCount);
     this.backwardLengths = new TreeLengths(stateCount);
     this.visitedNodes = new IndexSet(streets.nodeOsmIds.length);
-    this.stack = new Uint32Array(stateCount);
   }
 
-  /** Returns `best` and its alternatives. `travelCost` is its cost without the penalties at its ends. */
-  findPaths(
-    search: BidirectionalSearch,
-    best: Path,
-    travelCost: number,
-  ): Path[] {
+  /** Returns `best` and its alternatives. `pathCost` is its cost without the penalties at its ends. */
+  findPaths(search: BidirectionalSearch, best: Path, pathCost: number): Path[] {
     const lengthM = best.spans.reduce(
       (sum, span) => sum + getSpanLengthM(span),
       0,
     );
-    const maxSettledCount = search.settledCount + MAX_EXTRA_SETTLED_COUNT;
+    const travelCost = Math.min(pathCost, lengthM * MAX_COST_PER_METRE);
+    const maxSettledCount =
+      search.settledCount +
+      Math.max(MIN_SETTLED_BUDGET, search.settledCount >> 1);
     const paths = [best];
     this.corridor.reset(Math.max(1, lengthM / CELLS_PER_TRIP));
     this.addToCorridor(best);
@@ -176,7 +175,7 @@ export class AlternativeFinder {
     let depth = 0;
     let state = leafState;
     while (!known.has(state) && parentLinks[state] >= 0) {
-      this.stack[depth++] = state;
+      space.stack[depth++] = state;
       state = linkParents[parentLinks[state]];
     }
     let lengthM = lengthsM[state];
@@ -190,7 +189,7 @@ export class AlternativeFinder {
       );
     }
     while (depth > 0) {
-      state = this.stack[--depth];
+      state = space.stack[--depth];
       lengthM += this.getArcDistinctLengthM(linkArcs[parentLinks[state]]);
       lengthsM[state] = lengthM;
       known.add(state);

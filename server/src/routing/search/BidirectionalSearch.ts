@@ -1,13 +1,13 @@
 import {getFullSpan, type Span, type StreetGraph} from '../graph/streetGraph';
 import type {Adjacency} from '../network/network';
-import {Frontier} from './Frontier';
-import {Potential} from './Potential';
+import type {Frontier} from './Frontier';
 import {
   isLighter,
   type Path,
   type SearchProblem,
   type Weight,
 } from './searchProblem';
+import type {SearchSpace} from './SearchSpace';
 
 /** A complete path: the forward tree to one state, a link, and the backward tree from another. */
 export interface Meeting extends Weight {
@@ -17,21 +17,12 @@ export interface Meeting extends Weight {
   backwardState: number;
 }
 
-/** The arrays of a search, which are allocated once and reused by every request. */
-export class SearchSpace {
-  readonly potential = new Potential();
-  readonly forward: Frontier;
-  readonly backward: Frontier;
-
-  constructor(stateCount: number) {
-    this.forward = new Frontier(stateCount, this.potential, 1);
-    this.backward = new Frontier(stateCount, this.potential, -1);
-  }
-}
+/** A link that makes up this share of a path can be an alternative by itself. */
+const MIN_PARALLEL_LINK_SHARE = 0.2;
 
 /**
- * Bidirectional A* with landmarks, for every mode. The two directions take
- * turns, so an end that is cut off, or enclosed by hazards, is found out after
+ * Bidirectional A* with landmarks, for every mode. The direction with the
+ * shorter queue goes next, so an end that is cut off, or enclosed by hazards, is found out after
  * searching only its own surroundings.
  */
 export class BidirectionalSearch {
@@ -64,9 +55,10 @@ export class BidirectionalSearch {
   /** Searches until every path within `slack` of the best one's cost has a meeting. */
   run(slack = 0, maxSettledCount = Infinity): void {
     const {forward, backward} = this.space;
+
     const {outgoing, incoming} = this.problem.network;
     for (; this.settledCount < maxSettledCount; this.settledCount++) {
-      const minCost = forward.peekKey() + backward.peekKey();
+      const minCost = forward.minKey + backward.minKey;
       const minSeverity = forward.severity + backward.severity;
       const {best} = this;
       if (
@@ -78,10 +70,10 @@ export class BidirectionalSearch {
       ) {
         return;
       }
-      if (this.settledCount % 2 === 0) {
-        this.expand(forward, backward, outgoing);
+      if (forward.size <= backward.size) {
+        this.settleNext(forward, backward, outgoing);
       } else {
-        this.expand(backward, forward, incoming);
+        this.settleNext(backward, forward, incoming);
       }
     }
   }
@@ -128,41 +120,68 @@ export class BidirectionalSearch {
     return ~link;
   }
 
-  private expand(
+  /**
+   * Expands the next state. A state beyond it that offers no choice of way is
+   * expanded at once, not queued. This is the hot loop, so it works on the
+   * frontier's arrays directly.
+   */
+  private settleNext(
     frontier: Frontier,
     opposite: Frontier,
     {offsets, links, neighbours}: Adjacency,
   ): void {
-    const state = frontier.settleNext();
-    if (state < 0) {
-      return;
-    }
     const {weights, network} = this.problem;
-    for (let index = offsets[state]; index < offsets[state + 1]; index++) {
-      const link = links[index];
-      const next = neighbours[index];
-      let severity = frontier.severity;
-      let cost = frontier.costs[state];
-      if (weights.needsCheck(link)) {
-        severity += weights.getLinkSeverity(link);
-        if (severity === Infinity) {
+    const {labelled, costs, severities, parentLinks} = frontier;
+    const {linkCosts} = weights;
+    const {stack} = this.space;
+    // On foot, one of a state's links leads back.
+    const maxChainLinkCount = network.transport === 'foot' ? 2 : 1;
+    stack[0] = frontier.dequeue();
+    for (let depth = stack[0] < 0 ? 0 : 1; depth > 0;) {
+      const state = stack[--depth];
+      for (let i = offsets[state], end = offsets[state + 1]; i < end; i++) {
+        const link = links[i];
+        const next = neighbours[i];
+        const oldSeverity = labelled.has(next) ? severities[next] : Infinity;
+        let severity = severities[state];
+        let cost = costs[state] + linkCosts[link];
+        const isShort = linkCosts[link] < cost * MIN_PARALLEL_LINK_SHARE;
+        // A check can only make the link worse.
+        if (isShort && severity >= oldSeverity && cost >= costs[next]) {
           continue;
         }
-        cost += weights.getLinkCost(link);
-      } else {
-        cost += weights.linkCosts[link];
-      }
-      frontier.relax(next, severity, cost, link);
-      if (opposite.labelled.has(next)) {
-        this.addMeeting({
-          severity: severity + opposite.severities[next],
-          cost: cost + opposite.costs[next],
-          forwardState: network.linkSources[link],
-          link,
-          backwardState: network.linkTargets[link],
-        });
+        if (weights.needsCheck(link)) {
+          severity += weights.getLinkSeverity(link);
+          cost = costs[state] + weights.getLinkCost(link);
+          if (severity === Infinity) {
+            continue;
+          }
+        }
+        if (
+          severity === oldSeverity ? cost < costs[next] : severity < oldSeverity
+        ) {
+          labelled.add(next);
+          severities[next] = severity;
+          costs[next] = cost;
+          parentLinks[next] = link;
+          if (offsets[next + 1] - offsets[next] <= maxChainLinkCount) {
+            stack[depth++] = next;
+          } else {
+            frontier.enqueue(next);
+          }
+        }
+        if (opposite.labelled.has(next)) {
+          this.addMeeting({
+            severity: severity + opposite.severities[next],
+            cost: cost + opposite.costs[next],
+            forwardState: network.linkSources[link],
+            link,
+            backwardState: network.linkTargets[link],
+          });
+        }
       }
     }
+    frontier.updateMinimum();
   }
 
   private addMeeting(meeting: Meeting): void {

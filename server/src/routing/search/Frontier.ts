@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 
 import {IndexSet} from './IndexSet';
 import type {Potential} from './Potential';
-import type {Terminal} from './searchProblem';
+import {isLighter, type Terminal} from './searchProblem';
 
 /**
  * The labels and the queue of one direction of a search. States are settled in
@@ -16,14 +16,17 @@ export class Frontier {
   readonly parentLinks: Int32Array;
   /** The severity of every state in `queue`; Infinity once no state is left. */
   severity = 0;
+  /** The key of the next state in `queue`. */
+  minKey = 0;
 
   private readonly settled: IndexSet;
-  private readonly queue = new FlatQueue<number>();
+  private readonly queue: FlatQueue<number>;
   /** The states behind a further hazard, by severity. */
-  private readonly deferred = new FlatQueue<number>();
+  private readonly deferred: FlatQueue<number>;
 
   constructor(
     stateCount: number,
+    queueCapacity: number,
     private readonly potential: Potential,
     private readonly potentialSign: 1 | -1,
   ) {
@@ -32,6 +35,12 @@ export class Frontier {
     this.costs = new Float64Array(stateCount);
     this.severities = new Float64Array(stateCount);
     this.parentLinks = new Int32Array(stateCount);
+    this.queue = new FlatQueue(queueCapacity);
+    this.deferred = new FlatQueue(queueCapacity);
+  }
+
+  get size(): number {
+    return this.queue.length;
   }
 
   reset(terminals: Terminal[]): void {
@@ -40,42 +49,34 @@ export class Frontier {
     this.queue.clear();
     this.deferred.clear();
     this.severity = 0;
-    terminals.forEach(({state, severity, cost}, index) =>
-      this.relax(state, severity, cost, ~index),
-    );
+    terminals.forEach((terminal, index) => {
+      const {state} = terminal;
+      if (
+        !this.labelled.has(state) ||
+        isLighter(terminal, terminals[~this.parentLinks[state]])
+      ) {
+        this.labelled.add(state);
+        this.severities[state] = terminal.severity;
+        this.costs[state] = terminal.cost;
+        this.parentLinks[state] = ~index;
+        this.enqueue(state);
+      }
+    });
+    this.updateMinimum();
   }
 
-  /** Labels `state`, unless it already has a label at least as good. */
-  relax(state: number, severity: number, cost: number, link: number): void {
-    if (
-      this.labelled.has(state) &&
-      (severity === this.severities[state]
-        ? cost >= this.costs[state]
-        : severity > this.severities[state])
-    ) {
-      return;
-    }
-    this.labelled.add(state);
-    this.severities[state] = severity;
-    this.costs[state] = cost;
-    this.parentLinks[state] = link;
-    if (severity === this.severity) {
-      this.enqueue(state);
+  enqueue(state: number): void {
+    if (this.severities[state] === this.severity) {
+      const potential =
+        (this.potential.evaluate(state) / 2) * this.potentialSign;
+      this.queue.push(state, this.costs[state] + potential);
     } else {
-      this.deferred.push(state, severity);
+      this.deferred.push(state, this.severities[state]);
     }
-  }
-
-  /** Returns the key of the next state, moving on to the next severity if this one is exhausted. */
-  peekKey(): number {
-    while (this.queue.length === 0 && this.severity < Infinity) {
-      this.advanceSeverity();
-    }
-    return this.queue.peekValue() ?? Infinity;
   }
 
   /** Removes the next state from the queue. Returns -1 if it was settled before. */
-  settleNext(): number {
+  dequeue(): number {
     const state = this.queue.pop();
     if (state === undefined || this.settled.has(state)) {
       return -1;
@@ -84,9 +85,12 @@ export class Frontier {
     return state;
   }
 
-  private enqueue(state: number): void {
-    const potential = this.potentialSign * this.potential.evaluate(state);
-    this.queue.push(state, this.costs[state] + potential);
+  /** Updates `minKey`, and moves on to the next severity if this one is exhausted. */
+  updateMinimum(): void {
+    while (this.queue.length === 0 && this.severity < Infinity) {
+      this.advanceSeverity();
+    }
+    this.minKey = this.queue.peekValue() ?? Infinity;
   }
 
   private advanceSeverity(): void {

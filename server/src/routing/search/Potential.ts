@@ -1,10 +1,16 @@
 import {LANDMARK_COUNT} from './landmarks';
 import type {SearchProblem} from './searchProblem';
 
+/** Has no branch, unlike `Math.max`, whose outcome the processor cannot predict here. */
+function getIntegerMax(first: number, second: number): number {
+  const difference = first - second;
+  return first - (difference & (difference >> 31));
+}
+
 /**
- * Steers both directions of a search: half the lower bound to the targets,
- * less half the lower bound from the sources. The forward search adds it and
- * the backward search subtracts it, so the two agree on every link's reduced cost.
+ * Steers both directions of a search: the lower bound to the targets, less the
+ * lower bound from the sources. The forward search adds half of it and the
+ * backward search subtracts half, so the two agree on every link's reduced cost.
  */
 export class Potential {
   private table: Uint16Array = new Uint16Array();
@@ -40,9 +46,12 @@ export class Potential {
     let fromSource = 0;
     for (let landmark = 0; landmark < LANDMARK_COUNT; landmark++) {
       const distance = table[row + landmark];
-      toTarget = Math.max(toTarget, targetDistances[landmark] - distance);
-      fromSource = Math.max(fromSource, distance - sourceDistances[landmark]);
+      toTarget = getIntegerMax(toTarget, targetDistances[landmark] - distance);
+      fromSource = getIntegerMax(
+        fromSource,
+        distance - sourceDistances[landmark],
+      );
     }
-    return (toTarget - fromSource) / 2;
+    return toTarget - fromSource;
   }
 }

@@ -11,7 +11,7 @@ import {
   canTravel,
   getEdgeArcs,
   getEdgeWay,
-  getOutgoingArcs,
+  getNodeDegree,
   orientOffsetM,
   type StreetGraph,
 } from '../graph/streetGraph';
@@ -36,7 +36,7 @@ const MAX_SNAP_DISTANCE_M = 300;
 const SEARCH_RADII_M = [25, 75, MAX_SNAP_DISTANCE_M];
 
 /** A point this close to a way was taken from it, as a door or a lift is. */
-const ON_WAY_DISTANCE_M = 0.25;
+const ON_WAY_DISTANCE_M = 0.02;
 const OTHER_LEVEL_PENALTY_M = 25;
 const UNLIKELY_WAY_PENALTY_M = 10;
 const MAX_HEADING_DEVIATION = 45;
@@ -129,7 +129,7 @@ function isOnSameSide(
 
 function isDeadEnd(streets: StreetGraph, projection: Projection): boolean {
   const node = getProjectedNode(streets, projection);
-  return node !== null && getOutgoingArcs(streets, node).length === 1;
+  return node !== null && getNodeDegree(streets, node) === 1;
 }
 
 /**

@@ -124,6 +124,10 @@ export const CHINESE: Phrasebook = {
     }
     return isSameWay ? `${clause}，继续沿${way}前进` : `${clause}，进入${way}`;
   },
+  describeExitTurn: (turn, way, isCrossedStreet) =>
+    way
+      ? `然后${TURNS[turn]}，${isCrossedStreet ? '沿该路前进' : `进入${way}`}`
+      : `然后${TURNS[turn]}`,
   describeContinuation: way => `沿${way}继续前进`,
   describeRoundabout(exitNumber, way) {
     if (exitNumber === null) {

@@ -46,10 +46,13 @@ function createLineEnd(
 }
 
 function getRouteId({mode}: RouteRequest, {spans}: Plan): string {
-  const values = Uint32Array.of(
-    spans[0].startM,
-    spans[spans.length - 1].endM,
-    ...spans.map(span => span.arc),
+  const values = new Uint32Array(
+    spans
+      .map(span => span.arc)
+      .concat(
+        Math.round(spans[0].startM),
+        Math.round(spans[spans.length - 1].endM),
+      ),
   );
   return `${mode}-${crc32(values).toString(36)}`;
 }

@@ -160,6 +160,10 @@ export const ENGLISH: Phrasebook = {
       ? `${clause} ${isSameWay ? 'to stay on' : 'onto'} ${way}`
       : clause;
   },
+  describeExitTurn: (turn, way, isCrossedStreet) =>
+    way
+      ? `${TURNS[turn]} ${isCrossedStreet ? 'along it' : `onto ${way}`}`
+      : TURNS[turn],
   describeContinuation: way => `continue along ${way}`,
   describeRoundabout(exitNumber, way) {
     if (exitNumber === null) {

@@ -88,20 +88,29 @@ function describeWayAhead(
   return phrasebook.describeTurns(turns, isWorthNaming ? way : null, isSameWay);
 }
 
-/** Puts `action` between the turn that leads to it and the new street that follows it. */
+/** Puts `action` between the turn that leads to it and the way that follows it. */
 function surroundAction(
-  narration: Narration,
+  {phrasebook, language}: Narration,
   action: string,
-  {turns, onto}: Cue,
+  {turns, feature, exitTurn, onto: {name}}: Cue,
   previous: Cue,
 ): string[] {
-  const {phrasebook, language} = narration;
   const clauses =
     turns.length > 0
       ? [phrasebook.describeTurns(turns, null, false), action]
       : [action];
-  if (onto.name && onto.name !== previous.onto.name) {
-    clauses.push(phrasebook.describeContinuation(onto.name[language]));
+  const followsCrossedStreet =
+    name !== null && feature?.type === 'crossing' && feature.name === name;
+  if (exitTurn) {
+    clauses.push(
+      phrasebook.describeExitTurn(
+        exitTurn,
+        name?.[language] ?? null,
+        followsCrossedStreet,
+      ),
+    );
+  } else if (name && name !== previous.onto.name && !followsCrossedStreet) {
+    clauses.push(phrasebook.describeContinuation(name[language]));
   }
   return clauses;
 }

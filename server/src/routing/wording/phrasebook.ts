@@ -44,6 +44,12 @@ export interface Phrasebook {
     mustTurnRound: boolean,
   ): string;
   describeTurns(turns: Turn[], way: string | null, isSameWay: boolean): string;
+  /** Describes the turn at the far side of a crossing. */
+  describeExitTurn(
+    turn: Turn,
+    way: string | null,
+    isCrossedStreet: boolean,
+  ): string;
   describeContinuation(way: string): string;
   describeRoundabout(exitNumber: number | null, way: string | null): string;
   describeClimb(climb: Climb): string;

@@ -40,6 +40,17 @@ function getManeuver(cue: Cue): Maneuver {
   }
 }
 
+function getTurnSide({turns, feature}: Cue): Step['turnSide'] {
+  if (
+    turns.length === 0 ||
+    turns[0] === 'u_turn' ||
+    feature?.type === 'roundabout'
+  ) {
+    return undefined;
+  }
+  return turns[0].endsWith('left') ? 'left' : 'right';
+}
+
 function getStartBearing(streets: StreetGraph, {span}: Leg): number {
   return span.startM === 0
     ? streets.arcBearings[span.arc]
@@ -78,6 +89,7 @@ export function createSteps(
       geometryIndex: leg.geometryIndex,
       bearing,
       street: cue.onto.name?.[narration.language] ?? null,
+      turnSide: getTurnSide(cue),
     };
   });
   const end = toLatLon(geometry[geometry.length - 1]);
@@ -92,6 +104,7 @@ export function createSteps(
     geometryIndex: geometry.length - 1,
     bearing,
     street: null,
+    turnSide: undefined,
   });
   return steps;
 }
