@@ -1,4 +1,4 @@
-import type {Maneuver, WarningType} from '@evenway/contract';
+import type {Maneuver, Step, WarningType} from '@evenway/contract';
 import {
   mdiAlert,
   mdiArrowBottomLeft,
@@ -44,6 +44,13 @@ export const MANEUVER_ICONS: Record<Maneuver, string> = {
   tactile_end: mdiDotsGrid,
   arrive: mdiFlagVariant,
 };
+
+/** Returns the icons in order, as an arrow then a zebra for "Turn left and cross". */
+export function getStepIcons({maneuver, turnSide}: Step): [string, string?] {
+  return turnSide && !maneuver.endsWith(turnSide)
+    ? [MANEUVER_ICONS[turnSide], MANEUVER_ICONS[maneuver]]
+    : [MANEUVER_ICONS[maneuver]];
+}
 
 export const WARNING_ICONS: Record<WarningType, string> = {
   steps: mdiStairs,

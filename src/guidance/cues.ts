@@ -2,8 +2,10 @@ import {getItemAt} from '@/utils/getItemAt';
 
 import type {MeasuredRoute} from './measuredRoute';
 import type {Cue, GuidanceState, Transition} from './state';
-import {getThresholds} from './thresholds';
+import {getPassMarginM, getThresholds} from './thresholds';
 
+/** Nearer than this multiple of the final cue's distance, the two cues are one. */
+const MIN_EARLY_CUE_RATIO = 1.5;
 const PROGRESS_INTERVAL_MS = 40_000;
 /** A user who waits, perhaps listening to the traffic, gets no progress prompt. */
 const MIN_PROGRESS_M = 10;
@@ -25,20 +27,32 @@ export function getCueDistanceM(
   return subject.distanceAlongM - state.alongM;
 }
 
+/** Returns the distance to the next manoeuvre after the departure. */
+export function getManeuverDistanceM(
+  route: MeasuredRoute,
+  state: GuidanceState,
+): number {
+  const step = route.steps[Math.max(1, state.stepIndex)];
+  return (step?.distanceAlongM ?? route.distanceM) - state.alongM;
+}
+
 /** Returns true once it is too late to speak `cue`. */
 export function isCueExpired(
   route: MeasuredRoute,
   state: GuidanceState,
   cue: Cue,
 ): boolean {
-  if (state.hasArrived || state.isOffRoute) {
+  const isArrivalCue =
+    cue.type !== 'warning_cue' && cue.index === route.steps.length - 1;
+  if (state.isOffRoute || (isArrivalCue && state.hasArrived)) {
     return true;
   }
-  const {finalCueM, stepExitM} = getThresholds(route.mode);
+  const {finalCueM} = getThresholds(route.mode);
   const distanceM = getCueDistanceM(route, state, cue);
   return cue.type === 'early_cue'
-    ? distanceM <= finalCueM || isIssued(state, {...cue, type: 'final_cue'})
-    : distanceM < -stepExitM;
+    ? distanceM <= finalCueM * MIN_EARLY_CUE_RATIO ||
+        isIssued(state, {...cue, type: 'final_cue'})
+    : distanceM < -getPassMarginM(route.mode, state.position?.accuracyM);
 }
 
 function isInRange(route: MeasuredRoute, state: GuidanceState, cue: Cue) {
@@ -100,6 +114,7 @@ export function issueProgressPrompt(
   const isDue =
     route.mode === 'visually_impaired' &&
     state.signal === 'good' &&
+    getManeuverDistanceM(route, state) > getThresholds(route.mode).earlyCueM &&
     now - state.lastCue.time >= PROGRESS_INTERVAL_MS &&
     state.alongM - state.lastCue.alongM >= MIN_PROGRESS_M;
   if (!isDue) {

@@ -4,8 +4,8 @@
  * `src/trip` feeds it, and turns its events into speech, vibration and requests.
  */
 export {getBlockagePoint, isBlockageAhead} from './blockage';
-export {getCueDistanceM, isCueExpired} from './cues';
-export {projectOntoRoute} from './matching';
+export {getCueDistanceM, getManeuverDistanceM, isCueExpired} from './cues';
+
 export {
   getPointAt,
   getSegmentAt,
@@ -13,14 +13,8 @@ export {
   type MeasuredStep,
   measureRoute,
 } from './measuredRoute';
-export type {
-  Cue,
-  GuidanceEvent,
-  GuidanceState,
-  SignalStatus,
-  Transition,
-} from './state';
-export {getThresholds} from './thresholds';
+export type {Cue, GuidanceEvent, GuidanceState, Transition} from './state';
+export {getPassMarginM, getThresholds} from './thresholds';
 export {
   applyFix,
   applyTick,

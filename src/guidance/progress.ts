@@ -1,39 +1,51 @@
 import {getDistanceM} from '@evenway/contract';
 
 import type {RouteMatch} from './matching';
-import type {MeasuredRoute} from './measuredRoute';
+import {getPointAt, type MeasuredRoute} from './measuredRoute';
 import type {Fix, GuidanceState} from './state';
 import {
   CONFIRMATION_FIX_COUNT,
+  getPassMarginM,
   getThresholds,
   MAX_ACCURACY_M,
   OFF_ROUTE_DISTANCE_M,
 } from './thresholds';
 
-/** A passed step becomes current again only this far before its exit. */
+/** A passed step becomes current again only after this much backward progress. */
 const STEP_HYSTERESIS_M = 12;
+/** How much further than the fix has moved that progress can advance with it. */
+const MAX_CATCH_UP_M = 2;
 
-/** Returns the index of the first step that a user at `alongM` has not completed. */
-export function findStepIndex(route: MeasuredRoute, alongM: number): number {
-  const {stepExitM} = getThresholds(route.mode);
+/** Returns the index of the first step that a user at `alongM` has not passed. */
+export function findStepIndex(
+  route: MeasuredRoute,
+  alongM: number,
+  accuracyM = 0,
+): number {
+  const marginM = getPassMarginM(route.mode, accuracyM);
   const index = route.steps.findIndex(
     step =>
-      alongM < step.distanceAlongM + Math.min(stepExitM, step.distanceM / 2),
+      alongM < step.distanceAlongM + Math.min(marginM, step.distanceM / 2),
   );
   return index === -1 ? route.steps.length - 1 : index;
 }
 
-function isJump(
+/**
+ * Around a tight corner, a small error in a fix is a long way along the route. While
+ * the fix is still near the last match, progress is limited, so that it skips no cue.
+ */
+function limitAdvance(
   route: MeasuredRoute,
   state: GuidanceState,
   fix: Fix,
-  match: RouteMatch,
-): boolean {
-  const moveM = Math.max(
-    getDistanceM(state.position ?? fix, fix),
-    Math.abs(match.alongM - state.alongM),
-  );
-  return moveM > getThresholds(route.mode).maxMoveM;
+  alongM: number,
+): number {
+  const isNearLastMatch =
+    getDistanceM(fix, getPointAt(route, state.alongM)) <= OFF_ROUTE_DISTANCE_M;
+  const maxAdvanceM = getDistanceM(state.position ?? fix, fix) + MAX_CATCH_UP_M;
+  return isNearLastMatch
+    ? Math.min(alongM, state.alongM + maxAdvanceM)
+    : alongM;
 }
 
 /** Moves the user along the route, unless `fix` is an unconfirmed jump or far off. */
@@ -43,9 +55,14 @@ export function updateProgress(
   fix: Fix,
   match: RouteMatch,
 ): GuidanceState {
+  const alongM = limitAdvance(route, state, fix, match.alongM);
+  const moveM = Math.max(
+    getDistanceM(state.position ?? fix, fix),
+    Math.abs(alongM - state.alongM),
+  );
   const jumpFixCount = state.jumpFixCount + 1;
   if (
-    isJump(route, state, fix, match) &&
+    moveM > getThresholds(route.mode).maxMoveM &&
     jumpFixCount < CONFIRMATION_FIX_COUNT
   ) {
     return {...state, jumpFixCount};
@@ -56,8 +73,7 @@ export function updateProgress(
     return movedState;
   }
 
-  const {alongM} = match;
-  const minStepIndex = findStepIndex(route, alongM);
+  const minStepIndex = findStepIndex(route, alongM, fix.accuracyM);
   const maxStepIndex = findStepIndex(route, alongM + STEP_HYSTERESIS_M);
   const isAccurate = fix.accuracyM <= MAX_ACCURACY_M;
   return {

@@ -12,8 +12,7 @@ export interface Thresholds {
   /** The distance before a manoeuvre at which its second cue is due. */
   finalCueM: number;
   warningCueM: number;
-  /** The distance past a manoeuvre at which the next step becomes current. */
-  stepExitM: number;
+  minPassMarginM: number;
   arrivalM: number;
   /** A longer move between two fixes is a jump, and needs confirmation. */
   maxMoveM: number;
@@ -27,7 +26,7 @@ const WALKING_THRESHOLDS: Thresholds = {
   earlyCueM: 52,
   finalCueM: 12,
   warningCueM: 32,
-  stepExitM: 4,
+  minPassMarginM: 4,
   arrivalM: 12,
   maxMoveM: 20,
   blockageM: 8,
@@ -37,7 +36,7 @@ const DRIVING_THRESHOLDS: Thresholds = {
   earlyCueM: 304,
   finalCueM: 52,
   warningCueM: 154,
-  stepExitM: 10,
+  minPassMarginM: 10,
   arrivalM: 30,
   maxMoveM: 40,
   blockageM: 25,
@@ -45,4 +44,10 @@ const DRIVING_THRESHOLDS: Thresholds = {
 
 export function getThresholds(mode: TravelMode): Thresholds {
   return mode === 'driving' ? DRIVING_THRESHOLDS : WALKING_THRESHOLDS;
+}
+
+/** Returns how far beyond a point a fix must lie before the user has surely passed it. */
+export function getPassMarginM(mode: TravelMode, accuracyM = 0): number {
+  const {minPassMarginM, finalCueM} = getThresholds(mode);
+  return Math.min(Math.max(minPassMarginM, accuracyM), finalCueM);
 }

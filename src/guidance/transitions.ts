@@ -63,16 +63,16 @@ export function applyFix(
   state = updateProgress(route, state, fix, match);
   state = updateDeviation(state, fix, match);
   state = updateArrival(route, state, fix, match);
-  if (state.hasArrived) {
-    return {state, events: [{type: 'arrived'}]};
-  }
 
-  const statusEvents = listStatusEvents(previous, state);
-  if (state.isOffRoute || state.jumpFixCount > 0) {
-    return {state, events: statusEvents};
-  }
-  const cued = issueCues(route, state, now);
-  return {state: cued.state, events: [...statusEvents, ...cued.events]};
+  const cued =
+    state.jumpFixCount === 0
+      ? issueCues(route, state, now)
+      : {state, events: []};
+  const events = [...listStatusEvents(previous, state), ...cued.events];
+  return {
+    state: cued.state,
+    events: state.hasArrived ? [...events, {type: 'arrived'}] : events,
+  };
 }
 
 /** Call about once a second while fixes are expected. */
@@ -98,7 +98,10 @@ export function selectStep(
   stepIndex: number,
 ): Transition {
   if (stepIndex === route.steps.length) {
-    return {state: {...state, hasArrived: true}, events: [{type: 'arrived'}]};
+    return {
+      state: {...state, alongM: route.distanceM, hasArrived: true},
+      events: [{type: 'arrived'}],
+    };
   }
   const alongM = getItemAt(route.steps, stepIndex).distanceAlongM;
   return {

@@ -6,6 +6,9 @@ import {getItemAt} from '@/utils/getItemAt';
 
 import type {Waypoint} from './waypoint';
 
+/** Keeps the southernmost pin clear of the map's credit. */
+const SOUTH_MARGIN_FRACTION = 0.08;
+
 export function getDestinationMarker({lat, lon, name}: Waypoint): MapMarker {
   return {id: 'destination', image: 'destination', title: name, lat, lon};
 }
@@ -43,5 +46,8 @@ export function getOverviewCamera(
   destination: Waypoint,
 ): MapCamera {
   const points = routes.flatMap(route => route.geometry.map(toLatLon));
-  return {bounds: getBoundsOfPoints([destination, ...points])};
+  const bounds = getBoundsOfPoints([destination, ...points]);
+  const south =
+    bounds.south - (bounds.north - bounds.south) * SOUTH_MARGIN_FRACTION;
+  return {bounds: {...bounds, south}};
 }

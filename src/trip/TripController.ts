@@ -77,7 +77,6 @@ export class TripController {
       isLive,
       isSpeechAvailable: true,
       rerouteStatus: 'idle',
-      isRerouted: false,
     });
 
     this.announcer.checkSpeech();
@@ -217,7 +216,7 @@ export class TripController {
     const previous = this.state;
     const route = measureRoute(newRoute);
     const guidance = switchRoute(route, previous.guidance, Date.now());
-    updateTripState(this.store, {route, guidance, isRerouted: true});
+    updateTripState(this.store, {route, guidance});
 
     const newNotice =
       route.notice === previous.route.notice ? null : route.notice;

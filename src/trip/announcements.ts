@@ -1,4 +1,3 @@
-import type {Maneuver} from '@evenway/contract';
 import {match} from 'ts-pattern';
 
 import {
@@ -25,15 +24,6 @@ import type {TripState} from './tripState';
 /** The rest are spoken as the user nears them. */
 const MAX_PREVIEWED_WARNING_COUNT = 3;
 
-const TURN_VIBRATIONS: Partial<Record<Maneuver, VibrationPattern>> = {
-  slight_left: 'left',
-  left: 'left',
-  sharp_left: 'left',
-  slight_right: 'right',
-  right: 'right',
-  sharp_right: 'right',
-};
-
 export function createNotice(
   text: string,
   vibration?: VibrationPattern,
@@ -57,11 +47,11 @@ function describeCue(route: MeasuredRoute, cue: Cue, state: TripState) {
 function createCueAnnouncement(route: MeasuredRoute, cue: Cue): Announcement {
   const getText = (state: TripState) => describeCue(route, cue, state);
   if (cue.type === 'final_cue') {
-    const {maneuver} = getItemAt(route.steps, cue.index);
+    const {turnSide} = getItemAt(route.steps, cue.index);
     return {
       priority: 'turn',
       getText,
-      vibration: TURN_VIBRATIONS[maneuver] ?? 'alert',
+      vibration: turnSide ?? 'alert',
     };
   }
   if (

@@ -1,6 +1,11 @@
 import {getBearing, getDistanceM} from '@evenway/contract';
 
-import {getPointAt, getSegmentAt, getThresholds} from '@/guidance';
+import {
+  getManeuverDistanceM,
+  getPointAt,
+  getSegmentAt,
+  getThresholds,
+} from '@/guidance';
 import {i18n} from '@/i18n';
 import {isNotableGap} from '@/models/routeWarnings';
 import {getItemAt} from '@/utils/getItemAt';
@@ -15,7 +20,6 @@ import {
 } from './phrases';
 import {
   getCurrentStep,
-  getManeuverDistanceM,
   getRemainingM,
   getUpcomingWarnings,
   isTracking,
@@ -47,7 +51,7 @@ export function describeWayToRoute({
     : null;
 }
 
-/** Describes what is left between the end of the line and the destination. */
+/** Describes the distance and direction that are left on arrival. */
 export function describeFinalGaps({
   route,
   guidance,
@@ -61,35 +65,30 @@ export function describeFinalGaps({
   const heading = isShortcut ? undefined : getBearing(start, end);
   const from = isShortcut && position ? position : getPointAt(route, alongM);
 
-  const sentences: string[] = [];
-  if (isNotableGap(route.destinationGapM)) {
-    const name = i18n.t(`guidance.target.${route.endsAt}`);
-    sentences.push(describeGap(name, from, route.target, heading));
-  }
-  if (
-    route.endsAt === 'parking' &&
-    isNotableGap(getDistanceM(route.target, destination))
-  ) {
-    sentences.push(describeGap(destination.name, from, destination, heading));
-  }
-  return sentences;
+  const targets = [
+    {...route.target, name: i18n.t(`guidance.target.${route.endsAt}`)},
+  ];
+  return (route.endsAt === 'parking' ? [...targets, destination] : targets)
+    .filter(target => isNotableGap(getDistanceM(from, target)))
+    .map(target => describeGap(target.name, from, target, heading));
 }
 
-export function describeArrivalTitle({route}: TripState): string {
-  if (isNotableGap(route.destinationGapM)) {
-    return i18n.t('guidance.arrival.routeEnd');
-  }
-  return i18n.t(`guidance.arrival.${route.endsAt}`);
+function describeArrival(state: TripState): string {
+  const {mode, destinationGapM} = state.route;
+  const isAtTarget = destinationGapM <= getThresholds(mode).arrivalM;
+  return joinSentences([
+    isAtTarget
+      ? i18n.t('guidance.speech.arrived')
+      : i18n.t('guidance.speech.routeEnded'),
+    ...describeFinalGaps(state),
+  ]);
 }
 
 /** Says what to do next, in any state of the trip. */
 export function describeNextAction(state: TripState): string {
   const {guidance} = state;
   if (guidance.hasArrived) {
-    return joinSentences([
-      describeArrivalTitle(state),
-      ...describeFinalGaps(state),
-    ]);
+    return describeArrival(state);
   }
   if (isTracking(state)) {
     return guidance.isOffRoute
@@ -124,7 +123,9 @@ function getCurrentStreet({route, guidance}: TripState): string | null {
 
 export function describeProgress(state: TripState): string {
   const street = getCurrentStreet(state);
-  const distance = describeDistance(getManeuverDistanceM(state));
+  const distance = describeDistance(
+    getManeuverDistanceM(state.route, state.guidance),
+  );
   return street
     ? i18n.t('guidance.speech.continueAlong', {street, distance})
     : i18n.t('guidance.speech.continueFor', {distance});

@@ -33,7 +33,7 @@ function getOrigin({route, guidance}: TripState): RouteRequest['origin'] {
 export function createRerouter(store: AppStore, listeners: RerouteListeners) {
   const {backend} = store.get(servicesAtom);
   let abortController: AbortController | undefined;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer = 0;
 
   function fetchRoutes(signal: AbortSignal): Promise<Route[]> {
     const state = store.get(tripStateAtom);

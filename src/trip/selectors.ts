@@ -1,6 +1,6 @@
 import type {Warning} from '@evenway/contract';
 
-import {getThresholds, type MeasuredStep} from '@/guidance';
+import {getPassMarginM, getThresholds, type MeasuredStep} from '@/guidance';
 import {getItemAt} from '@/utils/getItemAt';
 
 import type {TripState} from './tripState';
@@ -12,12 +12,6 @@ export function isTracking({isLive, guidance}: TripState): boolean {
 
 export function getCurrentStep({route, guidance}: TripState): MeasuredStep {
   return getItemAt(route.steps, guidance.stepIndex);
-}
-
-/** Returns the distance to the next manoeuvre after the departure. */
-export function getManeuverDistanceM({route, guidance}: TripState): number {
-  const step = route.steps[Math.max(1, guidance.stepIndex)];
-  return (step?.distanceAlongM ?? route.distanceM) - guidance.alongM;
 }
 
 export function getRemainingM({route, guidance}: TripState): number {
@@ -32,13 +26,13 @@ export function getRemainingS(state: TripState): number {
 /** Returns the warnings just ahead or, while paging, those up to the next step. */
 export function getUpcomingWarnings(state: TripState): Warning[] {
   const {route, guidance} = state;
-  const {earlyCueM, stepExitM} = getThresholds(route.mode);
+  const marginM = getPassMarginM(route.mode);
   const step = getCurrentStep(state);
   const endM = isTracking(state)
-    ? guidance.alongM + earlyCueM
-    : step.distanceAlongM + step.distanceM + stepExitM;
+    ? guidance.alongM + getThresholds(route.mode).earlyCueM
+    : step.distanceAlongM + step.distanceM + marginM;
   return route.warnings.filter(
     ({distanceAlongM}) =>
-      distanceAlongM >= guidance.alongM - stepExitM && distanceAlongM <= endM,
+      distanceAlongM >= guidance.alongM - marginM && distanceAlongM <= endM,
   );
 }

@@ -5,7 +5,7 @@ import type {GuidanceState, MeasuredRoute} from '@/guidance';
 import type {Trip} from '@/models/trip';
 
 /** `failed` is a connection error; `rejected` means that there is no route. */
-export type RerouteStatus = 'idle' | 'pending' | 'failed' | 'rejected';
+type RerouteStatus = 'idle' | 'pending' | 'failed' | 'rejected';
 
 export interface TripState extends Pick<
   Trip,
@@ -17,8 +17,6 @@ export interface TripState extends Pick<
   isLive: boolean;
   isSpeechAvailable: boolean;
   rerouteStatus: RerouteStatus;
-  /** True once `route` is no longer the one that the user chose. */
-  isRerouted: boolean;
 }
 
 const latestTripStateAtom = atom<TripState | null>(null);

@@ -47,10 +47,6 @@ export default defineMessages({
     },
     arrival: {
       headline: 'Arrived',
-      destination: 'You have arrived',
-      entrance: 'You have arrived at the entrance',
-      parking: 'You have arrived at the accessible parking',
-      routeEnd: 'You have arrived at the end of the route',
       continueByWheelchair: 'Continue by wheelchair',
       dropOff: 'Drop-off point',
       done: 'Done',
@@ -118,6 +114,8 @@ export default defineMessages({
       gap: '{{name}} is {{distance}} {{direction}}',
       rejoined: 'You are back on the route',
       newRoute: 'New route',
+      arrived: 'You have arrived',
+      routeEnded: 'You have arrived at the end of the route',
     },
   },
   zh: {
@@ -163,10 +161,6 @@ export default defineMessages({
     },
     arrival: {
       headline: '已到达',
-      destination: '已到达目的地',
-      entrance: '已到达入口',
-      parking: '已到达无障碍停车位',
-      routeEnd: '已到达路线终点',
       continueByWheelchair: '继续轮椅导航',
       dropOff: '下车点',
       done: '完成',
@@ -234,6 +228,8 @@ export default defineMessages({
       gap: '{{name}}在{{direction}}{{distance}}处',
       rejoined: '已回到路线上',
       newRoute: '已重新规划路线',
+      arrived: '已到达目的地附近',
+      routeEnded: '已到达路线终点',
     },
   },
 });

@@ -22,6 +22,9 @@ export default defineMessages({
     routesFound_other: '{{count}} routes found',
     noKnownBarriers: 'No known barriers',
     warningCount: '{{label}} × {{count}}',
+    via: 'via {{street}}',
+    hazardCount_one: 'This route has a barrier',
+    hazardCount_other: 'This route has {{count}} barriers',
     warnings: 'Warnings',
     after: 'After {{distance}}',
     atStart: 'At the start',
@@ -53,7 +56,7 @@ export default defineMessages({
     start: 'Start',
     routeStart: 'Start of the route',
     acknowledgement: {
-      title: 'This route has barriers',
+      title: 'Start despite the barriers?',
       message:
         'No route within your limits was found. You may need help at these points.',
       confirm: 'Start anyway',
@@ -75,6 +78,8 @@ export default defineMessages({
     routesFound_other: '找到{{count}}条路线',
     noKnownBarriers: '无已知障碍',
     warningCount: '{{label}}{{count}}处',
+    via: '途经{{street}}',
+    hazardCount_other: '这条路线有{{count}}处障碍',
     warnings: '沿途提醒',
     after: '出发后{{distance}}',
     atStart: '起点处',
@@ -105,7 +110,7 @@ export default defineMessages({
     start: '开始导航',
     routeStart: '路线起点',
     acknowledgement: {
-      title: '这条路线有障碍',
+      title: '路上有障碍，仍要出发吗？',
       message: '没有找到完全符合你通行条件的路线，以下位置可能需要他人协助。',
       confirm: '仍然出发',
     },

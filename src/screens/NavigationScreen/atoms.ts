@@ -1,11 +1,11 @@
 import {atom} from 'jotai';
 
+import {getManeuverDistanceM} from '@/guidance';
 import {isHazard} from '@/models/routeWarnings';
 import {describeWayToRoute} from '@/trip/descriptions';
 import {describeWarning, roundDistance} from '@/trip/phrases';
 import {
   getCurrentStep,
-  getManeuverDistanceM,
   getRemainingM,
   getRemainingS,
   getUpcomingWarnings,
@@ -27,7 +27,6 @@ export const isSpeechAvailableAtom = selectFromTrip(
   state => state.isSpeechAvailable,
 );
 export const rerouteStatusAtom = selectFromTrip(state => state.rerouteStatus);
-export const isReroutedAtom = selectFromTrip(state => state.isRerouted);
 
 export const stepIndexAtom = selectFromTrip(state => state.guidance.stepIndex);
 export const signalAtom = selectFromTrip(state => state.guidance.signal);
@@ -40,7 +39,7 @@ export const hasArrivedAtom = selectFromTrip(
 
 export const currentStepAtom = selectFromTrip(getCurrentStep);
 export const stepDistanceAtom = selectFromTrip(state =>
-  roundDistance(getManeuverDistanceM(state)),
+  roundDistance(getManeuverDistanceM(state.route, state.guidance)),
 );
 export const wayToRouteAtom = selectFromTrip(describeWayToRoute);
 export const remainingDistanceAtom = selectFromTrip(state =>

@@ -1,9 +1,10 @@
 import {useAtomValue} from 'jotai';
 import {useState} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {defaultModeAtom} from '@/atoms/settings';
 import ScreenFrame from '@/components/ScreenFrame';
+import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
 import {followsWheelchairRules} from '@/models/routeWarnings';
 import type {StackScreenProps} from '@/navigation/params';
 
@@ -17,10 +18,6 @@ import StatusSection from './sections/StatusSection';
 import WarningsSection from './sections/WarningsSection';
 import {useEndpoints} from './useEndpoints';
 import {useRouteOptions} from './useRouteOptions';
-import {useScaledWindowSize} from './useScaledWindowSize';
-
-/** In a shorter window, for its text size, the header scrolls with the routes. */
-const MIN_PINNED_HEADER_WINDOW_HEIGHT = 720;
 
 export default function RouteSetupScreen({
   route: {params},
@@ -30,8 +27,7 @@ export default function RouteSetupScreen({
   const endpoints = useEndpoints(params);
   const options = useRouteOptions(endpoints, mode);
 
-  const isHeaderPinned =
-    useScaledWindowSize().height >= MIN_PINNED_HEADER_WINDOW_HEIGHT;
+  const isHeaderPinned = !useIsCompactHeight();
   const header = (
     <>
       <EndpointsSection endpoints={endpoints} />
@@ -45,8 +41,10 @@ export default function RouteSetupScreen({
       {isHeaderPinned ? header : null}
       <ScrollView contentContainerClassName="pb-3">
         {isHeaderPinned ? null : header}
-        <StatusSection endpoints={endpoints} query={options.query} />
-        <RouteListSection options={options} />
+        <View className="pb-4">
+          <StatusSection endpoints={endpoints} query={options.query} />
+          <RouteListSection options={options} />
+        </View>
         <WarningsSection options={options} />
         {followsWheelchairRules(mode) ? <LimitsSection /> : null}
       </ScrollView>

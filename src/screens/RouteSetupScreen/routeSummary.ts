@@ -60,3 +60,13 @@ export function describeUnknownData(
     ? null
     : i18n.t('route.unknown.summary', {list});
 }
+
+/** Returns "via Harbour Avenue" for the longest named step, or null if none is named. */
+export function describeMainStreet({steps}: Route): string | null {
+  const [longestStep] = steps
+    .filter(({street}) => street !== null)
+    .sort((a, b) => b.distanceM - a.distanceM);
+  return longestStep?.street
+    ? i18n.t('route.via', {street: longestStep.street})
+    : null;
+}

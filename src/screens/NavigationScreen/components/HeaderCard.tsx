@@ -4,56 +4,102 @@ import {View} from 'react-native';
 
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
+import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
+import {cn} from '@/utils/cn';
 
 import {isHighContrastAtom} from '../atoms';
 
 interface HeaderCardProps extends PropsWithChildren {
   icon: string;
+  secondaryIcon?: string;
   headline: ReactNode;
   text: string;
+  detail?: string;
 }
 
-/** The large text at the top of the screen. `children` follow it, in the standard layout. */
-export default function HeaderCard({
+function HighContrastCard({
   icon,
+  secondaryIcon,
   headline,
   text,
+  detail,
+}: HeaderCardProps) {
+  return (
+    <View accessible tabIndex={0} className="gap-1 bg-surface px-5 pb-4 pt-3">
+      <View className="flex-row items-center gap-3">
+        <Icon path={icon} size={56} color="brand" />
+        <Text variant="display" color="brand" className="flex-1">
+          {headline}
+        </Text>
+        {secondaryIcon ? <Icon path={secondaryIcon} size={44} /> : null}
+      </View>
+      <Text role="heading" variant="display">
+        {text}
+      </Text>
+      {detail ? (
+        <Text variant="title" color="brand">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function StandardCard({
+  icon,
+  secondaryIcon,
+  headline,
+  text,
+  detail,
   children,
 }: HeaderCardProps) {
-  const isHighContrast = useAtomValue(isHighContrastAtom);
+  const isCompact = useIsCompactHeight();
 
-  if (isHighContrast) {
-    return (
-      <View accessible tabIndex={0} className="gap-1 bg-surface px-5 pb-4 pt-3">
-        <View className="flex-row items-center gap-3">
-          <Icon path={icon} size={64} color="brand" />
-          <Text variant="display" color="brand" className="flex-1">
-            {headline}
-          </Text>
-        </View>
-        <Text role="heading" variant="display">
-          {text}
-        </Text>
-      </View>
-    );
-  }
   return (
     <View className="rounded-b-sheet bg-brand">
       <View
         accessible
         tabIndex={0}
-        className="flex-row items-center gap-4 px-5 py-4">
-        <Icon path={icon} size={56} color="on-brand" />
+        className={cn(
+          'flex-row',
+          isCompact ? 'gap-3 px-4 py-3' : 'gap-4 px-5 py-4',
+        )}>
+        <Icon path={icon} size={isCompact ? 44 : 56} color="on-brand" />
         <View className="flex-1">
-          <Text variant="display" color="on-brand">
-            {headline}
-          </Text>
-          <Text role="heading" variant="title" color="on-brand">
+          <View className="flex-row items-center gap-2">
+            <Text
+              variant={isCompact ? 'title' : 'display'}
+              color="on-brand"
+              className="flex-1">
+              {headline}
+            </Text>
+            {secondaryIcon ? (
+              <Icon path={secondaryIcon} size={32} color="on-brand" />
+            ) : null}
+          </View>
+          <Text
+            role="heading"
+            variant={isCompact ? 'heading' : 'title'}
+            color="on-brand">
             {text}
           </Text>
+          {detail ? (
+            <Text color="on-brand" className="pt-1">
+              {detail}
+            </Text>
+          ) : null}
         </View>
       </View>
-      {children}
+      {isCompact ? null : children}
     </View>
+  );
+}
+
+/** The large text at the top of the screen. `children` show only where there is room. */
+export default function HeaderCard(props: HeaderCardProps) {
+  return useAtomValue(isHighContrastAtom) ? (
+    <HighContrastCard {...props} />
+  ) : (
+    <StandardCard {...props} />
   );
 }

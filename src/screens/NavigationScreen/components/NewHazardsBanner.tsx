@@ -1,32 +1,22 @@
 import type {Route} from '@evenway/contract';
-import {mdiAlert} from '@mdi/js';
 import {useAtomValue} from 'jotai';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import Banner from '@/components/Banner';
-import {getWheelchairHazards} from '@/models/routeWarnings';
-import {joinFacts} from '@/utils/format';
+import HazardsBanner from '@/components/routes/HazardsBanner';
 
-import {isReroutedAtom, routeAtom} from '../atoms';
+import {routeAtom} from '../atoms';
 
-/** Lists the wheelchair hazards of a new route until the user acknowledges them. */
+/** Lists the hazards of a reroute until the user acknowledges them. */
 export default function NewHazardsBanner() {
   const {t} = useTranslation();
   const route = useAtomValue(routeAtom);
-  const isRerouted = useAtomValue(isReroutedAtom);
-  const [acknowledgedRoute, setAcknowledgedRoute] = useState<Route>();
-  const hazards = getWheelchairHazards(route);
-  if (!isRerouted || hazards.length === 0 || route === acknowledgedRoute) {
-    return null;
-  }
+  // The first route's hazards were acknowledged before Start.
+  const [acknowledgedRoute, setAcknowledgedRoute] = useState<Route>(route);
 
-  return (
-    <Banner
-      tone="negative"
-      icon={mdiAlert}
-      message={t('route.acknowledgement.title')}
-      detail={joinFacts(hazards.map(({detail}) => detail))}
+  return route === acknowledgedRoute ? null : (
+    <HazardsBanner
+      route={route}
       isAnnounced={false}
       action={{
         label: t('guidance.acknowledge'),

@@ -18,6 +18,8 @@ import PanoramaCredit from './PanoramaCredit';
 import {useStepPanorama} from './useStepPanorama';
 import {useViewer} from './useViewer';
 
+const FOOTER_CORNER_RADIUS = 20;
+
 function NoPanoramaNotice() {
   const {t} = useTranslation();
 
@@ -48,7 +50,10 @@ export default function PanoramaSection(props: BackdropProps) {
 
   return (
     <View className="flex-1">
-      <View aria-hidden={showsMap} className="absolute inset-0">
+      <View
+        aria-hidden={showsMap}
+        className="absolute inset-x-0 top-0"
+        style={{bottom: props.padding.bottom - FOOTER_CORNER_RADIUS}}>
         {viewer.webViewProps ? (
           <WebView
             title={t('guidance.panorama.title')}

@@ -16,7 +16,12 @@ export default function ArrivalSection() {
     <HeaderCard
       icon={state.route.endsAt === 'parking' ? mdiParking : mdiFlagVariant}
       headline={t('guidance.arrival.headline')}
-      text={joinSentences(describeFinalGaps(state)) || state.destination.name}
+      text={
+        state.route.endsAt === 'parking'
+          ? t('common.category.accessible_parking')
+          : state.destination.name
+      }
+      detail={joinSentences(describeFinalGaps(state))}
     />
   );
 }

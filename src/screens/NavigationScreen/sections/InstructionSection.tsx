@@ -6,7 +6,7 @@ import {View} from 'react-native';
 
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
-import {MANEUVER_ICONS} from '@/constant/routeIcons';
+import {getStepIcons} from '@/constant/routeIcons';
 import {getThresholds} from '@/guidance';
 import {useLanguage} from '@/hooks/useLanguage';
 import {formatDistance} from '@/utils/format';
@@ -21,6 +21,19 @@ import {
   wayToRouteAtom,
 } from '../atoms';
 import HeaderCard from '../components/HeaderCard';
+
+/** What is known about a crossing follows the action, after a semicolon. */
+function splitInstruction(instruction: string) {
+  const index = instruction.search(/; |；/);
+  if (index === -1) {
+    return {action: instruction};
+  }
+  const remark = instruction.slice(index + 1).trim();
+  return {
+    action: instruction.slice(0, index),
+    remark: remark.charAt(0).toUpperCase() + remark.slice(1),
+  };
+}
 
 /** A component of its own, so that the ticking distance re-renders nothing else. */
 function StepDistance() {
@@ -37,7 +50,7 @@ function FollowingStep({step}: {step: Step}) {
       <Text variant="label" color="brand">
         {t('guidance.then')}
       </Text>
-      <Icon path={MANEUVER_ICONS[step.maneuver]} color="brand" />
+      <Icon path={getStepIcons(step)[0]} color="brand" />
       <Text color="brand" numberOfLines={1} className="flex-1">
         {step.instruction}
       </Text>
@@ -69,12 +82,15 @@ export default function InstructionSection() {
     return <OffRouteCard />;
   }
 
+  const [icon, secondaryIcon] = getStepIcons(step);
+  const {action, remark} = splitInstruction(step.instruction);
   const followingStep = steps[stepIndex + 1];
   const showsFollowingStep =
     stepIndex === 0 || step.distanceM <= getThresholds(mode).earlyCueM;
   return (
     <HeaderCard
-      icon={MANEUVER_ICONS[step.maneuver]}
+      icon={icon}
+      secondaryIcon={secondaryIcon}
       headline={
         isTracking ? (
           <StepDistance />
@@ -85,7 +101,8 @@ export default function InstructionSection() {
           })
         )
       }
-      text={step.instruction}>
+      text={action}
+      detail={remark}>
       {followingStep && showsFollowingStep ? (
         <FollowingStep step={followingStep} />
       ) : null}

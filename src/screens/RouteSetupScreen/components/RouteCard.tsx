@@ -14,9 +14,14 @@ import {
   formatDuration,
   formatSpokenDistance,
   joinClauses,
+  joinFacts,
 } from '@/utils/format';
 
-import {describeUnknownData, getRouteBadges} from '../routeSummary';
+import {
+  describeMainStreet,
+  describeUnknownData,
+  getRouteBadges,
+} from '../routeSummary';
 
 interface RouteCardProps {
   route: Route;
@@ -34,6 +39,7 @@ export default function RouteCard({
   const {t} = useTranslation();
   const language = useLanguage();
   const duration = formatDuration(route.durationS, language);
+  const mainStreet = describeMainStreet(route);
   const badges = getRouteBadges(route);
   const unknownData = describeUnknownData(route, formatDistance, language);
   const label = joinClauses(
@@ -41,6 +47,7 @@ export default function RouteCard({
       t('route.routeNumber', {number: index + 1}),
       duration,
       formatSpokenDistance(route.distanceM, language),
+      mainStreet,
       ...badges.map(badge => badge.label),
       describeUnknownData(route, formatSpokenDistance, language),
     ],
@@ -62,8 +69,8 @@ export default function RouteCard({
           <Text variant="title" color={isSelected ? 'brand' : 'content'}>
             {duration}
           </Text>
-          <Text color="content-muted">
-            {formatDistance(route.distanceM, language)}
+          <Text color="content-muted" className="shrink">
+            {joinFacts([formatDistance(route.distanceM, language), mainStreet])}
           </Text>
         </View>
         {badges.length > 0 ? (

@@ -1,14 +1,13 @@
 import {TRAVEL_MODES, type TravelMode} from '@evenway/contract';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import {MODE_ICONS} from '@/constant/symbols';
+import {useTheme} from '@/hooks/useTheme';
 import {cn} from '@/utils/cn';
-
-import {useScaledWindowSize} from '../useScaledWindowSize';
 
 /** In a narrower window, for its text size, the modes take two rows. */
 const MIN_SINGLE_ROW_WINDOW_WIDTH = 350;
@@ -20,8 +19,10 @@ interface ModeSectionProps {
 
 export default function ModeSection({mode, onChange}: ModeSectionProps) {
   const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const {textScale} = useTheme();
   const isSingleRow =
-    useScaledWindowSize().width >= MIN_SINGLE_ROW_WINDOW_WIDTH;
+    width / (fontScale * textScale) >= MIN_SINGLE_ROW_WINDOW_WIDTH;
 
   return (
     <View

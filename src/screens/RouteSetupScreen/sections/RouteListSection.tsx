@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import HazardsBanner from '@/components/routes/HazardsBanner';
 import ParkingBanner from '@/components/routes/ParkingBanner';
 import SkeletonList from '@/components/SkeletonList';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
@@ -24,7 +25,8 @@ export default function RouteListSection({options}: {options: RouteOptions}) {
     return null;
   }
   return (
-    <View className="gap-3 px-5 py-4">
+    <View className="gap-3 px-5 pt-4">
+      <HazardsBanner route={selectedRoute} />
       <ParkingBanner route={selectedRoute} />
       <View role="radiogroup" aria-label={t('route.routes')} className="gap-2">
         {routes.map((route, index) => (
