@@ -11,11 +11,11 @@ const untranspiledPackages = [
 
 module.exports = {
   preset: 'react-native',
-  resolver: 'react-native-worklets/jest/resolver',
+  resolver: '<rootDir>/test/support/jestResolver.js',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  // These import the server's router, so Vitest runs them.
-  testPathIgnorePatterns: ['<rootDir>/test/guidance'],
+  // These import the server, so Vitest runs them.
+  testPathIgnorePatterns: ['<rootDir>/test/(guidance|integration)'],
   testTimeout: 60_000,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

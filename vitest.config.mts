@@ -5,7 +5,9 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   resolve: {alias: {'@': path.join(import.meta.dirname, 'src')}},
   test: {
-    include: ['{contract,server,dev,bench,test/guidance}/**/*.test.ts'],
+    include: [
+      '{contract,server,dev,bench,test/guidance,test/integration}/**/*.test.ts',
+    ],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
