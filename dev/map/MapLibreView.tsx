@@ -48,7 +48,14 @@ export default function MapLibreView({ref, ...props}: MapLibreViewProps) {
     if (!containerRef.current) {
       return;
     }
-    const map = createMap(containerRef.current, {colorScheme, language});
+    let map: MapLibreMap;
+    try {
+      map = createMap(containerRef.current, {colorScheme, language});
+    } catch (error) {
+      // The browser has no WebGL. Like any load error, this follows mounting.
+      queueMicrotask(() => reportError(error));
+      return;
+    }
     map.on('error', ({error}) => reportError(error));
     map.once('style.load', () => setLoadedMap(map));
     const observer = new ResizeObserver(([{contentRect}]) => {

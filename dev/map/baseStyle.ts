@@ -138,6 +138,7 @@ function createLabelLayers(
 
   // Later layers win label collisions.
   return [
+    createAreaLabels('plaza', 15, colors.label),
     createAreaLabels('building', 15, colors.label),
     createLineLabels('lane', 15, colors.label),
     createLineLabels('water', 13, colors.waterLabel),

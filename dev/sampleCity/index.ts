@@ -1,7 +1,7 @@
 import {loadCityRecord} from '../../server/src/catalogue';
 import type {Database} from '../../server/src/db';
 import {loadSampleCity} from './loadSampleCity';
-import {findSamplePanoramas, removeSampleData} from './sampleData';
+import {hasSamplePanoramas, removeSampleData} from './sampleData';
 import {TOWN_NAME_TAGS} from './town';
 
 /**
@@ -18,8 +18,7 @@ export async function syncSampleCity(
     return;
   }
   // The panoramas are the last step of a load.
-  const panoramas = await findSamplePanoramas(database);
-  if (!city || panoramas.length === 0) {
+  if (!city || !(await hasSamplePanoramas(database))) {
     await loadSampleCity(database, mediaDirectory);
   }
 }

@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import type {Database} from '../../server/src/db';
 import type {MapClass} from '../map/tileSchema';
 
-export interface TileAddress {
+interface TileAddress {
   z: number;
   x: number;
   y: number;
@@ -23,6 +23,9 @@ const MIN_ZOOMS: Record<MapClass, number> = {
   steps: 14,
 };
 
+/** An area gets a label from about 24 × 24 px of a 512 px tile. */
+const MIN_LABELLED_TILE_FRACTION = (24 / 512) ** 2;
+
 const MAP_CLASS = sql`
   case
     when kind <> 'street' then kind
@@ -36,7 +39,7 @@ const MAP_CLASS = sql`
 
 /**
  * Returns a Mapbox vector tile with two layers: `outlines`, and `labels`, which
- * has one point for each named area.
+ * has one point for each named area that is large enough.
  */
 export async function getTile(
   database: Database,
@@ -59,7 +62,8 @@ export async function getTile(
       select class, name_zh, name_en,
         ST_AsMVTGeom(ST_Centroid(geometry), ${envelope}, buffer => 0) as geometry
       from features
-      where name_en is not null and ST_Dimension(geometry) = 2
+      where name_en is not null
+        and ST_Area(geometry) > ST_Area(${envelope}) * ${MIN_LABELLED_TILE_FRACTION}
       order by ST_Area(features.geometry) desc
     )
     select (select ST_AsMVT(outline_layer, 'outlines') from outline_layer)

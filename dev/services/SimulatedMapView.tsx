@@ -1,38 +1,27 @@
 import {atom, useAtomValue} from 'jotai';
 import type {Map as MapLibreMap} from 'maplibre-gl';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import type {MapViewProps} from '@/services/map';
 
 import MapLibreView from '../map/MapLibreView';
 import {registerMap} from '../simulator/mapState';
-import {movementAtom} from '../simulator/movement';
+import {movementElapsedSAtom} from '../simulator/movement';
 import {recordRoute, settingsAtom, simulatorStore} from '../simulator/state';
-
-/** A phone's map gets one fix a second, however fast the simulator moves. */
-const MOVING_REDRAW_INTERVAL_MS = 1000;
 
 const hasMapTilesAtom = atom(get => get(settingsAtom).hasMapTiles);
 
-/** Returns `value`, but samples it at intervals while the user is moving. */
+/**
+ * Samples `value` once a second during a movement. A fast one yields many fixes
+ * a second, and without a GPU the map cannot redraw for each.
+ */
 function useThrottledValue<Value>(value: Value): Value {
-  const isMoving = useAtomValue(movementAtom, {store: simulatorStore}) !== null;
-  const [sample, setSample] = useState<Value | null>(null);
-  const takeSample = useEffectEvent(() => setSample(value));
-
-  useEffect(() => {
-    if (!isMoving) {
-      return;
-    }
-    takeSample();
-    const timer = setInterval(() => takeSample(), MOVING_REDRAW_INTERVAL_MS);
-    return () => {
-      clearInterval(timer);
-      setSample(null);
-    };
-  }, [isMoving]);
-
-  return sample ?? value;
+  const elapsedS = useAtomValue(movementElapsedSAtom, {store: simulatorStore});
+  const [sample, setSample] = useState({elapsedS, value});
+  if (sample.elapsedS !== elapsedS) {
+    setSample({elapsedS, value});
+  }
+  return elapsedS === null ? value : sample.value;
 }
 
 /** The app's map: it obeys the tile switch and tells the simulator what it draws. */
@@ -45,7 +34,9 @@ export default function SimulatedMapView(props: MapViewProps) {
 
   useEffect(() => {
     if (!hasMapTiles) {
-      onLoadError();
+      // A real failure is reported after mounting, never during it.
+      const timer = setTimeout(onLoadError);
+      return () => clearTimeout(timer);
     }
   }, [hasMapTiles, onLoadError]);
 

@@ -25,12 +25,14 @@ const MAX_STEP_M = 3;
 const MAX_APPROACH_M = 100;
 const DEFAULT_STRAY_M = 60;
 
-/** The controller of the movement in progress, if there is one. */
-export const movementAtom = atom<AbortController | null>(null);
+/** Whole seconds of the movement in progress; null while the user stands still. */
+export const movementElapsedSAtom = atom<number | null>(null);
+
+let currentMovement = new AbortController();
 
 export function stopMovement(): void {
-  simulatorStore.get(movementAtom)?.abort();
-  simulatorStore.set(movementAtom, null);
+  currentMovement.abort();
+  simulatorStore.set(movementElapsedSAtom, null);
 }
 
 export function placeUser({lat, lon}: LatLon): void {
@@ -73,24 +75,27 @@ async function moveUser(
 ): Promise<void> {
   let path = planPath();
   stopMovement();
-  const movement = new AbortController();
-  simulatorStore.set(movementAtom, movement);
+  currentMovement = new AbortController();
+  const {signal} = currentMovement;
   const unsubscribe = simulatorStore.sub(routeAtom, () => {
     path = planPath();
   });
-  movement.signal.addEventListener('abort', unsubscribe);
+  signal.addEventListener('abort', unsubscribe);
 
   let remainingM = maxDistanceM;
+  let elapsedS = 0;
   while (path.length > 1 && remainingM > 0) {
+    simulatorStore.set(movementElapsedSAtom, Math.floor(elapsedS));
     const speedMps = WALKING_SPEED_MPS * getSettings().speedFactor;
     const stepM = Math.min(speedMps, MAX_STEP_M, remainingM);
-    await waitForDelay((1000 * stepM) / speedMps, movement.signal);
-    if (movement.signal.aborted) {
+    await waitForDelay((1000 * stepM) / speedMps, signal);
+    if (signal.aborted) {
       return;
     }
     const previousPosition = path[0];
     path = advanceAlongPath(path, stepM);
     remainingM -= stepM;
+    elapsedS += stepM / speedMps;
     const heading = getBearing(previousPosition, path[0]);
     simulatorStore.set(positionAtom, {...path[0], heading});
   }

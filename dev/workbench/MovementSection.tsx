@@ -1,7 +1,7 @@
 import {useAtomValue} from 'jotai';
 
 import {
-  movementAtom,
+  movementElapsedSAtom,
   stopMovement,
   strayFromRoute,
   walkRoute,
@@ -19,7 +19,7 @@ const SPEED_OPTIONS = [
 
 export default function MovementSection() {
   const hasRoute = useAtomValue(routeAtom) !== null;
-  const isMoving = useAtomValue(movementAtom) !== null;
+  const isMoving = useAtomValue(movementElapsedSAtom) !== null;
 
   return (
     <section>

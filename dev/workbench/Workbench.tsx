@@ -6,6 +6,8 @@ import type {Backend} from '@/services/backend';
 import {APP_ONLY_QUERY} from '../previewUrls';
 import SimulatorPanel from './SimulatorPanel';
 
+// The panel builds on Tailwind's style reset.
+import '../../global.css';
 import './workbench.css';
 
 const wideWindowQuery = window.matchMedia(

@@ -82,7 +82,13 @@ export const LANDSCAPE: Feature[] = [
     ...createNameTags('松山 Pine Hill'),
   }),
   createWay(createOval([-880, -160], [210, 260]), {natural: 'wood'}),
-  createWay(createOval([720, 760], [180, 200]), {natural: 'wood'}),
+  createWay(createOval([820, 900], [280, 320]), {natural: 'wood'}),
+  createWay(createOval([-1150, 900], [480, 420]), {natural: 'wood'}),
+  createWay(createOval([200, 2100], [1100, 880]), {
+    natural: 'wood',
+    ...createNameTags('北山森林 North Forest'),
+  }),
+  createWay(createOval([680, 2560], [260, 150]), {natural: 'water'}),
   createWay(createOval([361, -30], [22, 95]), {landuse: 'grass'}),
   createWay(createRectangle([225, 562], [100, 64], 0.08), {leisure: 'pitch'}),
 ];

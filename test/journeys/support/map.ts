@@ -5,8 +5,10 @@ import type {MapState} from '../../../dev/simulator/mapState';
 export function createMapDriver(page: Page) {
   /** Waits until the visible map has loaded and stopped moving. */
   async function getState(): Promise<MapState> {
-    const handle = await page.waitForFunction(() =>
-      window.simulator.getMapState(),
+    const handle = await page.waitForFunction(
+      () => window.simulator.getMapState(),
+      null,
+      {polling: 100},
     );
     return (await handle.jsonValue())!;
   }
