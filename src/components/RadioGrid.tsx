@@ -9,8 +9,8 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** The longest word of a label, at the normal text size. */
-const MIN_LABEL_WIDTH = 80;
+/** Six Chinese characters, at the normal text size. */
+const MIN_LABEL_WIDTH = 96;
 const ICON_AND_PADDING_WIDTH = 52;
 
 interface RadioGridProps<Value> {

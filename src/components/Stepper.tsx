@@ -43,7 +43,7 @@ export default function Stepper({
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <SettingLabel icon={icon} label={label} />
-      <View className="flex-row items-center rounded-full bg-surface-muted">
+      <View className="ml-auto flex-row items-center rounded-full bg-surface-muted">
         <IconButton
           label={t('me.stepper.decrease', {label})}
           icon={mdiMinus}

@@ -47,7 +47,7 @@ export default function DeleteReportButton({report}: {report: UserReport}) {
         isVisible={isConfirming}
         title={t('report.own.deleteTitle')}
         message={t('report.own.deleteMessage')}
-        confirmLabel={t('report.own.delete')}
+        confirmLabel={t('report.own.confirmDelete')}
         onConfirm={handleConfirm}
         onClose={() => setIsConfirming(false)}
       />

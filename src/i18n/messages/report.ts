@@ -110,6 +110,7 @@ export default defineMessages({
       deleteTitle: 'Delete this report?',
       deleteMessage:
         'The report and its photos will be removed from this phone. This cannot be undone.',
+      confirmDelete: 'Delete permanently',
       deleted: 'Report deleted',
     },
   },
@@ -204,6 +205,7 @@ export default defineMessages({
       deleteReport: '删除上报',
       deleteTitle: '删除这条上报？',
       deleteMessage: '上报及其照片将从本机删除，且无法恢复。',
+      confirmDelete: '永久删除',
       deleted: '上报已删除',
     },
   },

@@ -30,6 +30,9 @@ export default defineMessages({
       start: 'Start a report',
       untitled: 'Unnamed report',
       unsavedChanges: 'Unsaved changes',
+      unreadable: 'Some reports could not be read',
+      unreadableDetail:
+        'They are kept on this phone, but left out of your map and routes.',
       share: 'Share reports',
       shareHint:
         'Reports stay on this phone. To get them on everyone’s map, share them with whoever runs Evenway in your city. Photos, drafts and withdrawn reports are left out.',
@@ -65,6 +68,8 @@ export default defineMessages({
       start: '开始上报',
       untitled: '未命名的上报',
       unsavedChanges: '有未保存的修改',
+      unreadable: '部分上报无法读取',
+      unreadableDetail: '它们仍保留在本机，但不会显示在地图上，也不影响路线。',
       share: '分享上报',
       shareHint:
         '上报只保存在本机。分享给你所在城市的坦途运营方，就有机会让所有人看到。照片、草稿和已撤回的上报不会被分享。',

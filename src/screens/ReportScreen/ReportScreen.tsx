@@ -42,7 +42,7 @@ export default function ReportScreen({route}: StackScreenProps<'Report'>) {
         }
         footer={<Button label={t('report.save')} onPress={submitReport} />}>
         <FormScrollView>
-          <DraftBanner source={source} hasChanges={draft.hasChanges} />
+          <DraftBanner source={source} />
           <FacilitySection isProblem={source.identity.facilityId !== null} />
           <PositionSection />
           <DetailsSection />

@@ -19,6 +19,8 @@ export interface FormSource {
   /** The values before any unsaved change. */
   baseValues: ReportFormValues;
   draftValues: ReportFormValues | undefined;
+  /** On a blank form, the newest draft of a facility that is not on the map yet. */
+  suggestedDraftId: string | undefined;
 }
 
 interface UserData {
@@ -74,6 +76,16 @@ function findRecord<Item extends ReportIdentity>(
     .exhaustive();
 }
 
+function findNewFacilityDraft(
+  drafts: readonly ReportDraft[],
+  reports: readonly UserReport[],
+): ReportDraft | undefined {
+  return drafts.find(
+    draft =>
+      draft.facilityId === null && !reports.some(({id}) => id === draft.id),
+  );
+}
+
 function createIdentity(params: ReportParams): ReportIdentity {
   const facility = params.kind === 'problem' ? params.facility : null;
   return {
@@ -103,5 +115,9 @@ export function getFormSource(
     identity: {id, facilityId, facilitySnapshot, createdAt},
     baseValues: baseItem ? toFormValues(baseItem) : getBlankValues(position),
     draftValues: draft?.values,
+    suggestedDraftId:
+      params.kind === 'new'
+        ? findNewFacilityDraft(drafts, reports)?.id
+        : undefined,
   };
 }

@@ -10,7 +10,6 @@ import {useStackNavigation} from '@/navigation/useStackNavigation';
 
 import {reportCountAtom} from './atoms';
 import UndoBar from './components/UndoBar';
-import {useUndoableDeletion} from './hooks/useUndoableDeletion';
 import FavoriteList from './sections/FavoriteList';
 import ListTabs, {type ListName} from './sections/ListTabs';
 import ReportList from './sections/ReportList';
@@ -18,7 +17,6 @@ import ReportList from './sections/ReportList';
 export default function SavedScreen() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const {offer, offerUndo, acceptOffer, dismissOffer} = useUndoableDeletion();
   const favoriteCount = useAtomValue(favoritesAtom).length;
   const reportCount = useAtomValue(reportCountAtom);
   const [selectedList, setSelectedList] = useState<ListName>(
@@ -43,14 +41,8 @@ export default function SavedScreen() {
         itemCounts={{favorites: favoriteCount, reports: reportCount}}
         onSelect={setSelectedList}
       />
-      {selectedList === 'favorites' ? (
-        <FavoriteList onDeleted={offerUndo} />
-      ) : (
-        <ReportList onDeleted={offerUndo} />
-      )}
-      {offer ? (
-        <UndoBar offer={offer} onUndo={acceptOffer} onDismiss={dismissOffer} />
-      ) : null}
+      {selectedList === 'favorites' ? <FavoriteList /> : <ReportList />}
+      <UndoBar />
     </ScreenFrame>
   );
 }

@@ -35,7 +35,7 @@ export default function DisplaySection() {
       />
       <View className="flex-row flex-wrap items-center gap-2 px-5 py-2">
         <SettingLabel icon={mdiTranslate} label={t('me.language')} />
-        <View className="min-w-40">
+        <View className="ml-auto min-w-40">
           <SegmentedControl
             label={t('me.language')}
             options={LANGUAGE_OPTIONS}

@@ -3,10 +3,11 @@ import {
   type ReactNode,
   type Ref,
   useContext,
+  useEffect,
   useImperativeHandle,
   useRef,
 } from 'react';
-import {type Text as NativeText, View} from 'react-native';
+import {Keyboard, type Text as NativeText, View} from 'react-native';
 
 import Text from '@/components/Text';
 import {useServices} from '@/hooks/useServices';
@@ -24,6 +25,7 @@ interface FormFieldProps extends PropsWithChildren {
   accessory?: ReactNode;
   /** Focuses the input. Without it, the label takes the screen reader's focus. */
   focusInput?: () => void;
+  isInputFocused?: boolean;
 }
 
 /** The error stands above the input, where the keyboard cannot cover it. */
@@ -34,6 +36,7 @@ export default function FormField({
   error,
   accessory,
   focusInput,
+  isInputFocused = false,
   children,
 }: FormFieldProps) {
   const {screenReader} = useServices();
@@ -48,11 +51,20 @@ export default function FormField({
       } else if (labelRef.current) {
         screenReader.moveFocus(labelRef.current);
       }
-      if (containerRef.current) {
-        scrollToView(containerRef.current);
-      }
+      scrollToView(containerRef.current);
     },
   }));
+
+  useEffect(() => {
+    if (!isInputFocused) {
+      return;
+    }
+    // The keyboard shrinks the viewport after the input has taken the focus.
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollToView(containerRef.current),
+    );
+    return () => subscription.remove();
+  }, [isInputFocused, scrollToView]);
 
   return (
     <View ref={containerRef} collapsable={false} className="gap-2">

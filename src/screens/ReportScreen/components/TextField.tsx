@@ -51,6 +51,7 @@ export default function TextField({
           <CharacterCount text={field.value} max={maxCharacters} />
         ) : null
       }
+      isInputFocused={isFocused}
       focusInput={() => inputRef.current?.focus()}>
       <TextInput
         ref={inputRef}

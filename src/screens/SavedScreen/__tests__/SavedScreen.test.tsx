@@ -129,6 +129,26 @@ describe('My Reports', () => {
     expect(features).toMatchObject([{properties: {id: report.id}}]);
   });
 
+  test('undoes several deletions in turn', async () => {
+    const reports = [createReport(), createReport({name: 'Old ramp'})];
+    const {storage} = await renderSaved({reports});
+    await pressControl('button', 'Delete Old ramp');
+    await pressControl('button', 'Delete Library ramp');
+
+    await pressControl('button', 'Undo');
+    await pressControl('button', 'Undo');
+
+    expect(readCollection(storage, 'reports')).toEqual(reports);
+  });
+
+  test('says when a report could not be read', async () => {
+    await renderSaved({reports: [createReport(), {id: 'damaged'}]});
+
+    expect(
+      screen.getByText('Some reports could not be read'),
+    ).toBeOnTheScreen();
+  });
+
   test('says when sharing fails', async () => {
     const {sharing, screenReader} = await renderSaved({
       reports: [createReport()],

@@ -7,23 +7,19 @@ import {useFavoriteRefresh} from '@/hooks/useFavoriteRefresh';
 import type {Favorite} from '@/models/favorite';
 import {useStackNavigation} from '@/navigation/useStackNavigation';
 
-import type {DeletionHandler} from '../hooks/useUndoableDeletion';
+import {offerUndoAtom} from '../atoms';
 import DeletableRow from './DeletableRow';
 
-interface FavoriteRowProps {
-  favorite: Favorite;
-  onDeleted: DeletionHandler;
-}
-
-export default function FavoriteRow({favorite, onDeleted}: FavoriteRowProps) {
+export default function FavoriteRow({favorite}: {favorite: Favorite}) {
   const navigation = useStackNavigation();
   const deleteFavorite = useSetAtom(deleteFavoriteAtom);
+  const offerUndo = useSetAtom(offerUndoAtom);
   useFavoriteRefresh(favorite.snapshot);
 
   return (
     <DeletableRow
       name={favorite.label}
-      onDelete={() => onDeleted(favorite.label, deleteFavorite(favorite.id))}>
+      onDelete={() => offerUndo(favorite.label, deleteFavorite(favorite.id))}>
       {favorite.kind === 'facility' ? (
         <FacilityRow
           facility={favorite.snapshot}

@@ -13,19 +13,15 @@ import {applyReport} from '@/models/reportOverlay';
 import {useStackNavigation} from '@/navigation/useStackNavigation';
 import {formatDate} from '@/utils/format';
 
-import type {ReportEntry} from '../atoms';
-import type {DeletionHandler} from '../hooks/useUndoableDeletion';
+import {offerUndoAtom, type ReportEntry} from '../atoms';
 import DeletableRow from './DeletableRow';
 
-interface ReportRowProps extends ReportEntry {
-  onDeleted: DeletionHandler;
-}
-
-function ReportRow({report, hasUnsavedEdit, onDeleted}: ReportRowProps) {
+function ReportRow({report, hasUnsavedEdit}: ReportEntry) {
   const {t} = useTranslation();
   const language = useLanguage();
   const navigation = useStackNavigation();
   const deleteReport = useSetAtom(deleteReportAtom);
+  const offerUndo = useSetAtom(offerUndoAtom);
   const {category, name, status} =
     report.state === 'draft' ? report.values : report;
   const title = name.trim() || t('saved.reports.untitled');
@@ -41,7 +37,7 @@ function ReportRow({report, hasUnsavedEdit, onDeleted}: ReportRowProps) {
   return (
     <DeletableRow
       name={title}
-      onDelete={() => onDeleted(title, deleteReport(report.id))}>
+      onDelete={() => offerUndo(title, deleteReport(report.id))}>
       <ListRow
         symbol={category ? FACILITY_SYMBOLS[category] : PLACE_SYMBOLS.other}
         title={title}

@@ -12,13 +12,8 @@ import {useFavorites} from '@/hooks/useFavorites';
 import {useStackNavigation} from '@/navigation/useStackNavigation';
 
 import FavoriteRow from '../components/FavoriteRow';
-import type {DeletionHandler} from '../hooks/useUndoableDeletion';
 
-export default function FavoriteList({
-  onDeleted,
-}: {
-  onDeleted: DeletionHandler;
-}) {
+export default function FavoriteList() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const favorites = useFavorites();
@@ -47,9 +42,7 @@ export default function FavoriteList({
       getItemType={({kind}) => kind}
       // A favourite added at the top must come into view.
       maintainVisibleContentPosition={{disabled: true}}
-      renderItem={({item}) => (
-        <FavoriteRow favorite={item} onDeleted={onDeleted} />
-      )}
+      renderItem={({item}) => <FavoriteRow favorite={item} />}
       ListHeaderComponent={
         isOnline ? null : (
           <Banner

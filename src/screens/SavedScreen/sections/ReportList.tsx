@@ -11,9 +11,9 @@ import {useStackNavigation} from '@/navigation/useStackNavigation';
 import {reportEntriesAtom} from '../atoms';
 import ReportRow from '../components/ReportRow';
 import ShareReportsCard from '../components/ShareReportsCard';
-import type {DeletionHandler} from '../hooks/useUndoableDeletion';
+import UnreadableReportsBanner from '../components/UnreadableReportsBanner';
 
-export default function ReportList({onDeleted}: {onDeleted: DeletionHandler}) {
+export default function ReportList() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const entries = useAtomValue(reportEntriesAtom);
@@ -21,6 +21,7 @@ export default function ReportList({onDeleted}: {onDeleted: DeletionHandler}) {
   if (entries.length === 0) {
     return (
       <ScrollView contentContainerClassName="grow justify-center">
+        <UnreadableReportsBanner />
         <EmptyState
           icon={mdiMapMarkerPlusOutline}
           title={t('saved.reports.emptyTitle')}
@@ -40,7 +41,8 @@ export default function ReportList({onDeleted}: {onDeleted: DeletionHandler}) {
       keyExtractor={({report}) => report.id}
       // A report added at the top must come into view.
       maintainVisibleContentPosition={{disabled: true}}
-      renderItem={({item}) => <ReportRow {...item} onDeleted={onDeleted} />}
+      renderItem={({item}) => <ReportRow {...item} />}
+      ListHeaderComponent={UnreadableReportsBanner}
       ListFooterComponent={ShareReportsCard}
     />
   );
