@@ -50,11 +50,8 @@ function prepareGraph(
   const landmarks = mapTravellers(traveller => {
     const {network, components} = networks[getTransport(traveller)];
     const rules = createDefaultRules(streets, traveller, sites);
-    return buildLandmarks(
-      network,
-      components,
-      computeLinkCosts(rules, network),
-    );
+    const linkCosts = computeLinkCosts(rules, network);
+    return buildLandmarks({streets, network, components, linkCosts});
   });
   return {edgeIndex, networks, landmarks};
 }

@@ -40,12 +40,12 @@ export function createProfile(
   const rules = createDefaultRules(graph.edgeIndex.streets, traveller, sites);
   const linkCosts = computeLinkCosts(rules, network);
   // Tactile paving or a signal from a survey lowers costs below those of the import.
-  const landmarks = getValidTable(
-    graph.landmarks[traveller],
+  const landmarks = getValidTable(graph.landmarks[traveller], {
+    streets: rules.streets,
     network,
     components,
     linkCosts,
-  );
+  });
   return {
     network,
     components,

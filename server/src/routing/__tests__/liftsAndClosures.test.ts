@@ -29,14 +29,14 @@ describe.each([
   test('gets one instruction, with the floor', async () => {
     expect((await drawLift()).findRoute('AD').instructions).toEqual([
       'Head east along the path',
-      'Take the lift to level 2 and head east along the path',
+      'Take the lift to level 2, then head east along the path',
       'Arrive at your destination',
     ]);
   });
 
   test('names no floor where the map gives none', async () => {
     expect((await drawLift()).findRoute('DA').instructions[1]).toBe(
-      'Take the lift and head west along the path',
+      'Take the lift, then head west along the path',
     );
   });
 

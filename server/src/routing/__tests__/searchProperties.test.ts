@@ -52,6 +52,31 @@ function runDijkstra({network, weights, sources, targets}, rules) {
     );
 }
 
+function sampleTrips(seed, {stateArcs}, facilities) {
+  const terminals = fc.array(
+    fc.record({
+      state: fc.nat(stateArcs.length - 1),
+      severity: fc.constant(0),
+      cost: fc.nat(200),
+    }),
+    {minLength: 1, maxLength: 3},
+  );
+  const trip = fc.record({
+    sources: terminals,
+    targets: terminals,
+    limits: fc.record({
+      maxSlopePercent: fc.constantFrom(5, 8, 12),
+      maxKerbCm: fc.constantFrom(0, 3, 15),
+      minWidthCm: fc.constantFrom(60, 80),
+    }),
+    closedIds: fc.subarray(
+      facilities.map(({id}) => id),
+      {maxLength: 2},
+    ),
+  });
+  return fc.sample(trip, {seed, numRuns: 150, unbiased: true});
+}
+
 describe.each([1, 2, 3])('in generated city %d', async seed => {
   const city = generateCity(seed);
   // The graph is built without the facilities, as if a later survey had added them.
@@ -63,56 +88,30 @@ describe.each([1, 2, 3])('in generated city %d', async seed => {
     'the %s search costs the same as plain Dijkstra',
     traveller => {
       const profile = createProfile(graph, traveller, sites);
-      const stateCount = profile.network.stateArcs.length;
       const space = new SearchSpace([profile.network]);
-      const terminals = fc.array(
-        fc.record({
-          state: fc.nat(stateCount - 1),
-          severity: fc.constant(0),
-          cost: fc.nat(200),
-        }),
-        {minLength: 1, maxLength: 3},
-      );
-      const limits = fc.record({
-        maxSlopePercent: fc.constantFrom(5, 8, 12),
-        maxKerbCm: fc.constantFrom(0, 3, 15),
-        minWidthCm: fc.constantFrom(60, 80),
-      });
-      const closedIds = fc.subarray(
-        city.facilities.map(({id}) => id),
-        {maxLength: 2},
-      );
+      for (const {limits, closedIds, ...terminals} of sampleTrips(
+        seed,
+        profile.network,
+        city.facilities,
+      )) {
+        const rules = {
+          streets,
+          traveller,
+          limits,
+          facilities: new FacilityStates(sites, closedIds),
+        };
+        const problem = {
+          ...profile,
+          ...terminals,
+          weights: new TripWeights(profile, rules, NO_CUTS, NO_ZONES),
+        };
+        const search = new BidirectionalSearch(streets, problem, space);
+        search.run();
 
-      fc.assert(
-        fc.property(
-          fc.record({
-            sources: terminals,
-            targets: terminals,
-            limits,
-            closedIds,
-          }),
-          trip => {
-            const rules = {
-              streets,
-              traveller,
-              limits: trip.limits,
-              facilities: new FacilityStates(sites, trip.closedIds),
-            };
-            const problem = {
-              ...profile,
-              ...trip,
-              weights: new TripWeights(profile, rules, NO_CUTS, NO_ZONES),
-            };
-            const search = new BidirectionalSearch(streets, problem, space);
-            search.run();
-
-            const expected = runDijkstra(problem, rules);
-            expect(search.best?.severity).toBe(expected?.severity);
-            expect(search.best?.cost ?? 0).toBeCloseTo(expected?.cost ?? 0, 1);
-          },
-        ),
-        {seed, numRuns: 150, unbiased: true},
-      );
+        const expected = runDijkstra(problem, rules);
+        expect(search.best?.severity).toBe(expected?.severity);
+        expect(search.best?.cost ?? 0).toBeCloseTo(expected?.cost ?? 0, 1);
+      }
     },
   );
 });

@@ -113,7 +113,8 @@ const VISUALLY_IMPAIRED_KIND_FACTORS: KindFactors = new Map([
 const NO_TACTILE_PAVING_FACTOR = 1.255;
 const SILENT_CROSSING_DETOUR_M = 101;
 const UNPAVED_CROSSING_DETOUR_M = 10;
-const OBSTACLE_COST_M = 50;
+/** For a flight of steps, a stile or the like. */
+const OBSTACLE_COST_M = 30;
 
 function carriesTraffic({kind, roadClass}: WayAttributes): boolean {
   return kind === 'street' && roadClass !== 'service';
@@ -150,7 +151,10 @@ export const VISUALLY_IMPAIRED_COSTS: CostModel = {
   getNodeCost({streets, facilities}, edge, node) {
     const cost =
       getLiftCost(streets, edge, node) +
-      (getNodeAttributes(streets, node).obstacle ? OBSTACLE_COST_M : 0);
+      (getNodeAttributes(streets, node).obstacle ||
+      isStairway(getEdgeWay(streets, edge))
+        ? OBSTACLE_COST_M
+        : 0);
     if (!crossesTraffic(streets, edge, node)) {
       return cost;
     }

@@ -2,6 +2,7 @@ import {isOutOfService} from '@evenway/contract';
 
 import {indexFacilitiesById} from '../../catalogue/facilityId';
 import type {FacilityRecord} from '../../catalogue/records';
+import {appendToGroup} from '../appendToGroup';
 import type {EdgeIndex} from '../graph/EdgeIndex';
 import {findIndexesByOsmId} from '../graph/osmIds';
 import {getNodeEdges, type StreetGraph} from '../graph/streetGraph';
@@ -16,19 +17,6 @@ export interface FacilitySites {
   edgesByFacilityId: Map<string, number[]>;
   /** Those edges, of the facilities that the catalogue has as out of service. */
   closedEdges: number[];
-}
-
-export function appendToGroup<Key, Value>(
-  groups: Map<Key, Value[]>,
-  key: Key,
-  value: Value,
-): void {
-  const group = groups.get(key);
-  if (group) {
-    group.push(value);
-  } else {
-    groups.set(key, [value]);
-  }
 }
 
 function getOsmIds({elementKeys}: FacilityRecord, prefix: string): number[] {

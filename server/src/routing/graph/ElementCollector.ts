@@ -6,7 +6,6 @@ import type {
   OsmTags,
   OsmWay,
 } from '../../importing/osm/elements';
-import {getLocalizedName} from '../../importing/osm/names';
 import {
   hasRoutingTags,
   type NodeAttributes,
@@ -22,6 +21,7 @@ import {
   readWayAttributes,
   type WayAttributes,
 } from '../tags/wayAttributes';
+import {readWayName} from '../tags/wayName';
 import {InternTable} from './InternTable';
 
 /** A routable way, or a multipolygon, whose `osmId` is negated. */
@@ -107,11 +107,7 @@ export class ElementCollector implements OsmHandler {
     if (attributeIndex < 0) {
       return null;
     }
-    const name =
-      getLocalizedName(tags) ??
-      (this.wayAttributes.values[attributeIndex].kind === 'street'
-        ? readRoadNumber(tags)
-        : null);
+    const name = readWayName(tags, this.wayAttributes.values[attributeIndex]);
     return {
       osmId,
       attributeIndex,
@@ -135,9 +131,4 @@ export class ElementCollector implements OsmHandler {
     }
     return index;
   }
-}
-
-function readRoadNumber({ref}: OsmTags): LocalizedText | null {
-  const roadNumber = ref?.split(';')[0];
-  return roadNumber ? {zh: roadNumber, en: roadNumber} : null;
 }

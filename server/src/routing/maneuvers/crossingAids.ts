@@ -2,64 +2,95 @@ import type {TripRules} from '../costs/tripRules';
 import type {FacilityState} from '../facilities/FacilityStates';
 import {getEdge, getNodeAttributes} from '../graph/streetGraph';
 import type {CrossingControl} from '../tags/crossing';
+import type {NodeAttributes} from '../tags/nodeAttributes';
+import type {WayAttributes} from '../tags/wayAttributes';
 import {type Crossing, getCrossingLegs} from './crossings';
 import type {Leg} from './routeLine';
 
 /** Null means that the data is silent. */
-export type AidState = 'available' | 'missing' | 'closed' | null;
+type AidState = 'available' | 'missing' | 'closed' | null;
 
 export interface CrossingAids {
   control: CrossingControl | null;
   sound: AidState;
-  tactilePaving: AidState | 'partial';
+  tactilePaving: AidState;
+  /** Whether a kerb or another part is known to lack tactile paving. */
+  hasUnpavedPart: boolean;
 }
 
-const CONTROLS_BY_PRIORITY: CrossingControl[] = ['signals', 'marked', 'none'];
+const CONTROLS_BY_PRIORITY = [null, 'none', 'marked', 'signals'];
 
-function getAidState(
-  facilityStates: FacilityState[],
-  isTaggedMissing: boolean,
+/** A closed facility outranks one in service, which outranks a tag that says there is none. */
+function combineAids(
+  state: AidState,
+  facility: FacilityState,
+  isTagged: boolean | null,
 ): AidState {
-  if (facilityStates.includes('closed')) {
-    return 'closed';
+  if (state === 'closed' || facility === 'absent') {
+    return state ?? (isTagged === false ? 'missing' : null);
   }
-  if (facilityStates.includes('available')) {
-    return 'available';
+  return facility;
+}
+
+function addElement(
+  aids: CrossingAids,
+  element: NodeAttributes | WayAttributes,
+  sound: FacilityState,
+  tactilePaving: FacilityState,
+): void {
+  if (
+    element.control &&
+    CONTROLS_BY_PRIORITY.indexOf(element.control) >
+      CONTROLS_BY_PRIORITY.indexOf(aids.control)
+  ) {
+    aids.control = element.control;
   }
-  return isTaggedMissing ? 'missing' : null;
+  aids.sound = combineAids(aids.sound, sound, element.hasSound);
+  aids.tactilePaving = combineAids(
+    aids.tactilePaving,
+    tactilePaving,
+    element.hasTactilePaving,
+  );
+  aids.hasUnpavedPart ||=
+    element.hasTactilePaving === false && tactilePaving === 'absent';
 }
 
 /** Combines the tags and facilities of a crossing's node, kerbs and ways. */
 export function readCrossingAids(
   {streets, facilities}: TripRules,
   crossing: Crossing,
-  routeLegs: Leg[],
+  legs: Leg[],
 ): CrossingAids {
-  const {nodes} = crossing;
-  const legs = getCrossingLegs(crossing, routeLegs);
-  const points = nodes.map(node => getNodeAttributes(streets, node));
-  const elements = [...points, ...legs.map(leg => leg.way)];
-  const lacksPaving = elements.some(
-    element => element.hasTactilePaving === false,
-  );
-  const tactilePaving = getAidState(
-    [
-      ...nodes.map(node => facilities.getNodeState(node, 'tactile_paving')),
-      ...legs.map(leg => facilities.getPavingState(getEdge(leg.arc), leg.way)),
-    ],
-    lacksPaving,
-  );
-  const sound = getAidState(
-    nodes.map(node => facilities.getNodeState(node, 'audible_signal')),
-    elements.some(element => element.hasSound === false),
-  );
-  const control = CONTROLS_BY_PRIORITY.find(candidate =>
-    elements.some(element => element.control === candidate),
-  );
-  return {
-    control: sound === 'available' ? 'signals' : (control ?? null),
-    sound,
-    tactilePaving:
-      tactilePaving === 'available' && lacksPaving ? 'partial' : tactilePaving,
+  const aids: CrossingAids = {
+    control: null,
+    sound: null,
+    tactilePaving: null,
+    hasUnpavedPart: false,
   };
+  for (const node of crossing.nodes) {
+    addElement(
+      aids,
+      getNodeAttributes(streets, node),
+      facilities.getNodeState(node, 'audible_signal'),
+      facilities.getNodeState(node, 'tactile_paving'),
+    );
+  }
+  for (const {arc, way} of getCrossingLegs(crossing, legs)) {
+    addElement(
+      aids,
+      way,
+      'absent',
+      facilities.getPavingState(getEdge(arc), way),
+    );
+  }
+  return aids;
+}
+
+export function getPavingSummary({
+  tactilePaving,
+  hasUnpavedPart,
+}: CrossingAids): AidState | 'partial' {
+  return tactilePaving === 'available' && hasUnpavedPart
+    ? 'partial'
+    : tactilePaving;
 }

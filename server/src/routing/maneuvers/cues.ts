@@ -3,13 +3,7 @@ import {getArcTurnAngle, getEdge} from '../graph/streetGraph';
 import {isStairway} from '../tags/wayAttributes';
 import type {Feature} from './features';
 import {findRunEnd, getRunLengthM, type Leg} from './routeLine';
-import {
-  classifyTurn,
-  findTurn,
-  MIN_SHARP_TURN_ANGLE,
-  MIN_TURN_ANGLE,
-  type Turn,
-} from './turns';
+import {combineTurns, findTurn, MIN_TURN_ANGLE, type Turn} from './turns';
 
 /** What one step of a route says, in no language yet. */
 export interface Cue {
@@ -160,15 +154,14 @@ class CueBuilder {
       this.legs[legIndex - 1].arc,
       this.legs[index].arc,
     );
-    const size = Math.abs(angle);
-    if (
-      size >= MIN_TURN_ANGLE &&
-      size < MIN_SHARP_TURN_ANGLE &&
-      !turn.startsWith('keep')
-    ) {
-      this.addCue(legIndex, [classifyTurn(angle)], null, index);
-    } else if (size >= MIN_TURN_ANGLE || gapM > MAX_JOG_M) {
-      this.addCue(legIndex, [turns[0], turn], null, index);
+    const combinedTurns = combineTurns(
+      turns[0],
+      turn,
+      angle,
+      gapM <= MAX_JOG_M,
+    );
+    if (combinedTurns.length > 0) {
+      this.addCue(legIndex, combinedTurns, null, index);
     }
   }
 
@@ -225,7 +218,8 @@ class CueBuilder {
     const {legIndex, feature, onto} = this.lastCue;
     if (
       name === null ||
-      name === onto.name ||
+      name.en === onto.name?.en ||
+      name.zh === onto.name?.zh ||
       index <= (feature?.endLegIndex ?? legIndex)
     ) {
       return;

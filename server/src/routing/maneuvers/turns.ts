@@ -6,6 +6,7 @@ import {
   getArcName,
   getArcTurnAngle,
   getArcWay,
+  getNodeDegree,
   reverseArc,
 } from '../graph/streetGraph';
 import {canBeArea, isRoad} from '../tags/wayAttributes';
@@ -19,12 +20,12 @@ export type Turn =
 
 export const MIN_TURN_ANGLE = 35;
 const MIN_FULL_TURN_ANGLE = 55;
-export const MIN_SHARP_TURN_ANGLE = 135;
+const MIN_SHARP_TURN_ANGLE = 135;
 const MIN_U_TURN_ANGLE = 172;
 /** Two ways form a fork if neither is straighter than the other by this much. */
 const MAX_FORK_ASYMMETRY = 20;
 
-export function classifyTurn(angle: number): Turn {
+function classifyTurn(angle: number): Turn {
   const size = Math.abs(angle);
   if (size >= MIN_U_TURN_ANGLE) {
     return 'u_turn';
@@ -36,6 +37,22 @@ export function classifyTurn(angle: number): Turn {
     return angle < 0 ? 'left' : 'right';
   }
   return angle < 0 ? 'slight_left' : 'slight_right';
+}
+
+/** Words two turns in quick succession, which together change the bearing by `angle`. */
+export function combineTurns(
+  first: Turn,
+  second: Turn,
+  angle: number,
+  isSidestep: boolean,
+): Turn[] {
+  const size = Math.abs(angle);
+  if (size < MIN_TURN_ANGLE) {
+    return isSidestep ? [] : [first, second];
+  }
+  return size < MIN_SHARP_TURN_ANGLE && !second.startsWith('keep')
+    ? [classifyTurn(angle)]
+    : [first, second];
 }
 
 /** Returns whether a traveller who was told nothing might take `arc` instead of `leg`. */
@@ -66,16 +83,28 @@ export function findTurn(
   const {streets} = rules;
   const angle = getArcTurnAngle(streets, previous.arc, leg.arc);
   const size = Math.abs(angle);
-  const branches = getBranches(streets, previous, leg);
+  const hasBranches = getNodeDegree(streets, leg.node) > 2;
   const keepsName = leg.name !== null && leg.name === previous.name;
+  // The far carriageway of the same road.
+  if (
+    rules.traveller === 'driving' &&
+    keepsName &&
+    hasBranches &&
+    size >= MIN_SHARP_TURN_ANGLE
+  ) {
+    return 'u_turn';
+  }
   if (size >= MIN_FULL_TURN_ANGLE) {
     const isMereBend =
-      branches.length === 0 &&
+      !hasBranches &&
       leg.name === previous.name &&
       leg.arc !== reverseArc(previous.arc);
     return isMereBend ? null : classifyTurn(angle);
   }
-  const rival = branches.find(
+  if (!hasBranches) {
+    return null;
+  }
+  const rival = getBranches(streets, previous, leg).find(
     arc =>
       Math.abs(getArcTurnAngle(streets, previous.arc, arc)) <
         size + MAX_FORK_ASYMMETRY && isRival(rules, previous, leg, arc),

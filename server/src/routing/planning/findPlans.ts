@@ -1,5 +1,7 @@
+import {getTrafficHazard} from '../costs/hazards';
+import type {TripRules} from '../costs/tripRules';
 import {TripWeights} from '../costs/TripWeights';
-import {getSpanLengthM} from '../graph/streetGraph';
+import {getArcWay, getSpanLengthM} from '../graph/streetGraph';
 import {BidirectionalSearch} from '../search/BidirectionalSearch';
 import {isLighter, type Path} from '../search/searchProblem';
 import {
@@ -13,6 +15,19 @@ import type {Plan, Trip, TripEnds} from './trip';
 
 /** Covers the rounding of the precomputed costs. */
 const COST_TOLERANCE = 0.01;
+
+/** Returns how far `path` takes a walker through road tunnels and along main roads without a pavement. */
+function getTrafficHazardM(
+  {streets, traveller}: TripRules,
+  {spans}: Path,
+): number {
+  return spans
+    .filter(
+      ({arc}) =>
+        traveller !== 'driving' && getTrafficHazard(getArcWay(streets, arc)),
+    )
+    .reduce((sum, span) => sum + getSpanLengthM(span), 0);
+}
 
 function findPaths(trip: Trip, ends: TripEnds): Path[] {
   const {rules, profile, cuts} = trip;
@@ -50,7 +65,10 @@ function findPaths(trip: Trip, ends: TripEnds): Path[] {
     best.cost -
     getOriginCost(origins[best.originIndex]) -
     getDestinationWeight(trip, destinations[best.destinationIndex]).cost;
-  return trip.alternativeFinder.findPaths(search, best, travelCost);
+  const maxTrafficM = getTrafficHazardM(rules, best);
+  return trip.alternativeFinder
+    .findPaths(search, best, travelCost)
+    .filter(path => getTrafficHazardM(rules, path) <= maxTrafficM);
 }
 
 /** Returns up to three plans between `ends`, best first, or none if they are not connected. */

@@ -16,13 +16,13 @@ const COST_SLACKS = [0.02, 0.04, 0.07, 0.12, 0.2, 0.3];
 /** Keeps the cost of unavoidable steps from widening the slack. */
 const MAX_COST_PER_METRE = 2;
 /** The share of the trip's length that must lie away from every better path. */
-const MIN_DISTINCT_SHARE = 0.3;
+const MIN_DISTINCT_SHARE = 0.25;
 /** How much more its distinct part may cost than the part that it replaces. */
 const MAX_DETOUR_RATIO = 0.5;
 /** The corridor widens with the trip, up to the width of a broad street or more. */
-const CELLS_PER_TRIP = 50;
+const CELLS_PER_TRIP = 60;
 /** Alternatives may take half the work of the best path, or this many states if that is more. */
-const MIN_SETTLED_BUDGET = 1000;
+const MIN_SETTLED_BUDGET = 600;
 
 /** Caches, for each state of one search tree, the length outside the corridor back to its root. */
 class TreeLengths {

@@ -1,4 +1,4 @@
-import {LANDMARK_COUNT} from './landmarks';
+import {COLUMN_COUNT} from './landmarks';
 import type {SearchProblem} from './searchProblem';
 
 /** Has no branch, unlike `Math.max`, whose outcome the processor cannot predict here. */
@@ -14,42 +14,42 @@ function getIntegerMax(first: number, second: number): number {
  */
 export class Potential {
   private table: Uint16Array = new Uint16Array();
-  private readonly sourceDistances = new Int32Array(LANDMARK_COUNT);
-  private readonly targetDistances = new Int32Array(LANDMARK_COUNT);
+  private readonly sourceDistances = new Int32Array(COLUMN_COUNT);
+  private readonly targetDistances = new Int32Array(COLUMN_COUNT);
 
   reset({landmarks, sources, targets}: SearchProblem): void {
     this.table = landmarks;
-    for (let landmark = 0; landmark < LANDMARK_COUNT; landmark++) {
+    for (let column = 0; column < COLUMN_COUNT; column++) {
       let maxSource = -Infinity;
       for (const {state, cost} of sources) {
         maxSource = Math.max(
           maxSource,
-          landmarks[state * LANDMARK_COUNT + landmark] - cost,
+          landmarks[state * COLUMN_COUNT + column] - cost,
         );
       }
       let minTarget = Infinity;
       for (const {state, cost} of targets) {
         minTarget = Math.min(
           minTarget,
-          landmarks[state * LANDMARK_COUNT + landmark] + cost,
+          landmarks[state * COLUMN_COUNT + column] + cost,
         );
       }
-      this.sourceDistances[landmark] = maxSource;
-      this.targetDistances[landmark] = minTarget;
+      this.sourceDistances[column] = maxSource;
+      this.targetDistances[column] = minTarget;
     }
   }
 
   evaluate(state: number): number {
     const {table, sourceDistances, targetDistances} = this;
-    const row = state * LANDMARK_COUNT;
+    const row = state * COLUMN_COUNT;
     let toTarget = 0;
     let fromSource = 0;
-    for (let landmark = 0; landmark < LANDMARK_COUNT; landmark++) {
-      const distance = table[row + landmark];
-      toTarget = getIntegerMax(toTarget, targetDistances[landmark] - distance);
+    for (let column = 0; column < COLUMN_COUNT; column++) {
+      const distance = table[row + column];
+      toTarget = getIntegerMax(toTarget, targetDistances[column] - distance);
       fromSource = getIntegerMax(
         fromSource,
-        distance - sourceDistances[landmark],
+        distance - sourceDistances[column],
       );
     }
     return toTarget - fromSource;

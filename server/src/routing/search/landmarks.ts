@@ -1,30 +1,39 @@
 import {crc32} from 'node:zlib';
 
-import {type Components, isMainComponent} from '../network/components';
-import type {Network} from '../network/network';
+import type {StreetGraph} from '../graph/streetGraph';
+import type {Components} from '../network/components';
+import type {Adjacency, Network} from '../network/network';
+import {chooseLandmarks} from './chooseLandmarks';
 
 export interface Landmarks {
   /**
-   * The cost from each landmark to each state, at `state * LANDMARK_COUNT +
-   * landmark`. By the triangle inequality, the difference between two states'
-   * entries is a lower bound on the cost between them. Link costs are rounded
-   * down and sums saturate, which keeps that true.
+   * A row of `COLUMN_COUNT` entries for each state: the cost from each landmark,
+   * then `MAX_DISTANCE` less the cost to each. By the triangle inequality, the
+   * difference between two states' entries is a lower bound on the cost between
+   * them. Link costs are rounded down and sums saturate, which keeps that true.
    */
   table: Uint16Array;
-  /** Identifies the link costs from which the table was built. */
-  costChecksum: number;
+  /** Identifies the link costs and the column count with which the table was built. */
+  checksum: number;
 }
 
-export const LANDMARK_COUNT = 12;
-const MAX_DISTANCE = 0xffff;
+interface CostedNetwork {
+  streets: StreetGraph;
+  network: Network;
+  components: Components;
+  linkCosts: Float32Array;
+}
 
+const LANDMARK_COUNT = 5;
+export const COLUMN_COUNT = 2 * LANDMARK_COUNT;
+const MAX_DISTANCE = 0xffff;
 /** Distances in one bucket differ by less than `2 ** BUCKET_SHIFT`. */
-const BUCKET_SHIFT = 4;
+const BUCKET_SHIFT = 5;
 
 /** Lowers `distances` to those from `source`. Small integer costs let buckets replace a heap. */
 function spreadDistances(
-  {outgoing: {offsets}, linkTargets}: Network,
-  linkCosts: Uint16Array,
+  {offsets, links, neighbours}: Adjacency,
+  linkCosts: Int32Array,
   source: number,
   distances: Uint16Array,
 ): void {
@@ -36,9 +45,9 @@ function spreadDistances(
       if (stateDistance >> BUCKET_SHIFT !== bucket) {
         continue;
       }
-      for (let link = offsets[state]; link < offsets[state + 1]; link++) {
-        const distance = stateDistance + linkCosts[link];
-        const next = linkTargets[link];
+      for (let i = offsets[state], end = offsets[state + 1]; i < end; i++) {
+        const distance = stateDistance + linkCosts[links[i]];
+        const next = neighbours[i];
         if (distance < distances[next]) {
           distances[next] = distance;
           while (buckets.length <= distance >> BUCKET_SHIFT) {
@@ -51,76 +60,61 @@ function spreadDistances(
   }
 }
 
-/** Returns the state with the greatest distance in each main component. */
-function findFarthestStates(
-  components: Components,
+function writeColumn(
+  table: Uint16Array,
+  column: number,
   distances: Uint16Array,
-): number[] {
-  const {stateComponents, sizes} = components;
-  const farthestStates = new Int32Array(sizes.length).fill(-1);
+): void {
   for (let state = 0; state < distances.length; state++) {
-    const farthest = farthestStates[stateComponents[state]];
-    if (farthest < 0 || distances[state] > distances[farthest]) {
-      farthestStates[stateComponents[state]] = state;
-    }
+    table[state * COLUMN_COUNT + column] =
+      column < LANDMARK_COUNT
+        ? distances[state]
+        : MAX_DISTANCE - distances[state];
   }
-  return [
-    ...farthestStates.filter((_, component) =>
-      isMainComponent(components, component),
-    ),
-  ];
 }
 
-/** Places each landmark as far as possible from the earlier ones. Each island gets its own. */
-export function buildLandmarks(
-  network: Network,
-  components: Components,
-  linkCosts: Float32Array,
-): Landmarks {
-  const stateCount = network.stateArcs.length;
-  const table = new Uint16Array(stateCount * LANDMARK_COUNT);
-  const minDistances = new Uint16Array(stateCount).fill(MAX_DISTANCE);
-  const distances = new Uint16Array(stateCount);
-  const integerCosts = new Uint16Array(
-    linkCosts.map(cost => Math.min(cost, MAX_DISTANCE)),
-  );
-  for (let landmark = 0; landmark < LANDMARK_COUNT; landmark++) {
+function getChecksum(linkCosts: Float32Array): number {
+  return crc32(linkCosts, COLUMN_COUNT);
+}
+
+/** Each island has its own landmarks, and they share the table's columns. */
+export function buildLandmarks({
+  streets,
+  network,
+  components,
+  linkCosts,
+}: CostedNetwork): Landmarks {
+  const islands = chooseLandmarks(streets, network, components, LANDMARK_COUNT);
+  const distances = new Uint16Array(network.stateArcs.length);
+  const table = new Uint16Array(distances.length * COLUMN_COUNT);
+  const integerCosts = new Int32Array(linkCosts);
+  for (let column = 0; column < COLUMN_COUNT; column++) {
+    const adjacency =
+      column < LANDMARK_COUNT ? network.outgoing : network.incoming;
     distances.fill(MAX_DISTANCE);
-    for (const source of findFarthestStates(components, minDistances)) {
-      spreadDistances(network, integerCosts, source, distances);
+    for (const landmarks of islands) {
+      spreadDistances(
+        adjacency,
+        integerCosts,
+        landmarks[column % LANDMARK_COUNT],
+        distances,
+      );
     }
-    for (let state = 0; state < stateCount; state++) {
-      table[state * LANDMARK_COUNT + landmark] = distances[state];
-      minDistances[state] = Math.min(minDistances[state], distances[state]);
-    }
+    writeColumn(table, column, distances);
   }
-  return {table, costChecksum: crc32(linkCosts)};
-}
-
-/** Returns `stored.table` if it gives lower bounds under `linkCosts`, and otherwise a new table. */
-export function getValidTable(
-  stored: Landmarks,
-  network: Network,
-  components: Components,
-  linkCosts: Float32Array,
-): Uint16Array {
-  return stored.costChecksum === crc32(linkCosts) ||
-    givesLowerBounds(stored.table, network, linkCosts)
-    ? stored.table
-    : buildLandmarks(network, components, linkCosts).table;
+  return {table, checksum: getChecksum(linkCosts)};
 }
 
 function givesLowerBounds(
   table: Uint16Array,
-  {linkSources, linkTargets}: Network,
-  linkCosts: Float32Array,
+  {network, linkCosts}: CostedNetwork,
 ): boolean {
   for (let link = 0; link < linkCosts.length; link++) {
-    const sourceRow = linkSources[link] * LANDMARK_COUNT;
-    const targetRow = linkTargets[link] * LANDMARK_COUNT;
-    for (let landmark = 0; landmark < LANDMARK_COUNT; landmark++) {
+    const sourceRow = network.linkSources[link] * COLUMN_COUNT;
+    const targetRow = network.linkTargets[link] * COLUMN_COUNT;
+    for (let column = 0; column < COLUMN_COUNT; column++) {
       if (
-        table[targetRow + landmark] - table[sourceRow + landmark] >
+        table[targetRow + column] - table[sourceRow + column] >
         linkCosts[link]
       ) {
         return false;
@@ -128,4 +122,15 @@ function givesLowerBounds(
     }
   }
   return true;
+}
+
+/** Returns the stored table if it gives lower bounds under the present costs, and otherwise a new one. */
+export function getValidTable(
+  {table, checksum}: Landmarks,
+  costed: CostedNetwork,
+): Uint16Array {
+  return checksum === getChecksum(costed.linkCosts) ||
+    givesLowerBounds(table, costed)
+    ? table
+    : buildLandmarks(costed).table;
 }

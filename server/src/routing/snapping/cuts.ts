@@ -5,7 +5,7 @@ import {
   type RouteRequest,
 } from '@evenway/contract';
 
-import {appendToGroup} from '../facilities/facilitySites';
+import {appendToGroup} from '../appendToGroup';
 import {
   getBearingOnArc,
   getPositionOnArc,

@@ -1,3 +1,4 @@
+import {getPavingSummary} from '../maneuvers/crossingAids';
 import type {Turn} from '../maneuvers/turns';
 import type {HazardDetails, Phrasebook} from './phrasebook';
 
@@ -145,15 +146,17 @@ export const CHINESE: Phrasebook = {
     }
     return `走${isBesideSteps ? '台阶旁的' : ''}坡道${direction}`;
   },
-  describeLift: level =>
-    level === null ? '乘电梯' : `乘电梯到${formatLevel(level)}`,
+  describeLift: (level, exit) =>
+    `乘电梯${level === null ? '' : `到${formatLevel(level)}`}${exit ? `，出电梯后${exit}` : ''}`,
   describeCrossing({obstacle, side}, street) {
     if (side) {
       return `经过${DIRECTIONS[side]}的${street ?? ''}路口`;
     }
     return obstacle === 'railway' ? '横过轨道' : `横过${street ?? '马路'}`;
   },
-  describeCrossingAids({isMapped}, {control, sound, tactilePaving}) {
+  describeCrossingAids({isMapped}, aids) {
+    const {control, sound} = aids;
+    const tactilePaving = getPavingSummary(aids);
     const facts = [
       isMapped ? null : '地图未标注过街设施',
       control && CONTROLS[control],

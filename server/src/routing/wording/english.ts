@@ -1,4 +1,4 @@
-import type {CrossingAids} from '../maneuvers/crossingAids';
+import {type CrossingAids, getPavingSummary} from '../maneuvers/crossingAids';
 import type {Turn} from '../maneuvers/turns';
 import type {HazardDetails, Phrasebook} from './phrasebook';
 
@@ -11,7 +11,7 @@ const TURNS: Record<Turn, string> = {
   right: 'turn right',
   sharp_left: 'turn sharp left',
   sharp_right: 'turn sharp right',
-  u_turn: 'turn around',
+  u_turn: 'make a U-turn',
 };
 
 const ORDINALS = [
@@ -84,12 +84,25 @@ function describeEstimatedSlope(details: HazardDetails): string {
   return `An estimated slope of up to ${details.size}%${formatExtent(details)}`;
 }
 
-function listAids({control, sound, tactilePaving}: CrossingAids): string[] {
-  return [
+function isNegative(phrase: string): boolean {
+  return phrase.startsWith('no ');
+}
+
+/** Lists what is missing last, since "no audible signal and tactile paving" is ambiguous. */
+function listAids(aids: CrossingAids): string[] {
+  const {control, sound} = aids;
+  const tactilePaving = getPavingSummary(aids);
+  const phrases = [
     control && CONTROLS[control],
     sound && SOUNDS[sound],
     tactilePaving && TACTILE_PAVINGS[tactilePaving],
   ].filter(aid => aid !== null);
+  return phrases.length > 1
+    ? phrases.sort(
+        (first, second) =>
+          Number(isNegative(first)) - Number(isNegative(second)),
+      )
+    : phrases;
 }
 
 export const ENGLISH: Phrasebook = {
@@ -180,11 +193,9 @@ export const ENGLISH: Phrasebook = {
     }
     return `take the ${type}${direction}${type === 'ramp' && isBesideSteps ? ' beside the steps' : ''}`;
   },
-  describeLift(level) {
-    if (level === null) {
-      return 'take the lift';
-    }
-    return `take the lift to ${level === 0 ? 'ground level' : `level ${level}`}`;
+  describeLift(level, exit) {
+    const floor = level === 0 ? 'ground level' : `level ${level}`;
+    return `take the lift${level === null ? '' : ` to ${floor}`}${exit ? `, then ${exit}` : ''}`;
   },
   describeCrossing({obstacle, side}, street) {
     if (side) {

@@ -88,6 +88,16 @@ function describeWayAhead(
   return phrasebook.describeTurns(turns, isWorthNaming ? way : null, isSameWay);
 }
 
+function prependTurns(
+  phrasebook: Phrasebook,
+  turns: Cue['turns'],
+  action: string,
+): string[] {
+  return turns.length > 0
+    ? [phrasebook.describeTurns(turns, null, false), action]
+    : [action];
+}
+
 /** Puts `action` between the turn that leads to it and the way that follows it. */
 function surroundAction(
   {phrasebook, language}: Narration,
@@ -95,10 +105,7 @@ function surroundAction(
   {turns, feature, exitTurn, onto: {name}}: Cue,
   previous: Cue,
 ): string[] {
-  const clauses =
-    turns.length > 0
-      ? [phrasebook.describeTurns(turns, null, false), action]
-      : [action];
+  const clauses = prependTurns(phrasebook, turns, action);
   const followsCrossedStreet =
     name !== null && feature?.type === 'crossing' && feature.name === name;
   if (exitTurn) {
@@ -142,18 +149,21 @@ function describeActions(
           onto.name?.[language] ?? null,
         ),
       ];
-    case 'lift':
-      return [
-        turns.length > 0 ? phrasebook.describeTurns(turns, null, false) : null,
-        phrasebook.describeLift(feature.level),
+    case 'lift': {
+      const exit =
         feature.endLegIndex < legs.length
           ? describeHeading(
               narration,
               onto,
               rules.streets.arcBearings[onto.arc],
             )
-          : null,
-      ].filter(clause => clause !== null);
+          : null;
+      return prependTurns(
+        phrasebook,
+        turns,
+        phrasebook.describeLift(feature.level, exit),
+      );
+    }
     case 'crossing': {
       const action = phrasebook.describeCrossing(
         feature,

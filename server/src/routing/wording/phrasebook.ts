@@ -53,7 +53,8 @@ export interface Phrasebook {
   describeContinuation(way: string): string;
   describeRoundabout(exitNumber: number | null, way: string | null): string;
   describeClimb(climb: Climb): string;
-  describeLift(level: number | null): string;
+  /** `exit` is the clause for leaving the lift. */
+  describeLift(level: number | null, exit: string | null): string;
   describeCrossing(crossing: Crossing, street: string | null): string;
   /** Returns a suffix for the instruction, with its leading punctuation. */
   describeCrossingAids(crossing: Crossing, aids: CrossingAids): string;
