@@ -18,6 +18,7 @@ afterAll(() => city.remove());
 
 async function spawnServer() {
   const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
+    stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
       DATABASE_URL: city.config.databaseUrl,

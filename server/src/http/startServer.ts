@@ -5,10 +5,9 @@ import {type Database, openDatabase} from '../db';
 import {getErrorCode, getErrorMessage, OperatorError} from '../errors';
 import {createSnapshotWatcher} from '../snapshot/watchSnapshot';
 import {buildApp} from './buildApp';
+import {enableGracefulShutdown} from './gracefulShutdown';
 
 const LISTEN_BACKLOG = 4096;
-const SHUTDOWN_TIMEOUT_MS = 10_000;
-const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Together these replace a connection whose peer vanished without a reset. */
 const POOL_OPTIONS = {query_timeout: 30_000, maxLifetimeSeconds: 30};
@@ -37,21 +36,6 @@ async function bindPort(app: FastifyInstance, {host, port}: Config) {
   }
 }
 
-async function closeApp(app: FastifyInstance) {
-  // Node.js closes only the keep-alive connections that are idle at the start.
-  const idleTimer = setInterval(
-    () => app.server.closeIdleConnections(),
-    IDLE_CHECK_INTERVAL_MS,
-  );
-  const shutdownTimer = setTimeout(
-    () => app.server.closeAllConnections(),
-    SHUTDOWN_TIMEOUT_MS,
-  );
-  await app.close();
-  clearInterval(idleTimer);
-  clearTimeout(shutdownTimer);
-}
-
 /** Migrates the database, loads the stored city if there is one, and listens. */
 export async function startServer(
   config: Config,
@@ -60,10 +44,11 @@ export async function startServer(
   const database = await openDatabase(config.databaseUrl, POOL_OPTIONS);
   const watcher = createSnapshotWatcher(database);
   const app = await buildApp(config, watcher);
+  const closeApp = enableGracefulShutdown(app);
 
   async function close() {
     watcher.stop();
-    await closeApp(app);
+    await closeApp();
     await database.destroy();
   }
 

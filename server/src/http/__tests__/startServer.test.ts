@@ -50,6 +50,18 @@ test('reports a busy port in one sentence', async () => {
   );
 });
 
+test('answers a request that is still unread when shutdown starts', async () => {
+  const server = await startServer(city.config);
+  await getJson(`${server.url}/city`);
+
+  const [response] = await Promise.all([
+    fetch(`${server.url}/city`),
+    server.close(),
+  ]);
+
+  expect(response.status).toBe(200);
+});
+
 describe('following imports', () => {
   test('answers 503 until the first city is imported', async () => {
     const {url, database, drop} = await createTestDatabase();
