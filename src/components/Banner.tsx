@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {type Tone, TONES} from '@/constant/tones';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useTheme} from '@/hooks/useTheme';
 import {cn} from '@/utils/cn';
 
 import Button, {type ButtonProps} from './Button';
@@ -28,6 +29,7 @@ export default function Banner({
   isAnnounced = true,
   className,
 }: BannerProps) {
+  const isLarge = useTheme().name === 'highContrast';
   const {background, color} = TONES[tone];
   useAnnouncement(isAnnounced ? message : null);
 
@@ -41,11 +43,11 @@ export default function Banner({
       )}>
       <Icon path={icon} size={20} color={color} />
       <View className="flex-1 py-2">
-        <Text variant="badge" color={color}>
+        <Text variant={isLarge ? 'heading' : 'badge'} color={color}>
           {message}
         </Text>
         {detail ? (
-          <Text variant="caption" color={color}>
+          <Text variant={isLarge ? 'body' : 'caption'} color={color}>
             {detail}
           </Text>
         ) : null}
