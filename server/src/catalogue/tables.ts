@@ -22,7 +22,7 @@ interface CityRow {
 }
 
 /** The columns that places and facilities share. */
-export interface EntryRow extends LatLon {
+interface EntryRow extends LatLon {
   id: string;
   name_zh: string;
   name_en: string;

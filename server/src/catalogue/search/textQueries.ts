@@ -13,7 +13,7 @@ const TYPO_CANDIDATE = /^[a-z]{4,30}$/;
 /** Holds if a text contains, ignoring spaces, all substrings of at least one list. */
 type Clause = string[][];
 
-/** Each factory below takes normalised text. */
+/** The factories below take normalised text. */
 export interface TextQuery {
   /** Conditions that every match meets, by which the index selects candidates. */
   clauses: Clause[];

@@ -18,7 +18,7 @@ import type {SkippedCounts} from './summary';
 import {isParking} from './tags/access';
 import {getStatus} from './tags/lifecycle';
 
-export interface CatalogueSource {
+interface CatalogueSource {
   collector: Collector;
   geometry: OsmGeometry;
   features: Feature[];

@@ -20,7 +20,7 @@ import {createOutlineRows} from './outlineRows';
 import {saveCity} from './saveCity';
 import {type CityImportSummary, createSkippedCounts} from './summary';
 
-export interface CityImportOptions {
+interface CityImportOptions {
   /** One name, or a Chinese and a Latin name joined by a space. */
   name?: string;
   bounds?: Bounds;

@@ -20,7 +20,7 @@ const MAX_ADDRESS_GAP_M = 100;
 const PARKING_OR_TAXI_WORD = /par[ckq]|garage|silo|taxi|停[车車泊]|的士|出租/i;
 const CHECKED_KEYS = ['wheelchair', 'toilets:wheelchair'];
 
-export interface PlaceContext {
+interface PlaceContext {
   formatAddress: AddressFormatter;
   entranceIndex: EntranceIndex;
   facilityIndex: ShapeIndex<{category: FacilityCategory; shape: Shape}>;

@@ -5,7 +5,7 @@ interface StoredGeometry extends OsmGeometry {
   countUnreferencedNodes(): number;
 }
 
-export interface GeometryStore {
+interface GeometryStore {
   addNode(id: number, lat: number, lon: number): void;
   addWay(id: number, nodeIds: readonly number[]): void;
   build(): StoredGeometry;

@@ -64,6 +64,12 @@ function isLatinName(words: string[]): boolean {
   );
 }
 
+/** A tag may list alternatives, separated by semicolons. */
+function getFirstValue(values: string): string {
+  const end = values.indexOf(';');
+  return end > 0 ? values.slice(0, end).trim() : values;
+}
+
 function getEnglishTag({'name:en': name}: OsmTags): string | undefined {
   return name && (splitName(name).en ?? name);
 }
@@ -88,7 +94,9 @@ export function getLocalizedName(tags: OsmTags): LocalizedText | null {
     tags['name:zh-Hans'] ||
     tags['name:zh-Hant'];
   const fallback = local.en || zh || en;
-  return fallback ? {zh: zh || fallback, en: en || fallback} : null;
+  return fallback
+    ? {zh: getFirstValue(zh || fallback), en: getFirstValue(en || fallback)}
+    : null;
 }
 
 /** Returns the name on the sign, which duplicates share even if only one is translated. */

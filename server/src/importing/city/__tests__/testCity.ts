@@ -94,7 +94,9 @@ export function setUpCityImports() {
     const stored = await loadStoredCity(testDatabase.database);
     return {
       ...stored,
-      places: [...stored.placesById.values()],
+      places: [...stored.placesById.values()].sort((a, b) =>
+        a.id.localeCompare(b.id),
+      ),
       catalogue: createCatalogue(stored, stored.facilities),
       database: testDatabase.database,
     };

@@ -49,6 +49,12 @@ test('splits a joined name in a language tag', () => {
   });
 });
 
+test('displays the first of several names', () => {
+  expect(getLocalizedName({'name:en': 'Ho Yin Park;Ho Yin Garden'}).en).toBe(
+    'Ho Yin Park',
+  );
+});
+
 test('returns null without a name', () => {
   expect(getLocalizedName({highway: 'footway'})).toBeNull();
 });
