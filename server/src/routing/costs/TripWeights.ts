@@ -32,6 +32,7 @@ export class TripWeights implements LinkWeights {
   private readonly network: Network;
   private readonly linkFlags: Uint8Array;
   private readonly minCheckedFlag: number;
+  private readonly hasClosures: boolean;
   private readonly changedEdges: ReadonlySet<number> | null;
 
   constructor(
@@ -46,6 +47,8 @@ export class TripWeights implements LinkWeights {
     this.minCheckedFlag = getMinCheckedFlag(rules.limits);
     const edges = [...rules.facilities.getChangedEdges(), ...cuts.changedEdges];
     this.changedEdges = edges.length > 0 ? new Set(edges) : null;
+    this.hasClosures =
+      edges.length > 0 || rules.facilities.sites.closedEdges.length > 0;
   }
 
   needsCheck(link: number): boolean {
@@ -71,7 +74,9 @@ export class TripWeights implements LinkWeights {
 
   /** Returns Infinity for a span that is closed or cut. */
   getSpanSeverity(span: Span): number {
-    return span.startM < span.endM && this.isSpanBlocked(span)
+    return this.hasClosures &&
+      span.startM < span.endM &&
+      this.isSpanBlocked(span)
       ? Infinity
       : getSpanSeverity(this.rules, span);
   }
@@ -87,7 +92,7 @@ export class TripWeights implements LinkWeights {
       toZone === PUBLIC_ZONE || this.zones.destinationZones.includes(toZone);
     return (
       (fromZone === toZone || (mayLeave && mayEnter)) &&
-      !this.isStartNodeBlocked(linkArcs[link])
+      !(this.hasClosures && this.isStartNodeBlocked(linkArcs[link]))
     );
   }
 

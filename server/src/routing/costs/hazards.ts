@@ -7,6 +7,7 @@ import {
   getNodeAttributes,
   getTotalLengthM,
   getWayEdges,
+  hasNodeAttributes,
   isForwardArc,
   type Span,
   type StreetGraph,
@@ -178,6 +179,9 @@ function addNodeHazards(
 ): void {
   const node =
     atM === 0 ? streets.arcStartNodes[arc] : getEndNode(streets, arc);
+  if (!hasNodeAttributes(streets, node)) {
+    return;
+  }
   const {kind, obstacle, stepCount, isWheelchairBarred, widthCm, kerbCm} =
     getNodeAttributes(streets, node);
   const isOnRoad = isRoad(getArcWay(streets, arc));

@@ -1,4 +1,5 @@
 import {
+  type Coordinate,
   getBearing,
   getMetresPerDegreeLon,
   interpolatePoint,
@@ -38,6 +39,16 @@ export function getPoint(streets: StreetGraph, pointIndex: number): LatLon {
     lat: streets.pointLats[pointIndex] / UNITS_PER_DEGREE,
     lon: streets.pointLons[pointIndex] / UNITS_PER_DEGREE,
   };
+}
+
+export function getCoordinate(
+  streets: StreetGraph,
+  pointIndex: number,
+): Coordinate {
+  return [
+    streets.pointLons[pointIndex] / UNITS_PER_DEGREE,
+    streets.pointLats[pointIndex] / UNITS_PER_DEGREE,
+  ];
 }
 
 export function getNodePosition(streets: StreetGraph, node: number): LatLon {

@@ -145,6 +145,10 @@ export function getArcWay(streets: StreetGraph, arc: number): WayAttributes {
   return getEdgeWay(streets, getEdge(arc));
 }
 
+export function hasNodeAttributes(streets: StreetGraph, node: number): boolean {
+  return streets.nodeAttributeIndexes[node] !== 0;
+}
+
 export function getNodeAttributes(
   streets: StreetGraph,
   node: number,

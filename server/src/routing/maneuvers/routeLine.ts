@@ -1,7 +1,11 @@
 import {type Coordinate, toCoordinate} from '@evenway/contract';
 
 import type {LocalizedText} from '../../catalogue/records';
-import {getPoint, getPositionOnArc, locateOnArc} from '../graph/edgeGeometry';
+import {
+  getCoordinate,
+  getPositionOnArc,
+  locateOnArc,
+} from '../graph/edgeGeometry';
 import {
   getArcName,
   getArcWay,
@@ -40,17 +44,15 @@ function appendPoints(
   const start = locateOnArc(streets, arc, startM);
   const end = locateOnArc(streets, arc, endM);
   for (let index = Math.floor(start) + 1; index < end; index++) {
-    geometry.push(toCoordinate(getPoint(streets, index)));
+    geometry.push(getCoordinate(streets, index));
   }
   for (let index = Math.ceil(start) - 1; index > end; index--) {
-    geometry.push(toCoordinate(getPoint(streets, index)));
+    geometry.push(getCoordinate(streets, index));
   }
   geometry.push(
-    toCoordinate(
-      Number.isInteger(end)
-        ? getPoint(streets, end)
-        : getPositionOnArc(streets, arc, endM),
-    ),
+    Number.isInteger(end)
+      ? getCoordinate(streets, end)
+      : toCoordinate(getPositionOnArc(streets, arc, endM)),
   );
 }
 

@@ -3,6 +3,7 @@ import {
   getEndNode,
   getSpanLengthM,
   reverseArc,
+  type Span,
   type StreetGraph,
 } from '../graph/streetGraph';
 import type {BidirectionalSearch, Meeting} from './BidirectionalSearch';
@@ -22,7 +23,7 @@ const MAX_DETOUR_RATIO = 0.5;
 /** The corridor widens with the trip, up to the width of a broad street or more. */
 const CELLS_PER_TRIP = 60;
 /** Alternatives may take half the work of the best path, or this many states if that is more. */
-const MIN_SETTLED_BUDGET = 600;
+const MIN_SETTLED_BUDGET = 400;
 
 /** Caches, for each state of one search tree, the length outside the corridor back to its root. */
 class TreeLengths {
@@ -79,8 +80,6 @@ export class AlternativeFinder {
       );
       minCost = maxCost;
       while (candidates.length > 0) {
-        this.forwardLengths.known.clear();
-        this.backwardLengths.known.clear();
         candidates = candidates.filter(meeting => {
           const share = this.getDistinctLengthM(search, meeting) / lengthM;
           return (
@@ -88,7 +87,11 @@ export class AlternativeFinder {
             meeting.cost - best.cost <= travelCost * share * MAX_DETOUR_RATIO
           );
         });
-        const path = this.takeCheapestPath(search, candidates);
+        const path = this.takeCheapestPath(
+          search,
+          candidates,
+          lengthM * MIN_DISTINCT_SHARE,
+        );
         if (path && paths.push(path) === MAX_PATH_COUNT) {
           return paths;
         }
@@ -100,15 +103,23 @@ export class AlternativeFinder {
     return paths;
   }
 
-  /** Removes meetings from `candidates`, cheapest first, until one gives a path without a loop. */
+  /**
+   * Removes meetings from `candidates`, cheapest first, until one gives a path
+   * without a loop. It is measured again, since a label may have changed after
+   * its length was cached.
+   */
   private takeCheapestPath(
     search: BidirectionalSearch,
     candidates: Meeting[],
+    minDistinctM: number,
   ): Path | null {
     candidates.sort((first, second) => second.cost - first.cost);
     for (let meeting = candidates.pop(); meeting; meeting = candidates.pop()) {
       const path = search.getPath(meeting);
-      if (!this.hasLoop(path)) {
+      if (
+        !this.hasLoop(path) &&
+        this.measureDistinctM(path.spans) >= minDistinctM
+      ) {
         return path;
       }
     }
@@ -116,6 +127,8 @@ export class AlternativeFinder {
   }
 
   private addToCorridor({spans}: Path): void {
+    this.forwardLengths.known.clear();
+    this.backwardLengths.known.clear();
     for (const span of spans) {
       if (getSpanLengthM(span) > 0) {
         this.corridor.addEdge(getEdge(span.arc));
@@ -154,6 +167,15 @@ export class AlternativeFinder {
     );
   }
 
+  private measureDistinctM(spans: Span[]): number {
+    return spans.reduce(
+      (sum, span) =>
+        sum +
+        Math.min(getSpanLengthM(span), this.getArcDistinctLengthM(span.arc)),
+      0,
+    );
+  }
+
   private getArcDistinctLengthM(arc: number): number {
     const edge = getEdge(arc);
     return this.corridor.containsEdge(edge)
@@ -183,10 +205,7 @@ export class AlternativeFinder {
       const {span} = (isForward ? problem.sources : problem.targets)[
         ~parentLinks[state]
       ];
-      lengthM = Math.min(
-        getSpanLengthM(span),
-        this.getArcDistinctLengthM(span.arc),
-      );
+      lengthM = this.measureDistinctM([span]);
     }
     while (depth > 0) {
       state = space.stack[--depth];

@@ -40,7 +40,7 @@ export class BidirectionalSearch {
     forward.reset(problem.sources);
     backward.reset(problem.targets);
     for (const {state, severity, cost} of problem.targets) {
-      if (forward.labelled.has(state)) {
+      if (forward.severities[state] < Infinity) {
         this.addMeeting({
           severity: severity + forward.severities[state],
           cost: cost + forward.costs[state],
@@ -131,7 +131,8 @@ export class BidirectionalSearch {
     {offsets, links, neighbours}: Adjacency,
   ): void {
     const {weights, network} = this.problem;
-    const {labelled, costs, severities, parentLinks} = frontier;
+    const {costs, severities, parentLinks} = frontier;
+    const oppositeSeverities = opposite.severities;
     const {linkCosts} = weights;
     const {stack} = this.space;
     // On foot, one of a state's links leads back.
@@ -142,7 +143,7 @@ export class BidirectionalSearch {
       for (let i = offsets[state], end = offsets[state + 1]; i < end; i++) {
         const link = links[i];
         const next = neighbours[i];
-        const oldSeverity = labelled.has(next) ? severities[next] : Infinity;
+        const oldSeverity = severities[next];
         let severity = severities[state];
         let cost = costs[state] + linkCosts[link];
         const isShort = linkCosts[link] < cost * MIN_PARALLEL_LINK_SHARE;
@@ -160,7 +161,7 @@ export class BidirectionalSearch {
         if (
           severity === oldSeverity ? cost < costs[next] : severity < oldSeverity
         ) {
-          labelled.add(next);
+          frontier.registerLabel(next);
           severities[next] = severity;
           costs[next] = cost;
           parentLinks[next] = link;
@@ -170,9 +171,9 @@ export class BidirectionalSearch {
             frontier.enqueue(next);
           }
         }
-        if (opposite.labelled.has(next)) {
+        if (oppositeSeverities[next] < Infinity) {
           this.addMeeting({
-            severity: severity + opposite.severities[next],
+            severity: severity + oppositeSeverities[next],
             cost: cost + opposite.costs[next],
             forwardState: network.linkSources[link],
             link,

@@ -9,8 +9,8 @@ import {isLighter, type Terminal} from './searchProblem';
  * order of severity, and within one severity in order of cost plus potential.
  */
 export class Frontier {
-  readonly labelled: IndexSet;
   readonly costs: Float64Array;
+  /** Infinity for a state without a label. */
   readonly severities: Float64Array;
   /** The link by which each state was reached, or `~index` for the terminal at `index`. */
   readonly parentLinks: Int32Array;
@@ -19,6 +19,8 @@ export class Frontier {
   /** The key of the next state in `queue`. */
   minKey = 0;
 
+  private readonly labelledStates: Int32Array;
+  private labelledCount = 0;
   private readonly settled: IndexSet;
   private readonly queue: FlatQueue<number>;
   /** The states behind a further hazard, by severity. */
@@ -30,10 +32,10 @@ export class Frontier {
     private readonly potential: Potential,
     private readonly potentialSign: 1 | -1,
   ) {
-    this.labelled = new IndexSet(stateCount);
+    this.labelledStates = new Int32Array(stateCount);
     this.settled = new IndexSet(stateCount);
     this.costs = new Float64Array(stateCount);
-    this.severities = new Float64Array(stateCount);
+    this.severities = new Float64Array(stateCount).fill(Infinity);
     this.parentLinks = new Int32Array(stateCount);
     this.queue = new FlatQueue(queueCapacity);
     this.deferred = new FlatQueue(queueCapacity);
@@ -44,7 +46,9 @@ export class Frontier {
   }
 
   reset(terminals: Terminal[]): void {
-    this.labelled.clear();
+    while (this.labelledCount > 0) {
+      this.severities[this.labelledStates[--this.labelledCount]] = Infinity;
+    }
     this.settled.clear();
     this.queue.clear();
     this.deferred.clear();
@@ -52,10 +56,12 @@ export class Frontier {
     terminals.forEach((terminal, index) => {
       const {state} = terminal;
       if (
-        !this.labelled.has(state) ||
-        isLighter(terminal, terminals[~this.parentLinks[state]])
+        isLighter(terminal, {
+          severity: this.severities[state],
+          cost: this.costs[state],
+        })
       ) {
-        this.labelled.add(state);
+        this.registerLabel(state);
         this.severities[state] = terminal.severity;
         this.costs[state] = terminal.cost;
         this.parentLinks[state] = ~index;
@@ -63,6 +69,13 @@ export class Frontier {
       }
     });
     this.updateMinimum();
+  }
+
+  /** Must precede each write to a label, so that `reset` can erase it. */
+  registerLabel(state: number): void {
+    if (this.severities[state] === Infinity) {
+      this.labelledStates[this.labelledCount++] = state;
+    }
   }
 
   enqueue(state: number): void {

@@ -3,8 +3,8 @@ import type {SearchProblem} from './searchProblem';
 
 /** Has no branch, unlike `Math.max`, whose outcome the processor cannot predict here. */
 function getIntegerMax(first: number, second: number): number {
-  const difference = first - second;
-  return first - (difference & (difference >> 31));
+  const difference = (first - second) | 0;
+  return (first - (difference & (difference >> 31))) | 0;
 }
 
 /**
@@ -41,10 +41,11 @@ export class Potential {
 
   evaluate(state: number): number {
     const {table, sourceDistances, targetDistances} = this;
-    const row = state * COLUMN_COUNT;
+    const columnCount = sourceDistances.length;
+    const row = state * columnCount;
     let toTarget = 0;
     let fromSource = 0;
-    for (let column = 0; column < COLUMN_COUNT; column++) {
+    for (let column = 0; column < columnCount; column++) {
       const distance = table[row + column];
       toTarget = getIntegerMax(toTarget, targetDistances[column] - distance);
       fromSource = getIntegerMax(
