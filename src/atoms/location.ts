@@ -20,12 +20,16 @@ export const positionAtom = selectAtom<LocationFix | null, LatLon | null>(
   isEqual,
 );
 
-/** The user's position, updated only after a move of 25 m. */
-export const coarsePositionAtom = selectAtom<LatLon | null, LatLon | null>(
-  positionAtom,
-  position => position,
-  (previous, next) =>
-    previous && next
-      ? getDistanceM(previous, next) < COARSE_POSITION_THRESHOLD_M
-      : previous === next,
-);
+/** Returns an atom that starts at the user's position and changes after each move of 25 m. */
+export function createCoarsePositionAtom() {
+  return selectAtom<LatLon | null, LatLon | null>(
+    positionAtom,
+    position => position,
+    (previous, next) =>
+      previous && next
+        ? getDistanceM(previous, next) < COARSE_POSITION_THRESHOLD_M
+        : previous === next,
+  );
+}
+
+export const coarsePositionAtom = createCoarsePositionAtom();
