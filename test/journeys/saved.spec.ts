@@ -8,11 +8,12 @@ import {
 } from './support/reports';
 import {getRow, searchPlace} from './support/search';
 
-async function swipeLeft(page, row) {
+async function swipeLeft(page, row, distancePx) {
   const {x, y, width, height} = await row.boundingBox();
-  await page.mouse.move(x + width - 40, y + height / 2);
+  const startX = x + width - 40;
+  await page.mouse.move(startX, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + 40, y + height / 2, {steps: 10});
+  await page.mouse.move(startX - distancePx, y + height / 2, {steps: 10});
   await page.mouse.up();
 }
 
@@ -69,7 +70,7 @@ test.describe('with one report', () => {
     page,
     app,
   }) => {
-    await swipeLeft(page, getButton(page, /^Garden ramp/));
+    await swipeLeft(page, getButton(page, /^Garden ramp/), 160);
     await expect(page.getByText('No reports yet')).toBeVisible();
     await getButton(page, 'Undo').click();
 

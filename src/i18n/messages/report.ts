@@ -14,6 +14,7 @@ export default defineMessages({
     details: 'Details (optional)',
     characterCount: '{{length}} of {{max}}',
     notSure: 'Not sure',
+    statusHint: 'Your routes avoid closed lifts, ramps and parking.',
     field: {
       category: 'Category',
       name: 'Name',
@@ -123,6 +124,7 @@ export default defineMessages({
     details: '详细信息（选填）',
     characterCount: '{{length}}/{{max}}字',
     notSure: '不确定',
+    statusHint: '你的路线会避开不可用的电梯、坡道和停车位。',
     field: {
       category: '设施类别',
       name: '名称',

@@ -4,9 +4,12 @@ import {View} from 'react-native';
 
 import MapCanvas from '@/components/maps/MapCanvas';
 import {useAnchor} from '@/hooks/useAnchor';
+import {useTheme} from '@/hooks/useTheme';
 import type {MapMarker} from '@/services/map';
 
 const ZOOM = 18;
+/** Scales with the text, so that the map's error banner never covers the pin. */
+const HEIGHT = 224;
 const NO_MARKERS: MapMarker[] = [];
 
 interface PinMapProps {
@@ -17,6 +20,7 @@ interface PinMapProps {
 }
 
 export default function PinMap({position, centre, onMove}: PinMapProps) {
+  const {textScale} = useTheme();
   const anchor = useAnchor();
   const cameraCentre = centre ?? anchor;
   const camera = useMemo(
@@ -25,7 +29,9 @@ export default function PinMap({position, centre, onMove}: PinMapProps) {
   );
 
   return camera ? (
-    <View className="h-56 overflow-hidden rounded-card border border-divider">
+    <View
+      className="overflow-hidden rounded-card border border-divider"
+      style={{height: HEIGHT * textScale}}>
       <MapCanvas
         camera={camera}
         markers={NO_MARKERS}

@@ -54,7 +54,7 @@ function StatusField() {
   const label = t('report.field.status');
 
   return (
-    <FormField label={label}>
+    <FormField label={label} hint={t('report.statusHint')}>
       <RadioGrid
         label={label}
         options={FACILITY_STATUSES.map(status => ({

@@ -1,5 +1,5 @@
 import {mdiTrashCanOutline} from '@mdi/js';
-import {type PropsWithChildren, useRef} from 'react';
+import {type ReactNode, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Swipeable, {
@@ -12,9 +12,11 @@ import Text from '@/components/Text';
 
 const SWIPE_THRESHOLD = 120;
 
-interface DeletableRowProps extends PropsWithChildren {
+interface DeletableRowProps {
   name: string;
+  onOpen: () => void;
   onDelete: () => void;
+  children: (onPress: () => void) => ReactNode;
 }
 
 function SwipeBackground() {
@@ -35,15 +37,24 @@ function SwipeBackground() {
 /** A swipe to the left deletes the row, and so does the button at its end. */
 export default function DeletableRow({
   name,
+  onOpen,
   onDelete,
   children,
 }: DeletableRowProps) {
   const {t} = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
+
+  function handlePress() {
+    if (!isSwipingRef.current) {
+      onOpen();
+    }
+  }
 
   function handleSwipe() {
+    isSwipingRef.current = false;
     onDelete();
-    // The list recycles this row for another item, and a deletion can fail.
+    // The row remains if the deletion failed.
     swipeableRef.current?.reset();
   }
 
@@ -52,9 +63,15 @@ export default function DeletableRow({
       ref={swipeableRef}
       rightThreshold={SWIPE_THRESHOLD}
       renderRightActions={() => <SwipeBackground />}
+      onSwipeableOpenStartDrag={() => {
+        isSwipingRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipingRef.current = false;
+      }}
       onSwipeableOpen={handleSwipe}>
       <View className="flex-row items-start bg-surface pr-2">
-        <View className="flex-1">{children}</View>
+        <View className="flex-1">{children(handlePress)}</View>
         <IconButton
           label={t('saved.deleteItem', {name})}
           icon={mdiTrashCanOutline}

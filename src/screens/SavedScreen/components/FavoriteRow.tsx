@@ -1,4 +1,5 @@
 import {useSetAtom} from 'jotai';
+import {memo} from 'react';
 
 import {deleteFavoriteAtom} from '@/atoms/deletion';
 import FacilityRow from '@/components/FacilityRow';
@@ -10,29 +11,34 @@ import {useStackNavigation} from '@/navigation/useStackNavigation';
 import {offerUndoAtom} from '../atoms';
 import DeletableRow from './DeletableRow';
 
-export default function FavoriteRow({favorite}: {favorite: Favorite}) {
+function FavoriteRow({favorite}: {favorite: Favorite}) {
   const navigation = useStackNavigation();
   const deleteFavorite = useSetAtom(deleteFavoriteAtom);
   const offerUndo = useSetAtom(offerUndoAtom);
   useFavoriteRefresh(favorite.snapshot);
 
+  function openFavorite() {
+    if (favorite.kind === 'facility') {
+      navigation.navigate('FacilityDetail', {facility: favorite.snapshot});
+    } else {
+      navigation.navigate('PlaceDetail', {place: favorite.snapshot});
+    }
+  }
+
   return (
     <DeletableRow
       name={favorite.label}
+      onOpen={openFavorite}
       onDelete={() => offerUndo(favorite.label, deleteFavorite(favorite.id))}>
-      {favorite.kind === 'facility' ? (
-        <FacilityRow
-          facility={favorite.snapshot}
-          onPress={facility =>
-            navigation.navigate('FacilityDetail', {facility})
-          }
-        />
-      ) : (
-        <PlaceRow
-          place={favorite.snapshot}
-          onPress={place => navigation.navigate('PlaceDetail', {place})}
-        />
-      )}
+      {onPress =>
+        favorite.kind === 'facility' ? (
+          <FacilityRow facility={favorite.snapshot} onPress={onPress} />
+        ) : (
+          <PlaceRow place={favorite.snapshot} onPress={onPress} />
+        )
+      }
     </DeletableRow>
   );
 }
+
+export default memo(FavoriteRow);

@@ -37,27 +37,30 @@ function ReportRow({report, hasUnsavedEdit}: ReportEntry) {
   return (
     <DeletableRow
       name={title}
+      onOpen={openReport}
       onDelete={() => offerUndo(title, deleteReport(report.id))}>
-      <ListRow
-        symbol={category ? FACILITY_SYMBOLS[category] : PLACE_SYMBOLS.other}
-        title={title}
-        facts={[
-          ...(category ? [t(`common.category.${category}`)] : []),
-          t(`common.status.${status}`),
-          formatDate(report.updatedAt, language),
-        ]}
-        clauses={[
-          t(`report.state.${report.state}`),
-          hasUnsavedEdit && t('saved.reports.unsavedChanges'),
-        ]}
-        onPress={openReport}>
-        <View className="flex-row flex-wrap gap-1.5">
-          <ReportStateBadge state={report.state} />
-          {hasUnsavedEdit ? (
-            <Badge tone="caution" label={t('saved.reports.unsavedChanges')} />
-          ) : null}
-        </View>
-      </ListRow>
+      {onPress => (
+        <ListRow
+          symbol={category ? FACILITY_SYMBOLS[category] : PLACE_SYMBOLS.other}
+          title={title}
+          facts={[
+            ...(category ? [t(`common.category.${category}`)] : []),
+            t(`common.status.${status}`),
+            formatDate(report.updatedAt, language),
+          ]}
+          clauses={[
+            t(`report.state.${report.state}`),
+            hasUnsavedEdit && t('saved.reports.unsavedChanges'),
+          ]}
+          onPress={onPress}>
+          <View className="flex-row flex-wrap gap-1.5">
+            <ReportStateBadge state={report.state} />
+            {hasUnsavedEdit ? (
+              <Badge tone="caution" label={t('saved.reports.unsavedChanges')} />
+            ) : null}
+          </View>
+        </ListRow>
+      )}
     </DeletableRow>
   );
 }

@@ -1,8 +1,6 @@
 import {mdiCloudOffOutline, mdiStarOutline} from '@mdi/js';
-import {FlashList} from '@shopify/flash-list';
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 
 import {isOnlineAtom} from '@/atoms/connectivity';
 import Banner from '@/components/Banner';
@@ -12,6 +10,7 @@ import {useFavorites} from '@/hooks/useFavorites';
 import {useStackNavigation} from '@/navigation/useStackNavigation';
 
 import FavoriteRow from '../components/FavoriteRow';
+import SavedList from '../components/SavedList';
 
 export default function FavoriteList() {
   const {t} = useTranslation();
@@ -19,9 +18,12 @@ export default function FavoriteList() {
   const favorites = useFavorites();
   const isOnline = useAtomValue(isOnlineAtom);
 
-  if (favorites.length === 0) {
-    return (
-      <ScrollView contentContainerClassName="grow justify-center">
+  return (
+    <SavedList
+      data={favorites}
+      keyExtractor={({id}) => id}
+      renderItem={({item}) => <FavoriteRow favorite={item} />}
+      ListEmptyComponent={
         <EmptyState
           icon={mdiStarOutline}
           title={t('saved.favorites.emptyTitle')}
@@ -32,17 +34,7 @@ export default function FavoriteList() {
             onPress={() => navigation.navigate('Tabs', {screen: 'Map'})}
           />
         </EmptyState>
-      </ScrollView>
-    );
-  }
-  return (
-    <FlashList
-      data={favorites}
-      keyExtractor={({id}) => id}
-      getItemType={({kind}) => kind}
-      // A favourite added at the top must come into view.
-      maintainVisibleContentPosition={{disabled: true}}
-      renderItem={({item}) => <FavoriteRow favorite={item} />}
+      }
       ListHeaderComponent={
         isOnline ? null : (
           <Banner

@@ -1,8 +1,6 @@
 import {mdiMapMarkerPlusOutline} from '@mdi/js';
-import {FlashList} from '@shopify/flash-list';
 import {useAtomValue} from 'jotai';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
@@ -10,6 +8,7 @@ import {useStackNavigation} from '@/navigation/useStackNavigation';
 
 import {reportEntriesAtom} from '../atoms';
 import ReportRow from '../components/ReportRow';
+import SavedList from '../components/SavedList';
 import ShareReportsCard from '../components/ShareReportsCard';
 import UnreadableReportsBanner from '../components/UnreadableReportsBanner';
 
@@ -18,10 +17,12 @@ export default function ReportList() {
   const navigation = useStackNavigation();
   const entries = useAtomValue(reportEntriesAtom);
 
-  if (entries.length === 0) {
-    return (
-      <ScrollView contentContainerClassName="grow justify-center">
-        <UnreadableReportsBanner />
+  return (
+    <SavedList
+      data={entries}
+      keyExtractor={({report}) => report.id}
+      renderItem={({item}) => <ReportRow {...item} />}
+      ListEmptyComponent={
         <EmptyState
           icon={mdiMapMarkerPlusOutline}
           title={t('saved.reports.emptyTitle')}
@@ -32,16 +33,7 @@ export default function ReportList() {
             onPress={() => navigation.navigate('Report', {kind: 'new'})}
           />
         </EmptyState>
-      </ScrollView>
-    );
-  }
-  return (
-    <FlashList
-      data={entries}
-      keyExtractor={({report}) => report.id}
-      // A report added at the top must come into view.
-      maintainVisibleContentPosition={{disabled: true}}
-      renderItem={({item}) => <ReportRow {...item} />}
+      }
       ListHeaderComponent={UnreadableReportsBanner}
       ListFooterComponent={ShareReportsCard}
     />
