@@ -5,7 +5,7 @@ export interface Fix extends LatLon {
   heading: number | null;
 }
 
-export type SignalStatus = 'good' | 'uncertain' | 'lost';
+type SignalStatus = 'good' | 'uncertain' | 'lost';
 
 /** Times are in milliseconds, on whichever clock the caller passes as `now`. */
 export interface GuidanceState {

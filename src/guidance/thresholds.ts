@@ -6,7 +6,7 @@ export const CONFIRMATION_FIX_COUNT = 3;
 /** A fix with a larger error is inaccurate. */
 export const MAX_ACCURACY_M = 30;
 
-export interface Thresholds {
+interface Thresholds {
   /** The distance before a manoeuvre at which its first cue is due. */
   earlyCueM: number;
   /** The distance before a manoeuvre at which its second cue is due. */

@@ -1,5 +1,5 @@
 import {useStore} from 'jotai';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {storedTripAtom} from '@/atoms/trip';
@@ -23,6 +23,13 @@ export default function ResumeTripSheet() {
   const [isVisible, setIsVisible] = useState(
     trip !== null && isResumable(trip),
   );
+
+  useEffect(() => {
+    if (trip && !isResumable(trip)) {
+      store.set(storedTripAtom, null);
+    }
+  }, [trip, store]);
+
   if (!trip) {
     return null;
   }

@@ -32,10 +32,16 @@ export function describeStep(
   index: number,
 ): string {
   const {instruction, distanceAlongM} = getItemAt(route.steps, index);
+  const distanceM = distanceAlongM - guidance.alongM;
   const followsAnotherManeuver = index > Math.max(1, guidance.stepIndex);
-  return followsAnotherManeuver
-    ? describeFollowUp(instruction, getItemAt(route.steps, index - 1).distanceM)
-    : describeAhead(instruction, distanceAlongM - guidance.alongM);
+  if (!followsAnotherManeuver) {
+    return describeAhead(instruction, distanceM);
+  }
+  const previousStep = getItemAt(route.steps, index - 1);
+  return describeFollowUp(
+    instruction,
+    Math.min(previousStep.distanceM, distanceM),
+  );
 }
 
 /** Returns null once the user is on the line. */

@@ -33,7 +33,7 @@ function getOrigin({route, guidance}: TripState): RouteRequest['origin'] {
 export function createRerouter(store: AppStore, listeners: RerouteListeners) {
   const {backend} = store.get(servicesAtom);
   let abortController: AbortController | undefined;
-  let retryTimer = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function fetchRoutes(signal: AbortSignal): Promise<Route[]> {
     const state = store.get(tripStateAtom);
@@ -76,7 +76,9 @@ export function createRerouter(store: AppStore, listeners: RerouteListeners) {
 
   function cancel() {
     abortController?.abort();
-    clearTimeout(retryTimer);
+    if (retryTimer !== undefined) {
+      clearTimeout(retryTimer);
+    }
     updateTripState(store, {rerouteStatus: 'idle'});
   }
 

@@ -28,7 +28,7 @@ export interface Utterance {
   getText: () => string | null;
 }
 
-export interface SpeechQueue {
+interface SpeechQueue {
   enqueue(utterance: Utterance): void;
   /** Forgets every utterance. The caller stops the audio. */
   clear(): void;

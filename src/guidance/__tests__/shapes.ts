@@ -4,8 +4,8 @@ export const SHAPES = {
   rightTurn: [[0, 0], [0, 100], [100, 100]],
   /** A left turn 35 m after a right turn. */
   dogleg: [[0, 0], [0, 100], [35, 100], [35, 200]],
-  /** A left turn 8 m after a right turn. */
-  shortDogleg: [[0, 0], [0, 100], [8, 100], [8, 200]],
+  /** A left turn 9 m after a right turn. */
+  shortDogleg: [[0, 0], [0, 100], [9, 100], [9, 200]],
   longRightTurn: [[0, 0], [0, 1000], [500, 1000]],
   /** Three legs, 8 m apart. */
   switchback: [[0, 0], [0, 60], [8, 60], [8, 0], [16, 0], [16, 60]],

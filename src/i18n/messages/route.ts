@@ -2,7 +2,7 @@ import {defineMessages} from '../defineMessages';
 
 export default defineMessages({
   en: {
-    endpoint: {origin: 'From {{name}}', destination: 'To {{name}}'},
+    endpoint: {origin: 'From: {{name}}', destination: 'To: {{name}}'},
     choose: {
       origin: 'Choose a starting point',
       destination: 'Choose a destination',

@@ -14,12 +14,18 @@ interface RouteBadge {
 }
 
 /** Returns one badge for each type of warning on `route`. */
-export function getRouteBadges({mode, warnings}: Route): RouteBadge[] {
+export function getRouteBadges(route: Route): RouteBadge[] {
+  const {mode, warnings} = route;
   if (warnings.length === 0 && mode !== 'driving') {
+    const hasUnknownData =
+      route.unknownSlopeM > 0 ||
+      route.unknownSurfaceM > 0 ||
+      route.unknownKerbCount > 0;
     return [
       {
         label: i18n.t('route.noKnownBarriers'),
-        tone: 'positive',
+        // Green would promise a passable route where the data is silent.
+        tone: hasUnknownData ? 'neutral' : 'positive',
         icon: mdiCheck,
       },
     ];

@@ -1,6 +1,7 @@
 import {voiceRateAtom} from '@/atoms/settings';
 
-import {toPoint} from '../../../test/support/createRoute';
+import {createRoute, toPoint} from '../../../test/support/createRoute';
+import {SHAPES} from '../../guidance/__tests__/shapes';
 import {startTestTrip} from './startTestTrip';
 
 const STEPS_WARNING = {
@@ -62,6 +63,28 @@ test('Repeat says the instruction, the street and the distance left', async () =
   expect(trip.getSpokenTexts().at(-1)).toBe(
     'In 40 metres, turn right. You are on Station Road. 140 metres to go',
   );
+});
+
+test('words a close second turn as following the first', async () => {
+  const trip = await startTestTrip({
+    tripOptions: {route: createRoute(SHAPES.shortDogleg)},
+  });
+  await trip.standAt([0, 90]);
+
+  await trip.standAt([0, 97]);
+
+  expect(trip.getSpokenTexts().slice(-2)).toEqual([
+    'In 10 metres, turn right',
+    'Then, after 10 metres, turn left',
+  ]);
+});
+
+test('pausing stops the current speech', async () => {
+  const trip = await startTestTrip();
+
+  trip.controller.toggleVoice();
+
+  expect(trip.services.speech.stop).toHaveBeenCalled();
 });
 
 test('sends nothing to the screen reader while it speaks', async () => {

@@ -14,8 +14,8 @@ test.each([
     rotation: 0,
   },
   {
-    camera: 'before the turn',
-    position: [0, -40],
+    camera: '7 m before the turn',
+    position: [0, -7],
     heading: 0,
     yaw: 0,
     rotation: 90,

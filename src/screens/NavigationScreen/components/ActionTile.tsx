@@ -12,30 +12,40 @@ interface ActionTileProps extends Pick<TouchableProps, 'onPress' | 'disabled'> {
   label: string;
   icon: string;
   color?: ColorToken;
+  isIconOnly?: boolean;
 }
 
 export default function ActionTile({
   label,
   icon,
   color,
+  isIconOnly = false,
   ...props
 }: ActionTileProps) {
   const isHighContrast = useAtomValue(isHighContrastAtom);
 
   return (
     <Touchable
+      aria-label={label}
       className={cn(
-        'min-w-[72px] shrink grow items-center rounded-control bg-surface-muted px-1 py-1.5',
-        isHighContrast && 'min-h-[72px] rounded-card border-2 border-outline',
+        'min-w-14 shrink grow items-center rounded-control bg-surface-muted px-1 py-1.5',
+        isHighContrast &&
+          'min-h-[72px] min-w-[72px] rounded-card border-2 border-outline',
       )}
       {...props}>
-      <Icon path={icon} size={isHighContrast ? 28 : 22} color={color} />
-      <Text
-        variant={isHighContrast ? 'label' : 'badge'}
+      <Icon
+        path={icon}
+        size={isHighContrast || isIconOnly ? 28 : 22}
         color={color}
-        className="text-center">
-        {label}
-      </Text>
+      />
+      {isIconOnly ? null : (
+        <Text
+          variant={isHighContrast ? 'label' : 'badge'}
+          color={color}
+          className="text-center">
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

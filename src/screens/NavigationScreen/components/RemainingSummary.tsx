@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import Text from '@/components/Text';
+import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
 import {useLanguage} from '@/hooks/useLanguage';
 import {
   formatDistance,
@@ -22,6 +23,7 @@ export default function RemainingSummary() {
   const {t} = useTranslation();
   const language = useLanguage();
   const isHighContrast = useAtomValue(isHighContrastAtom);
+  const isCompact = useIsCompactHeight();
   const {name} = useAtomValue(destinationAtom);
   const remainingM = useAtomValue(remainingDistanceAtom);
   const duration = formatDuration(
@@ -39,7 +41,7 @@ export default function RemainingSummary() {
         name,
       })}
       className={isHighContrast ? 'px-2' : 'flex-1 justify-center'}>
-      <Text variant="title">
+      <Text variant={isCompact ? 'heading' : 'title'}>
         {joinFacts([duration, formatDistance(remainingM, language)])}
       </Text>
       {isHighContrast ? null : (

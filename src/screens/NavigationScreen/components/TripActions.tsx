@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
 import ConfirmSheet from '@/modals/ConfirmSheet';
 import DirectionsSheet from '@/modals/DirectionsSheet';
 import type {TripController} from '@/trip/TripController';
@@ -19,6 +20,7 @@ export default function TripActions({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactHeight();
   const route = useAtomValue(routeAtom);
   const stepIndex = useAtomValue(stepIndexAtom);
   const isOffRoute = useAtomValue(isOffRouteAtom);
@@ -38,6 +40,7 @@ export default function TripActions({
         <ActionTile
           label={t('route.directions')}
           icon={mdiFormatListBulleted}
+          isIconOnly={isCompact}
           onPress={() => setOpenSheet('directions')}
         />
         <ActionTile
@@ -49,6 +52,7 @@ export default function TripActions({
         <ActionTile
           label={t('guidance.end.action')}
           icon={mdiClose}
+          isIconOnly={isCompact}
           color="negative"
           onPress={navigation.goBack}
         />

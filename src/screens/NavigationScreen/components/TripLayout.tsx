@@ -32,7 +32,7 @@ interface TripLayoutProps extends PropsWithChildren {
   Backdrop: ComponentType<BackdropProps>;
 }
 
-/** `children` form the footer. The header scrolls if the footer leaves it too little room. */
+/** `children` form the footer. It and the header scroll if large text overflows them. */
 export default function TripLayout({
   header,
   banners,
@@ -46,6 +46,7 @@ export default function TripLayout({
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   const padding = useMemo(() => ({top, bottom}), [top, bottom]);
+  const hasRoom = height - top - bottom >= MIN_CONTROLS_GAP;
   const themeName = isHighContrast ? 'highContrast' : appThemeName;
 
   return (
@@ -69,18 +70,24 @@ export default function TripLayout({
         </View>
         <View
           className={cn(
-            'z-10 gap-2 bg-surface pt-3',
-            isHighContrast ? 'px-3' : 'rounded-t-sheet px-5',
+            'z-10 max-h-[60%] bg-surface',
+            isHighContrast ? 'border-t-2 border-divider' : 'rounded-t-sheet',
           )}
-          style={[FLOATING_SHADOW, {paddingBottom: insets.bottom + 12}]}
+          style={[FLOATING_SHADOW, {paddingBottom: insets.bottom}]}
           onLayout={event => setBottom(event.nativeEvent.layout.height)}>
-          {children}
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerClassName={cn(
+              'gap-2 py-3',
+              isHighContrast ? 'px-3' : 'px-5',
+            )}>
+            {children}
+          </ScrollView>
         </View>
         <View className="absolute inset-0">
-          <Backdrop
-            padding={padding}
-            showsControls={height - top - bottom >= MIN_CONTROLS_GAP}
-          />
+          {hasRoom || !isHighContrast ? (
+            <Backdrop padding={padding} showsControls={hasRoom} />
+          ) : null}
         </View>
       </View>
     </ThemeScope>

@@ -9,8 +9,10 @@ import {
 } from '@evenway/contract';
 
 const CAMERA_HEIGHT_M = 2.5;
-/** A camera this near to a manoeuvre, or to the way that leaves it, stands on it. */
-const ON_WAY_DISTANCE_M = 10;
+/** From further back, the corner building can hide a narrow side street. */
+const AT_STEP_DISTANCE_M = 4;
+/** A camera within this angle of the way that leaves a manoeuvre stands on it. */
+const MAX_PAST_STEP_ANGLE = 25;
 const NEAR_ARROW_DISTANCE_M = 9;
 
 function getGroundPitch(distanceM: number): number {
@@ -27,11 +29,10 @@ export function placeArrow(panorama: Panorama, step: Step): PanoramaArrow {
   const bearingToStep = getBearing(panorama, step);
   const rotation = getTurnAngle(bearingToStep, step.bearing);
 
-  const isPastStep = Math.abs(rotation) > 90 && distanceM <= step.distanceM;
-  const lateralM = Math.abs(
-    distanceM * Math.sin(rotation * RADIANS_PER_DEGREE),
-  );
-  if ((isPastStep ? lateralM : distanceM) <= ON_WAY_DISTANCE_M) {
+  const isPastStep =
+    Math.abs(rotation) >= 180 - MAX_PAST_STEP_ANGLE &&
+    distanceM <= step.distanceM;
+  if (distanceM <= AT_STEP_DISTANCE_M || isPastStep) {
     return {
       yaw: getTurnAngle(panorama.heading, step.bearing),
       pitch: getGroundPitch(NEAR_ARROW_DISTANCE_M),
@@ -40,7 +41,7 @@ export function placeArrow(panorama: Panorama, step: Step): PanoramaArrow {
   }
   return {
     yaw: getTurnAngle(panorama.heading, bearingToStep),
-    pitch: getGroundPitch(distanceM),
+    pitch: getGroundPitch(Math.max(distanceM, NEAR_ARROW_DISTANCE_M)),
     rotation,
   };
 }

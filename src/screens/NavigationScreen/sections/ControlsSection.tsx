@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
+import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
 import type {TripController} from '@/trip/TripController';
 
 import {isHighContrastAtom, isTrackingAtom, isVoiceOnAtom} from '../atoms';
@@ -20,6 +21,7 @@ export default function ControlsSection({
 }) {
   const {t} = useTranslation();
   const isHighContrast = useAtomValue(isHighContrastAtom);
+  const isCompact = useIsCompactHeight();
   const isVoiceOn = useAtomValue(isVoiceOnAtom);
   const isTracking = useAtomValue(isTrackingAtom);
 
@@ -28,7 +30,10 @@ export default function ControlsSection({
       {isHighContrast ? <RemainingSummary /> : null}
       <View className="flex-row gap-2">
         {isHighContrast ? (
-          <RepeatButton controller={controller} className="min-h-24 flex-1" />
+          <RepeatButton
+            controller={controller}
+            className={isCompact ? 'flex-1' : 'min-h-24 flex-1'}
+          />
         ) : (
           <RemainingSummary />
         )}

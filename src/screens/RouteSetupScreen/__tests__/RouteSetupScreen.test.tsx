@@ -166,7 +166,7 @@ test('without location, Start waits for an origin picked by hand', async () => {
   await openRouteSetup({permission: 'denied'});
   expect(getStartButton()).toBeDisabled();
 
-  await pressControl('button', 'Choose a starting point');
+  await pressControl('button', 'From: Choose a starting point');
   await pressControl('button', /^Central Station/);
   await screen.findByRole('radio', {name: /^Route 1/});
 
