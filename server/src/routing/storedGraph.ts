@@ -45,9 +45,21 @@ export function serializeGraph({
   } satisfies StoredGraph);
 }
 
+/** `deserialize` leaves some arrays as views of its input, which would keep all of it in memory. */
+function copyViews(owner: object, input: Uint8Array): void {
+  for (const [key, value] of Object.entries(owner)) {
+    if (value?.buffer === input.buffer) {
+      Object.assign(owner, {[key]: value.slice()});
+    } else if (value?.constructor === Object) {
+      copyViews(value, input);
+    }
+  }
+}
+
 export function loadGraph(bytes: Uint8Array): Graph {
-  const {version, streets, treeData, networks, landmarks}: StoredGraph =
-    deserialize(bytes);
+  const stored: StoredGraph = deserialize(bytes);
+  copyViews(stored, bytes);
+  const {version, streets, treeData, networks, landmarks} = stored;
   if (version !== FORMAT_VERSION) {
     throw new OperatorError(
       `The stored routing graph has format ${version}, but this server reads format ${FORMAT_VERSION}. Import the city again with "npm run import:city".`,

@@ -185,6 +185,22 @@ describe('entrances', () => {
     },
   );
 
+  test('a door that is joined only to indoor ways is reached from the pavement outside', async () => {
+    const map = await drawMap(
+      `
+      A---------s----B
+                N    |
+                |    |
+                D----C`,
+      {
+        ways: {AB: FOOTWAY, BCDN: {...STEPS, indoor: 'yes'}},
+        entrances: {N: 'yes'},
+        cellM: 1,
+      },
+    );
+    expect(map.findRoute('AD')).toMatchObject({path: 'As', warnings: []});
+  });
+
   test('warns when no door is accessible', async () => {
     const map = await drawBuilding({N: 'no', F: 'no'});
     expect(map.findRoute('Ad').warningTexts).toEqual([

@@ -41,6 +41,7 @@ describe.each(['wheelchair', 'visually_impaired'])('a %s route', mode => {
     [{...PRIVATE_WAY, foot: 'yes'}, {}],
     [{...STREET, oneway: '-1'}, {}],
     [{...STREET, tunnel: 'building_passage'}, {}],
+    [{public_transport: 'platform'}, {}],
     [FOOTWAY, {barrier: 'gate'}],
     [FOOTWAY, {barrier: 'gate', access: 'no', foot: 'yes'}],
   ])(

@@ -43,20 +43,22 @@ export function getSpanSeverity(rules: TripRules, span: Span): number {
     : 0;
 }
 
-function computeEdgeFlags(rules: TripRules): Uint8Array {
-  const {streets, facilities} = rules;
+function flagHazards(rules: TripRules, edgeFlags: Uint8Array): void {
   const strictRules = {...rules, limits: STRICTEST_LIMITS};
-  const flags = new Uint8Array(streets.edgeLengthsM.length).fill(CHECK_NEVER);
-  for (
-    let edge = 0;
-    rules.traveller === 'wheelchair' && edge < flags.length;
-    edge++
-  ) {
-    const span = getFullSpan(streets, getForwardArc(edge));
+  for (let edge = 0; edge < edgeFlags.length; edge++) {
+    const span = getFullSpan(rules.streets, getForwardArc(edge));
     if (getSpanSeverity(strictRules, span) > 0) {
-      flags[edge] =
+      edgeFlags[edge] =
         getSpanSeverity(rules, span) > 0 ? CHECK_ALWAYS : CHECK_IF_STRICT;
     }
+  }
+}
+
+function computeEdgeFlags(rules: TripRules): Uint8Array {
+  const {streets, facilities, traveller} = rules;
+  const flags = new Uint8Array(streets.edgeLengthsM.length).fill(CHECK_NEVER);
+  if (traveller === 'wheelchair') {
+    flagHazards(rules, flags);
   }
   for (const edge of facilities.sites.closedEdges) {
     flags[edge] = CHECK_ALWAYS;

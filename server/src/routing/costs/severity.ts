@@ -68,5 +68,9 @@ export function getTotalSeverity(
   hazards: Hazard[],
   limits: WheelchairLimits,
 ): number {
-  return hazards.reduce((sum, hazard) => sum + getSeverity(hazard, limits), 0);
+  let total = 0;
+  for (const hazard of hazards) {
+    total += getSeverity(hazard, limits);
+  }
+  return total;
 }

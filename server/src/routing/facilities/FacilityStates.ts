@@ -34,10 +34,11 @@ export class FacilityStates {
 
   /** Counts only paving that runs along `edge`, not a patch mapped at a kerb or a stop nearby. */
   getPavingState(edge: number, way: WayAttributes): FacilityState {
-    const facilities = this.sites.facilitiesByEdge
-      .get(edge)
-      ?.filter(facility => way.hasTactilePaving || isSurveyOnly(facility));
-    return this.getState(facilities, 'tactile_paving');
+    const facilities = this.sites.facilitiesByEdge.get(edge);
+    return this.getState(
+      way.hasTactilePaving ? facilities : facilities?.filter(isSurveyOnly),
+      'tactile_paving',
+    );
   }
 
   /** Returns the edges that the request's closures affect. */

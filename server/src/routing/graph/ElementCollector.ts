@@ -103,7 +103,9 @@ export class ElementCollector implements OsmHandler {
 
   private createRecord(osmId: number, tags: OsmTags): WayRecord | null {
     const attributeIndex =
-      (tags.highway ?? tags.railway) ? this.getAttributeIndex(tags) : -1;
+      (tags.highway ?? tags.railway ?? tags.public_transport)
+        ? this.getAttributeIndex(tags)
+        : -1;
     if (attributeIndex < 0) {
       return null;
     }

@@ -4,7 +4,7 @@ import {getEdge, getNodeAttributes} from '../graph/streetGraph';
 import type {CrossingControl} from '../tags/crossing';
 import type {NodeAttributes} from '../tags/nodeAttributes';
 import type {WayAttributes} from '../tags/wayAttributes';
-import {type Crossing, getCrossingLegs} from './crossings';
+import {type Crossing, getCrossingLegs} from './crossing';
 import type {Leg} from './routeLine';
 
 /** Null means that the data is silent. */

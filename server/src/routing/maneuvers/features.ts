@@ -8,7 +8,9 @@ import {
   type StreetGraph,
 } from '../graph/streetGraph';
 import {isRoad} from '../tags/wayAttributes';
-import {type Crossing, findCrossings, getBranches} from './crossings';
+import {getBranches} from './branches';
+import type {Crossing} from './crossing';
+import {findCrossings} from './findCrossings';
 import {findRunEnd, type Leg} from './routeLine';
 
 /** A feature covers the legs from `legIndex` up to, but without, `endLegIndex`. */

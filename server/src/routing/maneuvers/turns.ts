@@ -10,7 +10,7 @@ import {
   reverseArc,
 } from '../graph/streetGraph';
 import {canBeArea, isRoad} from '../tags/wayAttributes';
-import {getBranches} from './crossings';
+import {getBranches} from './branches';
 import type {Leg} from './routeLine';
 
 export type Turn =

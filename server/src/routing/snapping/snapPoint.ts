@@ -37,6 +37,8 @@ const SEARCH_RADII_M = [25, 75, MAX_SNAP_DISTANCE_M];
 
 /** A point this close to a way was taken from it, as a door or a lift is. */
 const ON_WAY_DISTANCE_M = 0.02;
+/** A door that is joined only to indoor ways is reached from a pavement this close. */
+const DOORSTEP_M = 2;
 const OTHER_LEVEL_PENALTY_M = 25;
 const UNLIKELY_WAY_PENALTY_M = 10;
 const MAX_HEADING_DEVIATION = 45;
@@ -74,10 +76,10 @@ function getPenaltyM(
       ? 0
       : OTHER_LEVEL_PENALTY_M;
   }
-  if (projection.distanceM <= ON_WAY_DISTANCE_M) {
-    return 0;
-  }
   const way = getEdgeWay(streets, projection.edge);
+  if (projection.distanceM <= ON_WAY_DISTANCE_M) {
+    return way.structure === 'indoor' && !way.level ? DOORSTEP_M : 0;
+  }
   if (!isOnGround(way) || way.kind === 'lift' || way.kind === 'escalator') {
     return OTHER_LEVEL_PENALTY_M;
   }

@@ -120,7 +120,11 @@ function readPathKind(tags: OsmTags, defaultKind: WayKind): WayKind {
 function readKind(tags: OsmTags): WayKind | null {
   const {highway} = tags;
   if (highway === undefined || highway === 'platform') {
-    return highway || tags.railway === 'platform' ? 'platform' : null;
+    return highway ||
+      tags.railway === 'platform' ||
+      tags.public_transport === 'platform'
+      ? 'platform'
+      : null;
   }
   if (ROAD_TYPES.has(highway)) {
     return DRIVEWAY_SERVICES.has(tags.service) ? 'driveway' : 'street';
@@ -171,7 +175,13 @@ function readStructure(tags: OsmTags): WayAttributes['structure'] {
   if (isSet(tags.tunnel) && !tags.tunnel?.startsWith('building_')) {
     return 'tunnel';
   }
-  return isSet(tags.bridge) ? 'bridge' : null;
+  if (isSet(tags.bridge)) {
+    return 'bridge';
+  }
+  const levels = tags.level?.split(';') ?? [];
+  const joinsOtherFloors =
+    levels.length > 1 && levels.every(level => parseLevel(level));
+  return joinsOtherFloors ? 'indoor' : null;
 }
 
 function readHasRamp(tags: OsmTags, kind: WayKind): boolean {

@@ -8,8 +8,8 @@ import {
 
 import type {TripRules} from '../costs/tripRules';
 import type {Target} from '../facilities/targets';
+import type {Crossing} from '../maneuvers/crossing';
 import {readCrossingAids} from '../maneuvers/crossingAids';
-import type {Crossing} from '../maneuvers/crossings';
 import type {Cue} from '../maneuvers/cues';
 import type {Leg} from '../maneuvers/routeLine';
 import {isRoad, type WayAttributes} from '../tags/wayAttributes';

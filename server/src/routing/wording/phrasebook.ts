@@ -1,6 +1,7 @@
 import type {HazardKind} from '../costs/hazards';
+import type {Side} from '../maneuvers/branches';
+import type {Crossing} from '../maneuvers/crossing';
 import type {CrossingAids} from '../maneuvers/crossingAids';
-import type {Crossing, Side} from '../maneuvers/crossings';
 import type {Climb} from '../maneuvers/features';
 import type {Turn} from '../maneuvers/turns';
 

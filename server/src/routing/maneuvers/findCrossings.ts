@@ -1,9 +1,7 @@
 import type {LocalizedText} from '../../catalogue/records';
 import {
   getArcLengthM,
-  getArcName,
   getArcTurnAngle,
-  getArcWay,
   getEndNode,
   getNodeAttributes,
   getNodeDegree,
@@ -11,87 +9,17 @@ import {
   type StreetGraph,
 } from '../graph/streetGraph';
 import {isRoad} from '../tags/wayAttributes';
+import {getBranches, getCommonSide, getFirstName, type Side} from './branches';
+import type {Crossing} from './crossing';
 import {findRunEnd, type Leg} from './routeLine';
 
-export type Side = 'left' | 'right';
-
-export interface Crossing {
-  type: 'crossing';
-  /** The crossing covers the legs from `legIndex` up to, but without, `endLegIndex`. */
-  legIndex: number;
-  endLegIndex: number;
-  /** `junction` is a side street met along a street's centre line. */
-  obstacle: 'road' | 'railway' | 'junction';
-  name: LocalizedText | null;
-  /** The side on which a side street joins; null if the route crosses it either way. */
-  side: Side | null;
-  isMapped: boolean;
-  /** The node on the road first, then the kerbs. */
-  nodes: number[];
-}
-
-/** How far from the road's centre line, or from a junction, a crossing's nodes may lie. */
+/** How far a kerb may lie from the road's centre line. */
 const MAX_KERB_DISTANCE_M = 12;
+/** How far a side street's crossing may lie from the junction. */
 const MAX_JUNCTION_DISTANCE_M = 20;
-
-/** Returns the arcs that leave the node between two legs, except those of the legs. */
-export function getBranches(
-  streets: StreetGraph,
-  previous: Leg,
-  leg: Leg,
-): number[] {
-  const {nodeArcOffsets, nodeArcs} = streets;
-  const branches: number[] = [];
-  for (
-    let i = nodeArcOffsets[leg.node];
-    i < nodeArcOffsets[leg.node + 1];
-    i++
-  ) {
-    if (nodeArcs[i] !== leg.arc && nodeArcs[i] !== reverseArc(previous.arc)) {
-      branches.push(nodeArcs[i]);
-    }
-  }
-  return branches;
-}
-
-/** Returns the side of the route on which all `branches` lie, or null if they lie on both. */
-function getCommonSide(
-  streets: StreetGraph,
-  previous: Leg,
-  leg: Leg,
-  branches: number[],
-): Side | null {
-  const angle = getArcTurnAngle(streets, previous.arc, leg.arc);
-  let rightCount = 0;
-  for (const arc of branches) {
-    rightCount += Number(getArcTurnAngle(streets, previous.arc, arc) > angle);
-  }
-  if (rightCount === 0) {
-    return 'left';
-  }
-  return rightCount === branches.length ? 'right' : null;
-}
-
-function getFirstName(
-  streets: StreetGraph,
-  arcs: number[],
-): LocalizedText | null {
-  const namedArc = arcs.find(arc => getArcName(streets, arc) !== null);
-  return namedArc === undefined ? null : getArcName(streets, namedArc);
-}
 
 function isCrossingNode(streets: StreetGraph, node: number): boolean {
   return getNodeAttributes(streets, node).kind === 'crossing';
-}
-
-function getStreetBranches(
-  streets: StreetGraph,
-  previous: Leg,
-  leg: Leg,
-): number[] {
-  return getBranches(streets, previous, leg).filter(
-    arc => getArcWay(streets, arc).kind === 'street',
-  );
 }
 
 function findSideStreet(
@@ -101,7 +29,7 @@ function findSideStreet(
 ): Crossing | null {
   const previous = legs[index - 1];
   const leg = legs[index];
-  const branches = getStreetBranches(streets, previous, leg);
+  const branches = getBranches(streets, previous, leg, 'street');
   if (branches.length === 0) {
     return null;
   }
@@ -217,7 +145,7 @@ function findPathCrossing(
   ) {
     return null;
   }
-  const branches = getStreetBranches(streets, previous, leg);
+  const branches = getBranches(streets, previous, leg, 'street');
   return isTagged || getCommonSide(streets, previous, leg, branches) === null
     ? createPathCrossing(streets, legs, index, getFirstName(streets, branches))
     : null;
@@ -310,29 +238,4 @@ export function findCrossings(streets: StreetGraph, legs: Leg[]): Crossing[] {
     }
   }
   return crossings;
-}
-
-export function getCrossingLegs(
-  {legIndex, endLegIndex}: Crossing,
-  legs: Leg[],
-): Leg[] {
-  return legs
-    .slice(legIndex, endLegIndex)
-    .filter(leg => leg.way.kind === 'crossing');
-}
-
-/** Returns whether both kerbs are mapped, on their own nodes or on the crossing itself. */
-export function hasKnownKerbs(
-  streets: StreetGraph,
-  crossing: Crossing,
-  legs: Leg[],
-): boolean {
-  const kerbNodes = crossing.nodes.filter(
-    node => getNodeAttributes(streets, node).kerbCm !== null,
-  );
-  return (
-    kerbNodes.length >= 2 ||
-    kerbNodes.includes(crossing.nodes[0]) ||
-    getCrossingLegs(crossing, legs).some(leg => leg.way.kerbCm !== null)
-  );
 }

@@ -1,0 +1,64 @@
+import type {LocalizedText} from '../../catalogue/records';
+import {
+  getArcName,
+  getArcTurnAngle,
+  getArcWay,
+  reverseArc,
+  type StreetGraph,
+} from '../graph/streetGraph';
+import type {WayKind} from '../tags/wayAttributes';
+import type {Leg} from './routeLine';
+
+export type Side = 'left' | 'right';
+
+/** Returns the arcs that leave the node between two legs, except those of the legs, and only of `kind` if given. */
+export function getBranches(
+  streets: StreetGraph,
+  previous: Leg,
+  leg: Leg,
+  kind?: WayKind,
+): number[] {
+  const {nodeArcOffsets, nodeArcs} = streets;
+  const branches: number[] = [];
+  for (
+    let i = nodeArcOffsets[leg.node];
+    i < nodeArcOffsets[leg.node + 1];
+    i++
+  ) {
+    const arc = nodeArcs[i];
+    if (
+      arc !== leg.arc &&
+      arc !== reverseArc(previous.arc) &&
+      (!kind || getArcWay(streets, arc).kind === kind)
+    ) {
+      branches.push(arc);
+    }
+  }
+  return branches;
+}
+
+/** Returns the side of the route on which all `branches` lie, or null if they lie on both. */
+export function getCommonSide(
+  streets: StreetGraph,
+  previous: Leg,
+  leg: Leg,
+  branches: number[],
+): Side | null {
+  const angle = getArcTurnAngle(streets, previous.arc, leg.arc);
+  let rightCount = 0;
+  for (const arc of branches) {
+    rightCount += Number(getArcTurnAngle(streets, previous.arc, arc) > angle);
+  }
+  if (rightCount === 0) {
+    return 'left';
+  }
+  return rightCount === branches.length ? 'right' : null;
+}
+
+export function getFirstName(
+  streets: StreetGraph,
+  arcs: number[],
+): LocalizedText | null {
+  const namedArc = arcs.find(arc => getArcName(streets, arc) !== null);
+  return namedArc === undefined ? null : getArcName(streets, namedArc);
+}
