@@ -5,7 +5,7 @@ import {getSpanCost} from '../costs/linkCosts';
 import type {TripRules} from '../costs/tripRules';
 import {getSlopeSections} from '../graph/slopeEstimates';
 import type {StreetGraph} from '../graph/streetGraph';
-import {hasKnownKerbs} from '../maneuvers/crossings';
+import {hasKnownKerbs} from '../maneuvers/crossing';
 import type {Feature} from '../maneuvers/features';
 import type {Leg} from '../maneuvers/routeLine';
 import {isStairway, type WayAttributes} from '../tags/wayAttributes';
