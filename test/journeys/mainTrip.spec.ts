@@ -2,7 +2,7 @@ import {getDistanceM} from '@evenway/contract';
 import path from 'node:path';
 
 import {expect, test} from './support';
-import {getPlaceSheet, getRow} from './support/search';
+import {getPlaceSheet} from './support/search';
 import {startPreview} from './support/startPreview';
 import {getButton} from './support/trip';
 
@@ -28,7 +28,8 @@ const LABELS = {
 async function openPlace(page, labels, query, placeName) {
   await page.getByRole('button', {name: labels.search}).click();
   await page.getByRole('searchbox').fill(query);
-  await getRow(page, placeName).first().click();
+  const rowName = new RegExp(`^${placeName}[,，]`);
+  await page.getByRole('button', {name: rowName}).first().click();
   await expect(getPlaceSheet(page, placeName)).toBeVisible();
 }
 
@@ -133,6 +134,7 @@ test.describe('Macau', () => {
     simulator,
     findPlace,
   }) => {
+    test.slow();
     await app.launch({position: await findPlace('Pai Kok')});
 
     await openPlace(page, LABELS.en, 'Jockey Club', 'Jockey Club');

@@ -1,5 +1,6 @@
 import {expect, test} from './support';
-import {startTrip} from './support/trip';
+import {getRow} from './support/search';
+import {getButton, startTrip} from './support/trip';
 
 const OFFLINE_MESSAGE = 'No connection, showing saved data';
 
@@ -95,6 +96,43 @@ test('the browser going offline counts as no network', async ({
   await context.setOffline(true);
 
   await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();
+});
+
+test('dictation hears the simulator’s text', async ({page, app}) => {
+  await app.launch({settings: {dictationText: 'museum'}});
+
+  await getButton(page, 'Search by voice').click();
+
+  await expect(getRow(page, 'Maritime Museum').first()).toBeVisible();
+});
+
+test('switching the GPS off loses the location during a trip', async ({
+  page,
+  app,
+  simulator,
+}) => {
+  await app.launch();
+  await startTrip(page, 'Willow Bay Station', 'Visually impaired');
+
+  await simulator.updateSettings({hasGps: false});
+
+  await expect
+    .poll(() => simulator.getOutput('speech'), {timeout: 30_000})
+    .toContain('Location lost');
+});
+
+test('the fixed backend can be told to recover from a failure', async ({
+  page,
+  app,
+}) => {
+  await app.launch({fixedBackend: {failure: 'connection'}});
+  const retryButton = getButton(page, 'Retry').first();
+  await expect(retryButton).toBeVisible();
+
+  await app.updateFixedBackend({failure: undefined});
+  await retryButton.click();
+
+  await expect(page.getByText(/facilities within 500 m/)).toBeVisible();
 });
 
 test.describe('on a Chinese device', () => {
