@@ -1,6 +1,14 @@
-import {type LatLon, PANORAMA_RADIUS_M, type Panorama} from '@evenway/contract';
+import {
+  getBoundsAround,
+  getBoundsOfPoints,
+  getDistanceM,
+  type LatLon,
+  PANORAMA_RADIUS_M,
+  type Panorama,
+} from '@evenway/contract';
 
 import {createRadiusSearch} from '../catalogue/matches';
+import {createSpatialIndex} from '../catalogue/spatialIndex';
 import type {Database} from '../db';
 
 export interface PanoramaRow extends Omit<Panorama, 'imageUrl'> {
@@ -11,6 +19,8 @@ export interface PanoramaRow extends Omit<Panorama, 'imageUrl'> {
 export interface PanoramaIndex {
   /** Returns the nearest panorama within `PANORAMA_RADIUS_M` of `point`. */
   findNearest(point: LatLon): PanoramaRow | undefined;
+  /** Returns whether `findNearest` has a result. It runs for each step of a route, so it sorts nothing. */
+  hasNearby(point: LatLon): boolean;
 }
 
 /** Returns the newest panorama at each camera position. */
@@ -32,8 +42,15 @@ export function createPanoramaIndex(
   const findInRadius = createRadiusSearch(
     rows.map(row => ({id: row.image_path, lat: row.lat, lon: row.lon, row})),
   );
+  const findInBounds = createSpatialIndex(rows, row =>
+    getBoundsOfPoints([row]),
+  );
   return {
     findNearest: point =>
       findInRadius(point, PANORAMA_RADIUS_M, () => true).at(0)?.record.row,
+    hasNearby: point =>
+      findInBounds(getBoundsAround(point, PANORAMA_RADIUS_M + 1)).some(
+        row => getDistanceM(point, row) <= PANORAMA_RADIUS_M,
+      ),
   };
 }

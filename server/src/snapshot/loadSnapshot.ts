@@ -89,7 +89,7 @@ export async function loadSnapshot(
   const router = createRouter(graph, {
     facilities,
     findEntrances: catalogue.findEntrances,
-    hasPanorama: point => panoramas.findNearest(point) !== undefined,
+    hasPanorama: panoramas.hasNearby,
   });
   return {storedCity, graph, revisions, catalogue, panoramas, router};
 }
