@@ -18,7 +18,7 @@ import {API_PATH} from '../previewUrls';
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 export const PREVIEW_PAGE = 'dev/index.html';
 
-/** Without the worklets plugin, Reanimated's hooks never see a value change. */
+/** For code that uses Reanimated, whose hooks otherwise never see a value change. */
 const workletsPlugin: Plugin = {
   name: 'worklets',
   transform: {
@@ -40,8 +40,8 @@ const workletsPlugin: Plugin = {
 };
 
 /**
- * Two of vite-plugin-rnw's transforms parse every dependency, which triples the
- * start-up time. Only React Native packages need them.
+ * Two of vite-plugin-rnw's transforms parse every dependency, which slows the
+ * first start. Only React Native packages need them.
  */
 function createReactNativePlugins() {
   return withFilter(rnw({jsxImportSource: 'nativewind'}), {
