@@ -1,5 +1,12 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, useCallback, useEffect, useRef} from 'react';
+import {
+  type ComponentProps,
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+} from 'react';
 import {View} from 'react-native';
 
 import type {CatalogueItem, Match} from '@/models/distance';
@@ -8,6 +15,9 @@ import MatchRow from './MatchRow';
 
 /** New results start at the nearest row, instead of following the old top row. */
 const NO_SCROLL_ANCHORING = {disabled: true};
+
+/** About one row. Rows beyond the viewport render in one uninterruptible task. */
+const DRAW_DISTANCE_PX = 120;
 
 interface MatchListProps {
   matches: readonly Match[];
@@ -22,6 +32,15 @@ const getItemType = ({item}: Match) =>
   'category' in item ? 'facility' : 'place';
 
 const getKey = (match: Match) => `${getItemType(match)}/${match.item.id}`;
+
+/**
+ * FlashList mounts a screenful of cells in one task. A placeholder keeps that
+ * task short; the row follows in an interruptible render, and is then recycled.
+ */
+function DeferredRow(props: ComponentProps<typeof MatchRow>) {
+  const isReady = useDeferredValue(true, false);
+  return isReady ? <MatchRow {...props} /> : <View className="h-28" />;
+}
 
 function Separator() {
   return <View className="mx-5 h-px bg-divider" />;
@@ -38,7 +57,9 @@ export default function MatchList({
   useEffect(() => listRef.current?.scrollToTop(), [resetKey]);
 
   const renderItem = useCallback(
-    ({item: match}: {item: Match}) => <MatchRow {...match} onPress={onPress} />,
+    ({item: match}: {item: Match}) => (
+      <DeferredRow {...match} onPress={onPress} />
+    ),
     [onPress],
   );
 
@@ -46,6 +67,7 @@ export default function MatchList({
     <FlashList
       ref={listRef}
       data={matches}
+      drawDistance={DRAW_DISTANCE_PX}
       renderItem={renderItem}
       keyExtractor={getKey}
       getItemType={getItemType}

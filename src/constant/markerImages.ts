@@ -4,8 +4,10 @@ import {mdiAlert, mdiFlagVariant, mdiMapMarker} from '@mdi/js';
 import {FACILITY_SYMBOLS, type MapSymbol, PLACE_SYMBOLS} from './symbols';
 import {FONT_FAMILY, PALETTES} from './theme';
 
-/** Cluster sizes that have an image. From 10, an image means "at least". */
-export const CLUSTER_SIZES = [2, 3, 4, 5, 6, 7, 8, 9, 10, 20, 50, 100] as const;
+/** The counts of hidden pins that have a badge. From 10, a badge means "at least". */
+export const CLUSTER_COUNTS = [
+  1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 20, 50, 100,
+] as const;
 
 type SymbolName = FacilityCategory | PlaceType;
 
@@ -13,7 +15,7 @@ export type MarkerImage =
   | SymbolName
   | `${SymbolName}_selected`
   | `${FacilityCategory}_closed`
-  | `cluster_${(typeof CLUSTER_SIZES)[number]}`
+  | `cluster_${(typeof CLUSTER_COUNTS)[number]}`
   | 'origin'
   | 'destination'
   | 'warning'
@@ -72,9 +74,9 @@ function drawClosedPin({icon}: MapSymbol): MarkerArtwork {
   );
 }
 
-/** A badge for the corner of the pin that represents a cluster of `count` items. */
+/** A badge for the corner of a pin that hides `count` others. */
 function drawCluster(count: number): MarkerArtwork {
-  const label = count < 10 ? `+${count - 1}` : `${count}+`;
+  const label = `+${count}`;
   const width = 9 + label.length * 7;
   const left = CLUSTER_BADGE_CANVAS_SIZE - width - 1;
   return createArtwork(
@@ -97,7 +99,7 @@ export const MARKER_ARTWORK = Object.fromEntries([
     `${name}_closed`,
     drawClosedPin(symbol),
   ]),
-  ...CLUSTER_SIZES.map(count => [`cluster_${count}`, drawCluster(count)]),
+  ...CLUSTER_COUNTS.map(count => [`cluster_${count}`, drawCluster(count)]),
   ['origin', drawDisc(DOT_SIZE, content)],
   ['user', drawDisc(DOT_SIZE, USER_COLOR)],
   ['destination', drawPin(44, {color: content, icon: mdiFlagVariant})],

@@ -1,7 +1,7 @@
 import {type Bounds, isOutOfService, toCoordinate} from '@evenway/contract';
 import Supercluster from 'supercluster';
 
-import {CLUSTER_SIZES, type MarkerImage} from '@/constant/markerImages';
+import {CLUSTER_COUNTS, type MarkerImage} from '@/constant/markerImages';
 import type {MapMarker} from '@/services/map';
 
 import type {CatalogueItem} from './distance';
@@ -26,9 +26,9 @@ function getPinMarker(item: CatalogueItem): MapMarker {
   return {id, lat, lon, title: name, image: getPinImage(item)};
 }
 
-function getClusterImage(itemCount: number): MarkerImage {
-  const sizes = CLUSTER_SIZES.filter(size => size <= itemCount);
-  return `cluster_${sizes.at(-1) ?? CLUSTER_SIZES[0]}`;
+function getClusterImage(hiddenCount: number): MarkerImage {
+  const counts = CLUSTER_COUNTS.filter(count => count <= hiddenCount);
+  return `cluster_${counts.at(-1) ?? CLUSTER_COUNTS[0]}`;
 }
 
 /** Returns the pin of `group`, and a count badge over it if it is a cluster. */
@@ -38,7 +38,11 @@ export function getGroupMarkers(group: PinGroup): MapMarker[] {
     ? [pin]
     : [
         pin,
-        {...pin, id: `${pin.id}/count`, image: getClusterImage(group.length)},
+        {
+          ...pin,
+          id: `${pin.id}/count`,
+          image: getClusterImage(group.length - 1),
+        },
       ];
 }
 

@@ -24,6 +24,21 @@ const KEYWORDS_BY_CATEGORY = new Map(
   ]),
 );
 
+const searchTextsByItem = new WeakMap<CatalogueItem, string>();
+
+function getSearchText(item: CatalogueItem): string {
+  let text = searchTextsByItem.get(item);
+  if (text === undefined) {
+    const otherText =
+      'category' in item
+        ? KEYWORDS_BY_CATEGORY.get(item.category)
+        : item.address;
+    text = normalizeText(`${item.name} ${otherText}`);
+    searchTextsByItem.set(item, text);
+  }
+  return text;
+}
+
 /**
  * Returns the `items` that contain every word of `query`. The server cannot
  * search the user's reports, nor anything while the phone is offline.
@@ -33,14 +48,9 @@ export function filterByText<Item extends CatalogueItem>(
   query: string,
 ): Item[] {
   const words = normalizeText(query).split(/\s+/);
-  return items.filter((item: CatalogueItem) => {
-    const otherText =
-      'category' in item
-        ? KEYWORDS_BY_CATEGORY.get(item.category)
-        : item.address;
-    const text = normalizeText(`${item.name} ${otherText}`);
-    return words.every(word => text.includes(word));
-  });
+  return items.filter(item =>
+    words.every(word => getSearchText(item).includes(word)),
+  );
 }
 
 /** True if `query` is a word for a facility category, such as "toilet". */

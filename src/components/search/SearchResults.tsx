@@ -1,16 +1,14 @@
 import {MAX_QUERY_LENGTH} from '@evenway/contract';
-import {mdiAlertCircleOutline, mdiCloudOffOutline} from '@mdi/js';
+import {mdiAlertCircleOutline} from '@mdi/js';
 import {useSetAtom} from 'jotai';
 import {memo, useCallback, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, ScrollView} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import {recordSearchAtom} from '@/atoms/searchHistory';
 import Banner from '@/components/Banner';
 import CategoryChips from '@/components/CategoryChips';
-import EmptyState from '@/components/EmptyState';
 import QueryStatusBanner from '@/components/QueryStatusBanner';
-import SkeletonList from '@/components/SkeletonList';
 import {useAnchor} from '@/hooks/useAnchor';
 import {useValueWhileFocused} from '@/hooks/useValueWhileFocused';
 import {toSearchedPlace} from '@/models/anchor';
@@ -28,7 +26,6 @@ interface SearchResultsProps {
 }
 
 function ValidQueryResults({query, onChoose}: SearchResultsProps) {
-  const {t} = useTranslation();
   const recordSearch = useSetAtom(recordSearchAtom);
   const anchor = useValueWhileFocused(useAnchor());
   const {answer: latestAnswer, status} = useSearchResults(query, anchor);
@@ -45,30 +42,15 @@ function ValidQueryResults({query, onChoose}: SearchResultsProps) {
     [recordSearch, onChoose],
   );
 
-  const hasAnswer = answer && (answer.matches.length > 0 || !status.error);
   return (
     <>
       <CategoryChips />
       <QueryStatusBanner query={status} />
-      {hasAnswer && anchor ? (
-        <SearchResultList
-          answer={answer}
-          anchor={anchor}
-          onPress={handlePress}
-        />
-      ) : (
-        <ScrollView tabIndex={0}>
-          {status.error ? (
-            <EmptyState
-              icon={mdiCloudOffOutline}
-              title={t('search.unavailable.title')}
-              message={t('search.unavailable.message')}
-            />
-          ) : (
-            <SkeletonList />
-          )}
-        </ScrollView>
-      )}
+      <SearchResultList
+        answer={answer}
+        error={status.error}
+        onPress={handlePress}
+      />
     </>
   );
 }

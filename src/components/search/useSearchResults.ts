@@ -11,12 +11,15 @@ import {useLastDefined} from '@/hooks/useLastDefined';
 import type {Anchor} from '@/models/anchor';
 import {getLoadState} from '@/models/areaResults';
 import type {Match} from '@/models/distance';
-import {mergeSearchResults} from '@/models/searchResults';
+import {mergeSearchResults, splitBestMatches} from '@/models/searchResults';
 
 export interface SearchAnswer {
-  /** The search text that `matches` answer. */
+  /** The search text that the matches answer. */
   query: string;
-  matches: Match[];
+  anchor: Anchor;
+  bestMatches: Match[];
+  /** Empty only if there are no matches at all. */
+  otherMatches: Match[];
   savedAt: number | undefined;
 }
 
@@ -64,7 +67,7 @@ export function useSearchResults(query: string, anchor: Anchor | undefined) {
     });
     return hasFailed && matches.length === 0
       ? undefined
-      : {query, matches, savedAt};
+      : {query, anchor, savedAt, ...splitBestMatches(matches, query)};
   }, [
     query,
     anchor,
@@ -81,7 +84,7 @@ export function useSearchResults(query: string, anchor: Anchor | undefined) {
 
   const status: QueryStatus = {
     error,
-    savedAt: answer?.savedAt,
+    savedAt: answer?.otherMatches.length ? answer.savedAt : undefined,
     isSlow: queries.some(({isSlow}) => isSlow),
     retry: () => queries.forEach(({retry}) => retry()),
   };

@@ -1,5 +1,5 @@
 import {useSetAtom} from 'jotai';
-import {useCallback, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 import {useDebouncedCallback} from 'use-debounce';
 
 import {recordSearchAtom} from '@/atoms/searchHistory';
@@ -42,5 +42,7 @@ export function useSearchText() {
     [changeText, setQueryDebounced, recordSearch],
   );
 
-  return {text, query, changeText, submitText};
+  // Mounting the results must not delay the next keystroke.
+  const deferredQuery = useDeferredValue(query);
+  return {text, query: deferredQuery, changeText, submitText};
 }

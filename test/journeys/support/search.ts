@@ -1,4 +1,7 @@
+import {FACILITY_CATEGORIES} from '@evenway/contract';
 import {expect, type Page} from '@playwright/test';
+
+import type {MapState} from '../../../dev/simulator/mapState';
 
 const SEARCH_LABEL = 'Search places and facilities';
 
@@ -22,4 +25,11 @@ export async function searchPlace(page: Page, name: string) {
   await searchText(page, name);
   await getRow(page, name).first().click();
   await expect(getPlaceSheet(page, name)).toBeVisible();
+}
+
+/** Returns the facility pins of `markers`, without count badges and the place's flag. */
+export function getFacilityPins(markers: MapState['markers']) {
+  return markers.filter(({image}) =>
+    FACILITY_CATEGORIES.some(category => image.startsWith(category)),
+  );
 }

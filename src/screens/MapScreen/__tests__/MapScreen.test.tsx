@@ -161,7 +161,7 @@ describe('pins', () => {
     await moveMap();
 
     await pressMarker(
-      getMapProps().markers.find(({image}) => image === 'cluster_2').id,
+      getMapProps().markers.find(({image}) => image === 'cluster_1').id,
     );
 
     expect(

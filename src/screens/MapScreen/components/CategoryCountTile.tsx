@@ -1,5 +1,4 @@
 import {mdiCheckCircle} from '@mdi/js';
-import {useAtom} from 'jotai';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -9,9 +8,9 @@ import SymbolDisc from '@/components/SymbolDisc';
 import Text from '@/components/Text';
 import Touchable from '@/components/Touchable';
 import {FACILITY_SYMBOLS} from '@/constant/symbols';
+import {useFilterToggle} from '@/hooks/useFilterToggle';
 import {useLanguage} from '@/hooks/useLanguage';
 import type {CategoryCount} from '@/models/categoryCounts';
-import {toggleValue} from '@/models/filters';
 import {cn} from '@/utils/cn';
 import {
   formatDistance,
@@ -27,8 +26,7 @@ export default function CategoryCountTile({
 }: CategoryCount) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const [categories, setCategories] = useAtom(filterCategoriesAtom);
-  const isSelected = categories.includes(category);
+  const [isSelected, toggle] = useFilterToggle(filterCategoriesAtom, category);
   const label = t(`map.categoryCount.${category}`, {count});
 
   function describeNearest(format: typeof formatDistance): string {
@@ -50,7 +48,7 @@ export default function CategoryCountTile({
         'flex-row items-center gap-2 rounded-control border border-divider py-1.5 pl-2 pr-3',
         isSelected && 'border-brand bg-brand-tint',
       )}
-      onPress={() => setCategories(toggleValue(categories, category))}>
+      onPress={toggle}>
       {isSelected ? (
         <Icon path={mdiCheckCircle} size={28} color="brand" />
       ) : (

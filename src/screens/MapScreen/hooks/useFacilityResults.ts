@@ -1,6 +1,6 @@
 import type {Facility} from '@evenway/contract';
-import {useAtom} from 'jotai';
-import {useDeferredValue, useMemo} from 'react';
+import {useAtom, useSetAtom} from 'jotai';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {facilityRadiusAtom} from '@/atoms/anchor';
@@ -8,6 +8,7 @@ import {filterCategoriesAtom} from '@/atoms/settings';
 import {useAnchor} from '@/hooks/useAnchor';
 import {useApplyReports} from '@/hooks/useApplyReports';
 import {useAreaQuery} from '@/hooks/useAreaQuery';
+import {useDeferredAtomValue} from '@/hooks/useDeferredAtomValue';
 import {useLanguage} from '@/hooks/useLanguage';
 import {useValueWhileFocused} from '@/hooks/useValueWhileFocused';
 import {describeAnchor} from '@/models/anchor';
@@ -24,8 +25,8 @@ export function useFacilityResults() {
   const applyReports = useApplyReports();
   const anchor = useValueWhileFocused(useAnchor());
   const [radiusM, setRadiusM] = useAtom(facilityRadiusAtom);
-  const [selectedCategories, setCategories] = useAtom(filterCategoriesAtom);
-  const categories = useDeferredValue(selectedCategories);
+  const categories = useDeferredAtomValue(filterCategoriesAtom);
+  const setCategories = useSetAtom(filterCategoriesAtom);
   const {query, loadState} = useAreaQuery('getFacilities', anchor, radiusM);
 
   const matchesInRange = useMemo(

@@ -32,7 +32,7 @@ function PlaceSheetHeader({
           ref={titleRef}
           role="heading"
           variant="heading"
-          className="mt-3 flex-1">
+          className="mt-4 flex-1">
           {name}
         </Text>
         {details ? <FavoriteButton item={details} /> : null}
@@ -43,7 +43,7 @@ function PlaceSheetHeader({
         />
       </View>
       {details ? (
-        <Text variant="caption" color="content-muted" className="px-5">
+        <Text variant="caption" color="content-muted" className="px-5 pb-1">
           {joinFacts([
             t(`common.placeType.${details.serviceType}`),
             details.address || t('map.addressUnknown'),

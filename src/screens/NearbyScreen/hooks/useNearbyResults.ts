@@ -1,9 +1,10 @@
 import type {Place} from '@evenway/contract';
-import {useAtom} from 'jotai';
-import {useDeferredValue, useMemo} from 'react';
+import {useAtom, useSetAtom} from 'jotai';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAreaQuery} from '@/hooks/useAreaQuery';
+import {useDeferredAtomValue} from '@/hooks/useDeferredAtomValue';
 import {useLanguage} from '@/hooks/useLanguage';
 import {useValueWhileFocused} from '@/hooks/useValueWhileFocused';
 import {type AreaResults, getStatusMessageKey} from '@/models/areaResults';
@@ -23,10 +24,10 @@ export function useNearbyResults() {
   const language = useLanguage();
   const anchor = useValueWhileFocused(useNearbyAnchor());
   const [radiusM, setRadiusM] = useAtom(nearbyRadiusAtom);
-  const [selectedTypes, setTypes] = useAtom(serviceTypesAtom);
-  const [selectedFeatures, setFeatures] = useAtom(requiredFeaturesAtom);
-  const types = useDeferredValue(selectedTypes);
-  const features = useDeferredValue(selectedFeatures);
+  const setTypes = useSetAtom(serviceTypesAtom);
+  const setFeatures = useSetAtom(requiredFeaturesAtom);
+  const types = useDeferredAtomValue(serviceTypesAtom);
+  const features = useDeferredAtomValue(requiredFeaturesAtom);
   const {query, loadState} = useAreaQuery('getNearbyPlaces', anchor, radiusM);
 
   const matchesInRange = useMemo(

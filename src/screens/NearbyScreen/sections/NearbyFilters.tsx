@@ -1,14 +1,12 @@
 import {SERVICE_TYPES} from '@evenway/contract';
 import {mdiWheelchairAccessibility} from '@mdi/js';
-import {useAtom} from 'jotai';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import Chip from '@/components/Chip';
 import ChipRow from '@/components/ChipRow';
+import FilterChip from '@/components/FilterChip';
 import {PLACE_SYMBOLS} from '@/constant/symbols';
 import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
-import {toggleValue} from '@/models/filters';
 import {ACCESS_FEATURES} from '@/models/placeText';
 
 import {requiredFeaturesAtom, serviceTypesAtom} from '../atoms';
@@ -19,34 +17,30 @@ interface FiltersProps {
 
 function TypeChips({isFloating}: FiltersProps) {
   const {t} = useTranslation();
-  const [types, setTypes] = useAtom(serviceTypesAtom);
 
   return SERVICE_TYPES.map(type => (
-    <Chip
+    <FilterChip
       key={type}
-      role="checkbox"
+      selectionAtom={serviceTypesAtom}
+      value={type}
       label={t(`common.placeType.${type}`)}
       icon={PLACE_SYMBOLS[type]}
-      isSelected={types.includes(type)}
       isFloating={isFloating}
-      onPress={() => setTypes(toggleValue(types, type))}
     />
   ));
 }
 
 function FeatureChips({isFloating}: FiltersProps) {
   const {t} = useTranslation();
-  const [features, setFeatures] = useAtom(requiredFeaturesAtom);
 
   return ACCESS_FEATURES.map(feature => (
-    <Chip
+    <FilterChip
       key={feature}
-      role="checkbox"
+      selectionAtom={requiredFeaturesAtom}
+      value={feature}
       label={t(`detail.accessibleFeature.${feature}`)}
       icon={mdiWheelchairAccessibility}
-      isSelected={features.includes(feature)}
       isFloating={isFloating}
-      onPress={() => setFeatures(toggleValue(features, feature))}
     />
   ));
 }
