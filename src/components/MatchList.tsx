@@ -6,6 +6,7 @@ import {
   useDeferredValue,
   useEffect,
   useRef,
+  useState,
 } from 'react';
 import {View} from 'react-native';
 
@@ -56,6 +57,11 @@ export default function MatchList({
   const listRef = useRef<FlashListRef<Match>>(null);
   useEffect(() => listRef.current?.scrollToTop(), [resetKey]);
 
+  // FlashList mutates its layout while rendering new data, so the data must not
+  // change in a transition, which React may interrupt.
+  const [committedMatches, setCommittedMatches] = useState(matches);
+  useEffect(() => setCommittedMatches(matches), [matches]);
+
   const renderItem = useCallback(
     ({item: match}: {item: Match}) => (
       <DeferredRow {...match} onPress={onPress} />
@@ -66,7 +72,7 @@ export default function MatchList({
   return (
     <FlashList
       ref={listRef}
-      data={matches}
+      data={committedMatches}
       drawDistance={DRAW_DISTANCE_PX}
       renderItem={renderItem}
       keyExtractor={getKey}
@@ -75,7 +81,7 @@ export default function MatchList({
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={matches.length === 0 ? emptyState : null}
     />
   );
 }

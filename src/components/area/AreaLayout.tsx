@@ -76,6 +76,7 @@ export default function AreaLayout({
         </AreaMap>
       ) : (
         <>
+          <View className="h-px bg-divider" />
           <AreaList results={results} />
           {listFooter ? (
             <View className="border-t border-divider pt-1">{listFooter}</View>

@@ -32,7 +32,7 @@ function PlaceSheetHeader({
           ref={titleRef}
           role="heading"
           variant="heading"
-          className="mt-4 flex-1">
+          className="mt-2.5 flex-1">
           {name}
         </Text>
         {details ? <FavoriteButton item={details} /> : null}
