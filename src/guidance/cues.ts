@@ -125,3 +125,11 @@ export function issueProgressPrompt(
     events: [{type: 'progress'}],
   };
 }
+
+/** Lets the cues of later steps and of warnings come again, for a user who missed them. */
+export function resetUpcomingCues(state: GuidanceState): GuidanceState {
+  const issuedCues = state.issuedCues.filter(
+    ({type, index}) => type !== 'warning_cue' && index <= state.stepIndex,
+  );
+  return {...state, issuedCues};
+}

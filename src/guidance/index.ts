@@ -4,7 +4,12 @@
  * `src/trip` feeds it, and turns its events into speech, vibration and requests.
  */
 export {getBlockagePoint, isBlockageAhead} from './blockage';
-export {getCueDistanceM, getManeuverDistanceM, isCueExpired} from './cues';
+export {
+  getCueDistanceM,
+  getManeuverDistanceM,
+  isCueExpired,
+  resetUpcomingCues,
+} from './cues';
 
 export {
   getPointAt,

@@ -11,6 +11,7 @@ import {
   type GuidanceEvent,
   isBlockageAhead,
   measureRoute,
+  resetUpcomingCues,
   selectStep,
   switchRoute,
   type Transition,
@@ -109,12 +110,13 @@ export class TripController {
   }
 
   toggleVoice(): void {
-    const isVoiceOn = !this.state.isVoiceOn;
-    updateTripState(this.store, {isVoiceOn});
-    if (isVoiceOn) {
-      this.announceIntroduction();
-    } else {
+    if (this.state.isVoiceOn) {
+      updateTripState(this.store, {isVoiceOn: false});
       this.announcer.stopSpeech();
+    } else {
+      const guidance = resetUpcomingCues(this.state.guidance);
+      updateTripState(this.store, {isVoiceOn: true, guidance});
+      this.announceIntroduction();
     }
   }
 

@@ -123,6 +123,17 @@ function describeUpcomingWarnings(state: TripState): string[] {
   );
 }
 
+/** Describes the step after the current one, if it is within range of its final cue. */
+function describeImminentStep(state: TripState): string | null {
+  const {route, guidance} = state;
+  const index = guidance.stepIndex + 1;
+  const step = route.steps[index];
+  return step &&
+    step.distanceAlongM - guidance.alongM <= getThresholds(route.mode).finalCueM
+    ? describeStep(state, index)
+    : null;
+}
+
 function getCurrentStreet({route, guidance}: TripState): string | null {
   return getItemAt(route.steps, Math.max(0, guidance.stepIndex - 1)).street;
 }
@@ -150,6 +161,7 @@ export function describeSituation(state: TripState): string {
   return joinSentences([
     state.isLive && signal !== 'good' && i18n.t(`guidance.signal.${signal}`),
     describeNextAction(state),
+    isOnRoute && describeImminentStep(state),
     ...(isOnRoute ? describeUpcomingWarnings(state) : []),
     street !== null && i18n.t('guidance.speech.onStreet', {street}),
     i18n.t('guidance.speech.remaining', {

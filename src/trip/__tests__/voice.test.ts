@@ -79,6 +79,49 @@ test('words a close second turn as following the first', async () => {
   ]);
 });
 
+test('play speaks a turn that was cued while the voice was paused', async () => {
+  const trip = await startTestTrip({
+    tripOptions: {route: createRoute(SHAPES.shortDogleg), isVoiceOn: false},
+  });
+  await trip.standAt([0, 99]);
+
+  trip.controller.toggleVoice();
+  await trip.standAt([0, 99]);
+
+  expect(trip.getSpokenTexts()).toEqual([
+    'Turn right',
+    'Then, after 10 metres, turn left',
+  ]);
+});
+
+test('play speaks a hazard that was cued while the voice was paused', async () => {
+  const trip = await startTestTrip({
+    ...PAUSED,
+    routeOptions: {warnings: [STEPS_WARNING]},
+  });
+  await trip.standAt([0, 31]);
+
+  trip.controller.toggleVoice();
+  await trip.standAt([0, 31]);
+
+  expect(trip.getSpokenTexts().at(-1)).toBe(
+    'Caution in 10 metres: 12 steps up',
+  );
+});
+
+test('Repeat includes a second turn that follows at once', async () => {
+  const trip = await startTestTrip({
+    tripOptions: {route: createRoute(SHAPES.shortDogleg)},
+  });
+  await trip.standAt([0, 99]);
+
+  trip.controller.repeatInstruction();
+
+  expect(trip.getSpokenTexts().at(-1)).toMatch(
+    /^Turn right. Then, after 10 metres, turn left/,
+  );
+});
+
 test('pausing stops the current speech', async () => {
   const trip = await startTestTrip();
 
