@@ -30,3 +30,16 @@ body,
   overflow: hidden;
   clip-path: inset(50%);
 }
+
+/*
+ * A phone keeps covered screens laid out. Under the web navigators'
+ * `display: none`, FlashList measures 0 px rows and mounts all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+#root [aria-hidden='true'][style*='display: none'] .maplibregl-map {
+  display: none;
+}

@@ -22,7 +22,11 @@ export async function renderPreview(backend: Backend): Promise<void> {
   });
 
   const app = <App services={await createBrowserServices(backend)} />;
-  createRoot(document.getElementById('root')!).render(
+  const root = createRoot(document.getElementById('root')!, {
+    // A crash that a screen's error boundary catches must still fail a journey.
+    onCaughtError: error => window.reportError(error),
+  });
+  root.render(
     window.location.search === APP_ONLY_QUERY ? (
       app
     ) : (
