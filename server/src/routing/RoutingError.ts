@@ -1,6 +1,7 @@
 export class RoutingError extends Error {
   constructor(
-    readonly code: 'origin_too_far' | 'destination_too_far' | 'no_route',
+    readonly code:
+      'origin_too_far' | 'destination_too_far' | 'no_route' | 'overloaded',
   ) {
     super(`Routing failed: ${code}`);
   }

@@ -32,7 +32,7 @@ export const routingRoutes: FastifyPluginAsyncZod<RouteContext> = async (
       if (!isInsideBounds(request.body.destination, bounds)) {
         throw new HttpError(ERROR_REPLIES.destination_outside_city);
       }
-      return router.findRoutes(request.body, getLanguage(request));
+      return router.findRoutesAsync(request.body, getLanguage(request));
     },
   );
 };

@@ -32,7 +32,7 @@ export interface WayRecord {
 }
 
 /** A way, or the member ways of a multipolygon, that may be crossed if it is closed. */
-export interface AreaRecord {
+interface AreaRecord {
   way: WayRecord;
   wayIds: number[];
 }

@@ -1,4 +1,4 @@
-export interface IndexGroups {
+interface IndexGroups {
   /** Group `key` is `indexes[offsets[key]]` up to `indexes[offsets[key + 1]]`. */
   offsets: Uint32Array;
   indexes: Uint32Array;

@@ -26,12 +26,12 @@ export interface Climb extends LegRange {
   isBesideSteps: boolean;
 }
 
-export interface Lift extends LegRange {
+interface Lift extends LegRange {
   type: 'lift';
   level: number | null;
 }
 
-export interface Roundabout extends LegRange {
+interface Roundabout extends LegRange {
   type: 'roundabout';
   /** Null if the route ends on the roundabout. */
   exitNumber: number | null;

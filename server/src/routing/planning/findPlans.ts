@@ -4,6 +4,7 @@ import {TripWeights} from '../costs/TripWeights';
 import {getArcWay, getSpanLengthM} from '../graph/streetGraph';
 import {BidirectionalSearch} from '../search/BidirectionalSearch';
 import {isLighter, type Path} from '../search/searchProblem';
+import type {Task} from '../TaskScheduler';
 import {
   createSources,
   createTargets,
@@ -15,6 +16,8 @@ import type {Plan, Trip, TripEnds} from './trip';
 
 /** Covers the rounding of the precomputed costs. */
 const COST_TOLERANCE = 0.01;
+/** A few milliseconds of searching. */
+const STATES_PER_SLICE = 10_000;
 
 /** Returns how far `path` takes a walker through road tunnels and along main roads without a pavement. */
 function getTrafficHazardM(
@@ -29,7 +32,7 @@ function getTrafficHazardM(
     .reduce((sum, span) => sum + getSpanLengthM(span), 0);
 }
 
-function findPaths(trip: Trip, ends: TripEnds): Path[] {
+function* findPaths(trip: Trip, ends: TripEnds): Task<Path[]> {
   const {rules, profile, cuts} = trip;
   const {network, landmarks} = profile;
   const {origins, destinations} = ends;
@@ -44,9 +47,11 @@ function findPaths(trip: Trip, ends: TripEnds): Path[] {
   const search = new BidirectionalSearch(
     rules.streets,
     {network, landmarks, weights, sources, targets},
-    trip.searchSpace,
+    trip.workspace.searchSpace,
   );
-  search.run();
+  while (!search.run(0, search.settledCount + STATES_PER_SLICE)) {
+    yield;
+  }
 
   const [direct] = findDirectPaths(trip, weights, ends).sort((first, second) =>
     isLighter(first, second) ? -1 : 1,
@@ -66,14 +71,15 @@ function findPaths(trip: Trip, ends: TripEnds): Path[] {
     getOriginCost(origins[best.originIndex]) -
     getDestinationWeight(trip, destinations[best.destinationIndex]).cost;
   const maxTrafficM = getTrafficHazardM(rules, best);
-  return trip.alternativeFinder
+  return trip.workspace.alternativeFinder
     .findPaths(search, best, travelCost)
     .filter(path => getTrafficHazardM(rules, path) <= maxTrafficM);
 }
 
 /** Returns up to three plans between `ends`, best first, or none if they are not connected. */
-export function findPlans(trip: Trip, ends: TripEnds): Plan[] {
-  return findPaths(trip, ends).map(({spans, destinationIndex}) => {
+export function* findPlans(trip: Trip, ends: TripEnds): Task<Plan[]> {
+  const paths = yield* findPaths(trip, ends);
+  return paths.map(({spans, destinationIndex}) => {
     const travelledSpans = spans.filter(span => getSpanLengthM(span) > 0);
     return {
       spans: travelledSpans.length > 0 ? travelledSpans : spans.slice(0, 1),

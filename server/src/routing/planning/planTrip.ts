@@ -8,6 +8,7 @@ import {
 import type {Projection} from '../graph/edgeGeometry';
 import {isMainComponent} from '../network/components';
 import {RoutingError} from '../RoutingError';
+import type {Task} from '../TaskScheduler';
 import {findPlans} from './findPlans';
 import {
   getSnapComponent,
@@ -59,11 +60,11 @@ function snapToMainComponent(
 }
 
 /** Plans between the nearest connected ways, for a trip whose `nearestEnds` do not connect. */
-function planDetached(
+function* planDetached(
   trip: Trip,
   nearestEnds: TripEnds,
   targets: Target[],
-): Plan[] {
+): Task<Plan[]> {
   const ends = snapToMainComponent(trip, targets);
   const tripM = getDistanceM(trip.request.origin, targets[0].position);
   const maxExtraGapM = Math.max(
@@ -73,7 +74,8 @@ function planDetached(
   if (!ends || getTotalGapM(ends) - getTotalGapM(nearestEnds) > maxExtraGapM) {
     return [];
   }
-  return findPlans(trip, ends).map(plan => ({
+  const plans = yield* findPlans(trip, ends);
+  return plans.map(plan => ({
     ...plan,
     isOriginDetached:
       getOriginGapM(ends) - getOriginGapM(nearestEnds) > MAX_UNREMARKED_GAP_M,
@@ -83,24 +85,28 @@ function planDetached(
   }));
 }
 
-function planBetween(trip: Trip, ends: TripEnds, targets: Target[]): Plan[] {
-  const plans = mayBeConnected(trip, ends) ? findPlans(trip, ends) : [];
-  return plans.length > 0 ? plans : planDetached(trip, ends, targets);
+function* planBetween(
+  trip: Trip,
+  ends: TripEnds,
+  targets: Target[],
+): Task<Plan[]> {
+  const plans = mayBeConnected(trip, ends) ? yield* findPlans(trip, ends) : [];
+  return plans.length > 0 ? plans : yield* planDetached(trip, ends, targets);
 }
 
 /** Returns the plans to the first of `parking` that a car can reach. */
-function planToParking(
+function* planToParking(
   trip: Trip,
   origins: Projection[],
   parking: Target[],
-): Plan[] {
+): Task<Plan[]> {
   for (const target of parking) {
     const destinations = snapTargets(trip, [target]).filter(
       ({snap}) => snap.distanceM <= MAX_PARKING_GAP_M,
     );
     const plans =
       destinations.length > 0
-        ? planBetween(trip, {origins, destinations}, [target])
+        ? yield* planBetween(trip, {origins, destinations}, [target])
         : [];
     if (plans.length > 0 && !plans[0].isTargetDetached) {
       return plans;
@@ -109,11 +115,11 @@ function planToParking(
   return [];
 }
 
-function planToDestination(
+function* planToDestination(
   trip: Trip,
   origins: Projection[],
   targetFinder: TargetFinder,
-): Plan[] {
+): Task<Plan[]> {
   const {request, rules} = trip;
   const targets =
     rules.traveller === 'wheelchair'
@@ -123,7 +129,7 @@ function planToDestination(
   if (destinations.length === 0) {
     throw new RoutingError('destination_too_far');
   }
-  const plans = planBetween(trip, {origins, destinations}, targets);
+  const plans = yield* planBetween(trip, {origins, destinations}, targets);
   if (plans.length === 0) {
     throw new RoutingError('no_route');
   }
@@ -131,7 +137,10 @@ function planToDestination(
 }
 
 /** Returns one to three plans, best first, or throws a `RoutingError`. */
-export function planTrip(trip: Trip, targetFinder: TargetFinder): Plan[] {
+export function* planTrip(
+  trip: Trip,
+  targetFinder: TargetFinder,
+): Task<Plan[]> {
   const {request, rules} = trip;
   const origins = snapOrigin(trip);
   if (origins.length === 0) {
@@ -141,8 +150,8 @@ export function planTrip(trip: Trip, targetFinder: TargetFinder): Plan[] {
     rules.traveller === 'driving'
       ? targetFinder.findParking(request, rules)
       : [];
-  const plans = planToParking(trip, origins, parking);
+  const plans = yield* planToParking(trip, origins, parking);
   return plans.length > 0
     ? plans
-    : planToDestination(trip, origins, targetFinder);
+    : yield* planToDestination(trip, origins, targetFinder);
 }

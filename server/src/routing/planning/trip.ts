@@ -10,6 +10,12 @@ import type {AlternativeFinder} from '../search/AlternativeFinder';
 import type {SearchSpace} from '../search/SearchSpace';
 import type {Cuts} from '../snapping/cuts';
 
+/** The reusable arrays that one request at a time plans in. */
+export interface Workspace {
+  searchSpace: SearchSpace;
+  alternativeFinder: AlternativeFinder;
+}
+
 /** One request, with all that is needed to plan it. */
 export interface Trip {
   request: RouteRequest;
@@ -17,8 +23,7 @@ export interface Trip {
   cuts: Cuts;
   profile: Profile;
   edgeIndex: EdgeIndex;
-  searchSpace: SearchSpace;
-  alternativeFinder: AlternativeFinder;
+  workspace: Workspace;
 }
 
 export interface TargetSnap {

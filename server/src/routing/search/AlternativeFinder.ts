@@ -22,8 +22,9 @@ const MIN_DISTINCT_SHARE = 0.25;
 const MAX_DETOUR_RATIO = 0.5;
 /** The corridor widens with the trip, up to the width of a broad street or more. */
 const CELLS_PER_TRIP = 60;
-/** Alternatives may take half the work of the best path, or this many states if that is more. */
+/** Alternatives may settle half as many states as the best path did, within these bounds. */
 const MIN_SETTLED_BUDGET = 400;
+const MAX_SETTLED_BUDGET = 5000;
 
 /** Caches, for each state of one search tree, the length outside the corridor back to its root. */
 class TreeLengths {
@@ -66,7 +67,10 @@ export class AlternativeFinder {
     const travelCost = Math.min(pathCost, lengthM * MAX_COST_PER_METRE);
     const maxSettledCount =
       search.settledCount +
-      Math.max(MIN_SETTLED_BUDGET, search.settledCount >> 1);
+      Math.min(
+        MAX_SETTLED_BUDGET,
+        Math.max(MIN_SETTLED_BUDGET, search.settledCount >> 1),
+      );
     const paths = [best];
     this.corridor.reset(Math.max(1, lengthM / CELLS_PER_TRIP));
     this.addToCorridor(best);

@@ -52,8 +52,11 @@ export class BidirectionalSearch {
     }
   }
 
-  /** Searches until every path within `slack` of the best one's cost has a meeting. */
-  run(slack = 0, maxSettledCount = Infinity): void {
+  /**
+   * Searches until every path within `slack` of the best one's cost has a
+   * meeting. Returns false if it stopped at `maxSettledCount` before that.
+   */
+  run(slack = 0, maxSettledCount = Infinity): boolean {
     const {forward, backward} = this.space;
 
     const {outgoing, incoming} = this.problem.network;
@@ -68,7 +71,7 @@ export class BidirectionalSearch {
             ? minCost >= best.cost + slack
             : minSeverity > best.severity))
       ) {
-        return;
+        return true;
       }
       if (forward.size <= backward.size) {
         this.settleNext(forward, backward, outgoing);
@@ -76,6 +79,7 @@ export class BidirectionalSearch {
         this.settleNext(backward, forward, incoming);
       }
     }
+    return false;
   }
 
   getPath({forwardState, link, backwardState, severity, cost}: Meeting): Path {

@@ -8,7 +8,7 @@ import {
 } from './crossing';
 import {isSet, readKerbCm, readStepCount, readWidthCm} from './values';
 
-export type Obstacle = 'steps' | 'stile' | 'turnstile' | 'barrier';
+type Obstacle = 'steps' | 'stile' | 'turnstile' | 'barrier';
 
 /** What routing reads from the tags of a node. Null means that the tags are silent. */
 export interface NodeAttributes {

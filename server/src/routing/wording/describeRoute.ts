@@ -7,7 +7,6 @@ import {
   toLatLon,
   type Warning,
 } from '@evenway/contract';
-import {crc32} from 'node:zlib';
 
 import type {RoutingContext} from '../context';
 import {createHazard, type Hazard} from '../costs/hazards';
@@ -46,15 +45,11 @@ function createLineEnd(
 }
 
 function getRouteId({mode}: RouteRequest, {spans}: Plan): string {
-  const values = new Uint32Array(
-    spans
-      .map(span => span.arc)
-      .concat(
-        Math.round(spans[0].startM),
-        Math.round(spans[spans.length - 1].endM),
-      ),
-  );
-  return `${mode}-${crc32(values).toString(36)}`;
+  let hash = 0;
+  for (const {arc, startM, endM} of spans) {
+    hash = (Math.imul(hash, 31) + arc + Math.round(endM - startM)) >>> 0;
+  }
+  return `${mode}-${hash.toString(36)}`;
 }
 
 function getEndStretches(

@@ -16,7 +16,7 @@ export type WayNoun =
   | 'platform'
   | 'road';
 
-export type TargetNoun =
+type TargetNoun =
   'destination' | 'entrance' | 'accessible_entrance' | 'parking';
 
 /** `here` means that the route ends at the target itself. */
