@@ -15,6 +15,7 @@ const LABELS = {
     start: 'Start',
     playVoice: 'Play voice guidance',
     arrival: 'You have arrived',
+    liftCount: /^[1-9]\d* lifts/,
   },
   zh: {
     search: '搜索地点和设施',
@@ -22,6 +23,7 @@ const LABELS = {
     start: '开始导航',
     playVoice: '播放语音导航',
     arrival: '已到达',
+    liftCount: /^[1-9]\d*部电梯/,
   },
 };
 
@@ -102,29 +104,39 @@ test.describe('Macau', () => {
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   test.use({baseURL: ({}, use) => use(preview?.url)});
 
-  for (const query of ['Pai Kok', '排角']) {
-    test(`"${query}" centres on the station and shows its lifts`, async ({
-      page,
-      app,
-      map,
-      findPlace,
-    }) => {
-      const station = await findPlace('Pai Kok');
-      await app.launch();
+  for (const [language, name] of [
+    ['en', 'Pai Kok'],
+    ['zh', '排角'],
+  ]) {
+    test.describe(`in ${language}`, () => {
+      test.use({language});
 
-      await openPlace(page, LABELS.en, query, 'Pai Kok');
+      test(`"${name}" centres on the station and shows its lifts`, async ({
+        page,
+        app,
+        map,
+        findPlace,
+      }) => {
+        const labels = LABELS[language];
+        const station = await findPlace(name);
+        await app.launch();
 
-      await expect(
-        page.getByRole('checkbox', {name: /^[1-9]\d* lifts/}),
-      ).toBeVisible();
-      await expect
-        .poll(async () => getDistanceM((await map.getState()).centre, station))
-        .toBeLessThan(5);
-      const distancesM = (await map.getMarkers()).map(marker =>
-        getDistanceM(marker, station),
-      );
-      expect(distancesM.length).toBeGreaterThan(1);
-      expect(Math.max(...distancesM)).toBeLessThanOrEqual(500);
+        await openPlace(page, labels, name, name);
+
+        await expect(
+          page.getByRole('checkbox', {name: labels.liftCount}),
+        ).toBeVisible();
+        await expect
+          .poll(async () =>
+            getDistanceM((await map.getState()).centre, station),
+          )
+          .toBeLessThan(5);
+        const distancesM = (await map.getMarkers()).map(marker =>
+          getDistanceM(marker, station),
+        );
+        expect(distancesM.length).toBeGreaterThan(1);
+        expect(Math.max(...distancesM)).toBeLessThanOrEqual(500);
+      });
     });
   }
 
