@@ -34,13 +34,23 @@ const getItemType = ({item}: Match) =>
 
 const getKey = (match: Match) => `${getItemType(match)}/${match.item.id}`;
 
+interface DeferredRowProps extends ComponentProps<typeof MatchRow> {
+  /** The list that this row belongs to. */
+  matches: readonly Match[];
+}
+
 /**
- * FlashList mounts a screenful of cells in one task. A placeholder keeps that
- * task short; the row follows in an interruptible render, and is then recycled.
+ * FlashList renders a screenful of cells in one task. Rows of new `matches`
+ * follow in an interruptible render; a row recycled by scrolling updates at once.
  */
-function DeferredRow(props: ComponentProps<typeof MatchRow>) {
-  const isReady = useDeferredValue(true, false);
-  return isReady ? <MatchRow {...props} /> : <View className="h-28" />;
+function DeferredRow(props: DeferredRowProps) {
+  const deferredProps = useDeferredValue<DeferredRowProps | null>(props, null);
+  if (!deferredProps) {
+    return <View className="h-28" />;
+  }
+  const {matches, ...rowProps} =
+    deferredProps.matches === props.matches ? props : deferredProps;
+  return <MatchRow {...rowProps} />;
 }
 
 function Separator() {
@@ -64,9 +74,9 @@ export default function MatchList({
 
   const renderItem = useCallback(
     ({item: match}: {item: Match}) => (
-      <DeferredRow {...match} onPress={onPress} />
+      <DeferredRow {...match} matches={committedMatches} onPress={onPress} />
     ),
-    [onPress],
+    [committedMatches, onPress],
   );
 
   return (
