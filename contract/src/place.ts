@@ -31,6 +31,10 @@ export type PlaceAccess = z.infer<typeof placeAccessSchema>;
 export const placeSchema = z.object({
   id: z.string(),
   name: z.string(),
+  alternateName: z
+    .string()
+    .optional()
+    .describe('The name in the other language, if it differs.'),
   ...latLonSchema.shape,
   address: z.string().describe('Empty if unknown.'),
   serviceType: placeTypeSchema,

@@ -28,9 +28,12 @@ function localizePlace(
   record: PlaceRecord,
   language: Language,
 ): Omit<Place, 'distanceM'> {
+  const name = record.name[language];
+  const alternateName = record.name[language === 'en' ? 'zh' : 'en'];
   return {
     id: record.id,
-    name: record.name[language],
+    name,
+    alternateName: alternateName === name ? undefined : alternateName,
     lat: record.lat,
     lon: record.lon,
     address: record.address[language],
