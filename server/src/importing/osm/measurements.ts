@@ -20,6 +20,8 @@ const CENTIMETRES_PER_UNIT = new Map([
 ]);
 
 const QUANTITY_PATTERN = /^~?\s*([+-]?)\s*(\d*[.,]?\d+)\s*(\D*)$/;
+const GRADIENT_PATTERN = /^1\s*:\s*([1-9]\d*(?:\.\d+)?)$/;
+const RANGE_PATTERN = /^([\d.,]+)[^\d-]*-\s*([\d.,]+)(\D*)$/;
 const FEET_AND_INCHES_PATTERN = /^(\d+)\s*'\s*(\d*\.?\d+)\s*"$/;
 
 /** Splits a value such as `-0,5 m` into its signed number and its unit. */
@@ -38,6 +40,14 @@ function parseQuantity(text: string): {value: number; unit: string} | null {
 /** Removes floating-point error, so that `0.07` is exactly 7 cm. */
 function roundToHundredths(value: number): number {
   return Math.round(value * 100) / 100;
+}
+
+/** Returns the items of a list such as `5%;10%`, and both bounds of a range such as `5-10%`. */
+export function splitValues(text: string | undefined): string[] {
+  return (text?.split(';') ?? []).flatMap(item => {
+    const [, lower, upper, unit] = RANGE_PATTERN.exec(item.trim()) ?? [];
+    return lower ? [lower + unit, upper + unit] : [item.trim()];
+  });
 }
 
 /** Parses an OSM length such as `0.2`, `20 cm` or `2'6"`. Returns null if it is invalid. */
@@ -60,11 +70,18 @@ export function parseLengthCm(text: string | undefined): number | null {
 }
 
 /**
- * Parses an OSM `incline` such as `-10%` or `5°` as a signed percentage,
+ * Parses an OSM `incline` such as `-10%`, `5°` or `1:12` as a signed percentage,
  * positive uphill. Returns null for a value without a size, such as `up`.
  */
 export function parseInclinePercent(text: string | undefined): number | null {
-  const quantity = text === undefined ? null : parseQuantity(text);
+  if (text === undefined) {
+    return null;
+  }
+  const gradientMatch = GRADIENT_PATTERN.exec(text.trim());
+  if (gradientMatch) {
+    return roundToHundredths(100 / Number(gradientMatch[1]));
+  }
+  const quantity = parseQuantity(text);
   if (quantity?.unit === '' || quantity?.unit === '%') {
     return quantity.value;
   }

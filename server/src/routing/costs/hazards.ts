@@ -1,3 +1,6 @@
+import type {WheelchairLimits} from '@evenway/contract';
+
+import type {Measurements} from '../facilities/measurements';
 import {getSlopeSections} from '../graph/slopeEstimates';
 import {
   getArcLengthM,
@@ -31,6 +34,7 @@ export type HazardKind =
   | 'rough'
   // The rest get a warning, but bar no way.
   | 'coarse_slope'
+  | 'moving_walkway'
   | 'road_tunnel'
   | 'no_pavement'
   | 'unknown_surface'
@@ -118,11 +122,28 @@ function addStairwayHazard(
   }
 }
 
+function addMeasuredHazards(
+  hazards: Hazard[],
+  limits: WheelchairLimits,
+  {widthCm, slopePercent}: Measurements,
+  {startM, endM}: Omit<Span, 'arc'>,
+  isUphill: boolean | null,
+): void {
+  if (widthCm !== null && widthCm < limits.minWidthCm) {
+    hazards.push(createHazard('narrow', startM, endM, widthCm));
+  }
+  if (slopePercent !== null && slopePercent > limits.maxSlopePercent) {
+    const size = Number.isFinite(slopePercent) ? slopePercent : null;
+    hazards.push(createHazard('slope', startM, endM, size, isUphill));
+  }
+}
+
 function addWayHazards(
   hazards: Hazard[],
-  {streets, limits}: TripRules,
-  {arc, startM, endM}: Span,
+  {streets, limits, facilities}: TripRules,
+  span: Span,
 ): void {
+  const {arc, startM, endM} = span;
   const way = getArcWay(streets, arc);
   const trafficHazard = getTrafficHazard(way);
   if (trafficHazard) {
@@ -131,9 +152,17 @@ function addWayHazards(
   if (way.wheelchair === 'no') {
     hazards.push(createHazard('no_wheelchair', startM, endM));
   }
-  if (way.widthCm !== null && way.widthCm < limits.minWidthCm) {
-    hazards.push(createHazard('narrow', startM, endM, way.widthCm));
+  if (way.kind === 'moving_walkway') {
+    hazards.push(createHazard('moving_walkway', startM, endM));
   }
+  const measurements = facilities.getEdgeMeasurements(getEdge(arc), way);
+  addMeasuredHazards(
+    hazards,
+    limits,
+    measurements,
+    span,
+    isArcUphill(streets, arc),
+  );
   if (way.kerbCm !== null && way.kerbCm > limits.maxKerbCm) {
     hazards.push(createHazard('kerb', startM, endM, way.kerbCm));
   }
@@ -145,17 +174,11 @@ function addWayHazards(
   }
 }
 
-function addSlopeHazards(
+function addEstimatedSlopeHazards(
   hazards: Hazard[],
   {streets, limits}: TripRules,
   span: Span,
 ): void {
-  const {slopePercent} = getArcWay(streets, span.arc);
-  if (slopePercent !== null && slopePercent > limits.maxSlopePercent) {
-    const isUphill = isArcUphill(streets, span.arc);
-    const size = Number.isFinite(slopePercent) ? slopePercent : null;
-    hazards.push(createHazard('slope', span.startM, span.endM, size, isUphill));
-  }
   const estimates = streets.slopeEstimates;
   if (estimates) {
     const kind = estimates.isCoarse ? 'coarse_slope' : 'estimated_slope';
@@ -173,17 +196,20 @@ function addSlopeHazards(
 
 function addNodeHazards(
   hazards: Hazard[],
-  {streets, limits}: TripRules,
+  {streets, limits, facilities}: TripRules,
   arc: number,
   atM: number,
 ): void {
   const node =
     atM === 0 ? streets.arcStartNodes[arc] : getEndNode(streets, arc);
-  if (!hasNodeAttributes(streets, node)) {
+  if (
+    !hasNodeAttributes(streets, node) &&
+    !facilities.sites.facilitiesByNode.has(node)
+  ) {
     return;
   }
-  const {kind, obstacle, stepCount, isWheelchairBarred, widthCm, kerbCm} =
-    getNodeAttributes(streets, node);
+  const attributes = getNodeAttributes(streets, node);
+  const {kind, obstacle, stepCount, isWheelchairBarred, kerbCm} = attributes;
   const isOnRoad = isRoad(getArcWay(streets, arc));
   // The tags of a crossing concern those who cross, not those who follow the road.
   if (isOnRoad && kind === 'crossing') {
@@ -195,9 +221,16 @@ function addNodeHazards(
   if (isWheelchairBarred) {
     hazards.push(createHazard('no_wheelchair', atM, atM));
   }
-  if (widthCm !== null && widthCm < limits.minWidthCm) {
-    hazards.push(createHazard('narrow', atM, atM, widthCm));
-  }
+  const measurements = isOnRoad
+    ? attributes
+    : facilities.getNodeMeasurements(node, attributes);
+  addMeasuredHazards(
+    hazards,
+    limits,
+    measurements,
+    {startM: atM, endM: atM},
+    null,
+  );
   const isKerbAlongside = isOnRoad && streets.nodePathCounts[node] > 0;
   if (kerbCm !== null && kerbCm > limits.maxKerbCm && !isKerbAlongside) {
     hazards.push(createHazard('kerb', atM, atM, kerbCm));
@@ -215,7 +248,7 @@ export function findHazards(rules: TripRules, span: Span): Hazard[] {
   }
   addStairwayHazard(hazards, rules, span);
   addWayHazards(hazards, rules, span);
-  addSlopeHazards(hazards, rules, span);
+  addEstimatedSlopeHazards(hazards, rules, span);
   if (span.endM === getArcLengthM(rules.streets, span.arc)) {
     addNodeHazards(hazards, rules, span.arc, span.endM);
   }

@@ -54,7 +54,8 @@ function getSeverity(
         size === null
           ? UNKNOWN_SLOPE_EXCESS_PERCENT
           : size - limits.maxSlopePercent;
-      return weigh('slope', (lengthM * excessPercent) / 10);
+      // A slope at a node counts as 1 m long.
+      return weigh('slope', ((lengthM || 1) * excessPercent) / 10);
     }
     case 'rough':
       return weigh('rough', lengthM / 2);

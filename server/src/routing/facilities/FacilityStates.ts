@@ -1,9 +1,10 @@
 import {type FacilityCategory, isOutOfService} from '@evenway/contract';
 
 import type {FacilityRecord} from '../../catalogue/records';
-import type {WayAttributes} from '../tags/wayAttributes';
+import {isRoad, type WayAttributes} from '../tags/wayAttributes';
 import type {FacilitySites} from './facilitySites';
 import {isSurveyOnly} from './locateSite';
+import {type Measurements, mergeMeasurements} from './measurements';
 
 export type FacilityState = 'absent' | 'available' | 'closed';
 
@@ -39,6 +40,28 @@ export class FacilityStates {
       way.hasTactilePaving ? facilities : facilities?.filter(isSurveyOnly),
       'tactile_paving',
     );
+  }
+
+  /** Applies the measurements of the ramps and lifts on `edge` to those of its tags. */
+  getEdgeMeasurements(edge: number, way: WayAttributes): Measurements {
+    const facilities = this.sites.facilitiesByEdge.get(edge);
+    if (!facilities || isRoad(way)) {
+      return way;
+    }
+    // The `incline` of steps describes the flight, not the ramp beside it.
+    const hasSeparateRampSlope =
+      way.kind === 'steps' &&
+      facilities.some(({attributes}) => attributes.slopePercent !== undefined);
+    return mergeMeasurements(
+      hasSeparateRampSlope ? {slopePercent: null, widthCm: way.widthCm} : way,
+      facilities,
+    );
+  }
+
+  /** Applies the measurements of the ramps, lifts and doors at `node` to those of its tags. */
+  getNodeMeasurements(node: number, tagged: Measurements): Measurements {
+    const facilities = this.sites.facilitiesByNode.get(node);
+    return facilities ? mergeMeasurements(tagged, facilities) : tagged;
   }
 
   /** Returns the edges that the request's closures affect. */

@@ -9,6 +9,7 @@ import type {Projection} from '../graph/edgeGeometry';
 import {isMainComponent} from '../network/components';
 import {RoutingError} from '../RoutingError';
 import type {Task} from '../TaskScheduler';
+import {isEndDetached, MAX_UNREMARKED_GAP_M} from './detachedEnds';
 import {findPlans} from './findPlans';
 import {
   getSnapComponent,
@@ -20,21 +21,11 @@ import type {Plan, Trip, TripEnds} from './trip';
 
 /** A car park's position is its middle, and its aisles are often not drawn. */
 const MAX_PARKING_GAP_M = 50;
-/** A connected way may be this much further off than a cut-off one without a warning. */
-const MAX_UNREMARKED_GAP_M = 20;
 /** A route must cover most of the trip, so the gaps may grow by only this share of it. */
 const MAX_EXTRA_GAP_SHARE = 0.4;
 
-function getOriginGapM({origins}: TripEnds): number {
-  return origins[0].distanceM;
-}
-
-function getDestinationGapM({destinations}: TripEnds): number {
-  return destinations[0].snap.distanceM;
-}
-
-function getTotalGapM(ends: TripEnds): number {
-  return getOriginGapM(ends) + getDestinationGapM(ends);
+function getTotalGapM({origins, destinations}: TripEnds): number {
+  return origins[0].distanceM + destinations[0].snap.distanceM;
 }
 
 /** Snaps both ends to the one main component that leaves the smallest gaps. */
@@ -77,11 +68,16 @@ function* planDetached(
   const plans = yield* findPlans(trip, ends);
   return plans.map(plan => ({
     ...plan,
-    isOriginDetached:
-      getOriginGapM(ends) - getOriginGapM(nearestEnds) > MAX_UNREMARKED_GAP_M,
-    isTargetDetached:
-      getDestinationGapM(ends) - getDestinationGapM(nearestEnds) >
-      MAX_UNREMARKED_GAP_M,
+    isOriginDetached: isEndDetached(
+      trip,
+      nearestEnds.origins[0],
+      ends.origins[0],
+    ),
+    isTargetDetached: isEndDetached(
+      trip,
+      nearestEnds.destinations[0].snap,
+      ends.destinations[0].snap,
+    ),
   }));
 }
 

@@ -6,7 +6,14 @@ import {
   readHasSound,
   readHasTactilePaving,
 } from './crossing';
-import {isSet, readKerbCm, readStepCount, readWidthCm} from './values';
+import {
+  isDefunctLift,
+  isSet,
+  readInclinePercent,
+  readKerbCm,
+  readStepCount,
+  readWidthCm,
+} from './values';
 
 type Obstacle = 'steps' | 'stile' | 'turnstile' | 'barrier';
 
@@ -18,6 +25,8 @@ export interface NodeAttributes {
   obstacle: Obstacle | null;
   isWheelchairBarred: boolean;
   stepCount: number | null;
+  /** Unsigned, as for a way. */
+  slopePercent: number | null;
   widthCm: number | null;
   kerbCm: number | null;
   control: CrossingControl | null;
@@ -31,11 +40,15 @@ const OBSTACLES = new Map<string | undefined, Obstacle>([
   ['horse_stile', 'stile'],
   ['turnstile', 'turnstile'],
   ['full-height_turnstile', 'turnstile'],
+  ['city_wall', 'barrier'],
   ['debris', 'barrier'],
   ['ditch', 'barrier'],
   ['fence', 'barrier'],
+  ['guard_rail', 'barrier'],
+  ['hedge', 'barrier'],
   ['kissing_gate', 'barrier'],
   ['log', 'barrier'],
+  ['retaining_wall', 'barrier'],
   ['wall', 'barrier'],
 ]);
 
@@ -79,6 +92,9 @@ function readObstacle(tags: OsmTags): Obstacle | null {
   if (tags.wheelchair === 'yes' || tags.wheelchair === 'designated') {
     return null;
   }
+  if (tags.ford === 'stepping_stones') {
+    return 'barrier';
+  }
   return (
     OBSTACLES.get(tags.barrier) ??
     (readStepCount(tags) && !hasRamp ? 'steps' : null)
@@ -94,6 +110,9 @@ function isPassage(tags: OsmTags): boolean {
 }
 
 function readNodeAccess(tags: OsmTags): {foot: Access; car: Access} {
+  if (isDefunctLift(tags)) {
+    return {foot: 'no', car: 'yes'};
+  }
   if (!isPassage(tags)) {
     return {foot: 'yes', car: 'yes'};
   }
@@ -116,6 +135,9 @@ const ROUTING_KEYS = [
   'door',
   'kerb',
   'kerb:height',
+  'step_count',
+  'incline',
+  'ford',
   'wheelchair',
   'crossing',
   'railway',
@@ -125,13 +147,16 @@ const ROUTING_KEYS = [
 
 /** A quick test that spares `readNodeAttributes` the shops, trees and addresses. */
 export function hasRoutingTags(tags: OsmTags): boolean {
-  return ROUTING_KEYS.some(key => tags[key] !== undefined);
+  return (
+    ROUTING_KEYS.some(key => tags[key] !== undefined) || isDefunctLift(tags)
+  );
 }
 
 export function readNodeAttributes(tags: OsmTags): NodeAttributes {
   const {foot, car} = readNodeAccess(tags);
   // The `kerb` and `wheelchair` tags of a stop describe boarding.
   const isStop = tags.highway === 'bus_stop' || isSet(tags.public_transport);
+  const inclinePercent = readInclinePercent(tags);
   return {
     kind: readKind(tags),
     foot,
@@ -139,6 +164,7 @@ export function readNodeAttributes(tags: OsmTags): NodeAttributes {
     obstacle: readObstacle(tags),
     isWheelchairBarred: tags.wheelchair === 'no' && !isStop,
     stepCount: readStepCount(tags),
+    slopePercent: inclinePercent === null ? null : Math.abs(inclinePercent),
     // The `width` of a bollard is that of the post, not of the gap.
     widthCm: readWidthCm(
       tags.barrier === 'bollard' ? {...tags, width: undefined} : tags,

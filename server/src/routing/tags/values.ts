@@ -1,9 +1,13 @@
 import type {OsmTags} from '../../importing/osm/elements';
-import {parseLengthCm} from '../../importing/osm/measurements';
+import {
+  parseInclinePercent,
+  parseLengthCm,
+  splitValues,
+} from '../../importing/osm/measurements';
 
 const RAISED_KERB_CM = 15;
 
-const KERB_HEIGHTS_CM = new Map<string | undefined, number>([
+const KERB_HEIGHTS_CM = new Map([
   ['flush', 0],
   ['no', 0],
   ['none', 0],
@@ -15,18 +19,60 @@ const KERB_HEIGHTS_CM = new Map<string | undefined, number>([
   ['yes', RAISED_KERB_CM],
 ]);
 
+const LIFECYCLE_KEYS = ['disused', 'abandoned', 'construction', 'proposed'];
+const LIFECYCLE_HIGHWAY_KEYS = LIFECYCLE_KEYS.flatMap(key => [
+  key,
+  `${key}:highway`,
+]);
+
+const WIDTH_LIMIT_KEYS = [
+  'maxwidth',
+  'maxwidth:physical',
+  'opening',
+  'door:width',
+  'width:door',
+  'entrance:width',
+];
+
 /** Returns whether a tag such as `tunnel` is present with any value but `no`. */
 export function isSet(value: string | undefined): boolean {
   return value !== undefined && value !== 'no';
 }
 
+/** Returns the value of greatest magnitude in a list or range, or null if none is valid. */
+function parseLargest(
+  text: string | undefined,
+  parseValue: (value: string) => number | null | undefined,
+): number | null {
+  let largest: number | null = null;
+  for (const item of splitValues(text)) {
+    const value = parseValue(item) ?? null;
+    if (value !== null && Math.abs(value) >= Math.abs(largest ?? 0)) {
+      largest = value;
+    }
+  }
+  return largest;
+}
+
+/** A height with no upper bound, such as `>3 cm`, counts as raised. */
+function parseKerbHeightCm(text: string): number | null {
+  return text.startsWith('>') ? RAISED_KERB_CM : parseLengthCm(text);
+}
+
+/** Returns the signed slope, or Infinity for one with no upper bound, such as `steep` or `>10%`. */
+export function readInclinePercent({incline}: OsmTags): number | null {
+  if (incline?.includes('steep') || incline?.startsWith('>')) {
+    return Infinity;
+  }
+  return incline === 'no' ? 0 : parseLargest(incline, parseInclinePercent);
+}
+
 /** Returns the height that the tags state, by measurement or by type. */
 export function readStatedKerbCm(tags: OsmTags): number | null {
   return (
-    parseLengthCm(tags['kerb:height']) ??
+    parseLargest(tags['kerb:height'], parseKerbHeightCm) ??
     (tags.barrier === 'kerb' ? parseLengthCm(tags.height) : null) ??
-    KERB_HEIGHTS_CM.get(tags.kerb) ??
-    null
+    parseLargest(tags.kerb, type => KERB_HEIGHTS_CM.get(type))
   );
 }
 
@@ -39,9 +85,10 @@ export function readKerbCm(tags: OsmTags): number | null {
 /** Returns the narrowest stated width. A width of zero is invalid. */
 export function readWidthCm(tags: OsmTags): number | null {
   const widthCm = Math.min(
-    parseLengthCm(tags.width ?? tags.est_width) || Infinity,
-    parseLengthCm(tags['maxwidth:physical']) || Infinity,
-    parseLengthCm(tags['door:width']) || Infinity,
+    ...[tags.width ?? tags.est_width, ...WIDTH_LIMIT_KEYS.map(key => tags[key])]
+      .filter(text => text !== undefined)
+      .flatMap(splitValues)
+      .map(value => parseLengthCm(value) || Infinity),
   );
   return Number.isFinite(widthCm) ? widthCm : null;
 }
@@ -49,6 +96,13 @@ export function readWidthCm(tags: OsmTags): number | null {
 export function readStepCount(tags: OsmTags): number | null {
   const stepCount = Number(tags.step_count);
   return Number.isInteger(stepCount) && stepCount > 0 ? stepCount : null;
+}
+
+/** Returns whether the element is a lift that is disused, abandoned or not yet built. */
+export function isDefunctLift(tags: OsmTags): boolean {
+  return tags.highway === 'elevator'
+    ? LIFECYCLE_KEYS.some(key => tags[key] === 'yes')
+    : LIFECYCLE_HIGHWAY_KEYS.some(key => tags[key] === 'elevator');
 }
 
 /** Returns the level if `text` names exactly one. */

@@ -1,8 +1,5 @@
 import type {OsmTags} from '../../importing/osm/elements';
-import {
-  parseInclinePercent,
-  parseLengthCm,
-} from '../../importing/osm/measurements';
+import {parseLengthCm} from '../../importing/osm/measurements';
 import {
   type Access,
   type Direction,
@@ -32,8 +29,10 @@ import {
   type Surface,
 } from './surface';
 import {
+  isDefunctLift,
   isSet,
   parseLevel,
+  readInclinePercent,
   readKerbCm,
   readStepCount,
   readWidthCm,
@@ -108,9 +107,12 @@ function readPathKind(tags: OsmTags, defaultKind: WayKind): WayKind {
     return 'square';
   }
   if (isSet(tags.conveying)) {
-    return 'moving_walkway';
+    return readIncline(tags).isUphill === null ? 'moving_walkway' : 'escalator';
   }
   const subtype = tags.footway ?? tags.path ?? tags.cycleway;
+  if (subtype === 'steps' || tags.steps === 'yes' || readStepCount(tags)) {
+    return 'steps';
+  }
   if (subtype === 'crossing') {
     return 'crossing';
   }
@@ -134,8 +136,11 @@ function readKind(tags: OsmTags): WayKind | null {
       ? 'escalator'
       : 'steps';
   }
+  if (highway === 'escalator') {
+    return 'escalator';
+  }
   if (highway === 'elevator') {
-    return 'lift';
+    return isDefunctLift(tags) ? null : 'lift';
   }
   const pathKind = PATH_KINDS.get(highway);
   return pathKind ? readPathKind(tags, pathKind) : null;
@@ -194,18 +199,20 @@ function readHasRamp(tags: OsmTags, kind: WayKind): boolean {
   );
 }
 
-function readIncline({incline}: OsmTags) {
-  const percent = parseInclinePercent(incline);
-  if (percent !== null) {
-    const isUphill = percent === 0 ? null : percent > 0;
-    return {isUphill, slopePercent: Math.abs(percent)};
+function readIncline(tags: OsmTags) {
+  const {incline} = tags;
+  const percent = readInclinePercent(tags);
+  if (percent === null) {
+    const hasDirection = incline === 'up' || incline === 'down';
+    return {
+      isUphill: hasDirection ? incline === 'up' : null,
+      slopePercent: null,
+    };
   }
-  if (incline === 'no') {
-    return {isUphill: null, slopePercent: 0};
-  }
+  const hasSign = percent !== 0 && Number.isFinite(percent);
   return {
-    isUphill: incline === 'up' || incline === 'down' ? incline === 'up' : null,
-    slopePercent: incline?.includes('steep') ? Infinity : null,
+    isUphill: hasSign ? percent > 0 : null,
+    slopePercent: Math.abs(percent),
   };
 }
 

@@ -108,6 +108,7 @@ export const CHINESE: Phrasebook = {
     estimated_slope: describeEstimatedSlope,
     coarse_slope: describeEstimatedSlope,
     rough: details => `路面崎岖或松软${formatExtent(details)}`,
+    moving_walkway: details => `途经自动人行道${formatExtent(details)}`,
     road_tunnel: details => `途经行车隧道${formatExtent(details)}`,
     no_pavement: details => `主干道没有人行道${formatExtent(details)}`,
     unknown_surface: details => `路面情况未知${formatExtent(details)}`,

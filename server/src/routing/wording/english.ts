@@ -153,6 +153,7 @@ export const ENGLISH: Phrasebook = {
     estimated_slope: describeEstimatedSlope,
     coarse_slope: describeEstimatedSlope,
     rough: details => `Rough or loose ground${formatExtent(details)}`,
+    moving_walkway: details => `A moving walkway${formatExtent(details)}`,
     road_tunnel: details =>
       `A road tunnel with traffic${formatExtent(details)}`,
     no_pavement: details =>

@@ -27,6 +27,7 @@ const VISUALLY_IMPAIRED_HAZARDS: ReadonlySet<HazardKind> = new Set([
   'stile',
   'turnstile',
   'barrier',
+  'moving_walkway',
   'road_tunnel',
   'no_pavement',
 ]);

@@ -1,0 +1,71 @@
+import {describe, expect, it} from 'vitest';
+
+import {
+  DETOUR_PATH,
+  DIRECT_PATH,
+  drawDetour,
+  drawOnlyPath,
+  FOOTWAY,
+  STEPS,
+} from './drawMap';
+
+const RAMPED_STEPS = {...STEPS, 'ramp:wheelchair': 'yes'};
+const STEEP_RAMP = {category: 'ramp', attributes: {slopePercent: 14}};
+
+describe('the measurements of a facility', () => {
+  it.each([
+    ['a mapped ramp', FOOTWAY, {on: 'BCD'}],
+    ['a ramp beside steps', RAMPED_STEPS, {on: 'BCD'}],
+    ['a ramp that only a survey has', FOOTWAY, {at: 'C'}],
+  ])('bar %s that is too steep', async (_title, wayTags, site) => {
+    const map = await drawDetour(
+      wayTags,
+      {},
+      {facilities: [{...STEEP_RAMP, ...site}]},
+    );
+
+    expect(map.findRoute('AE').path).toBe(DETOUR_PATH);
+  });
+
+  it('are compared with the limits of the request', async () => {
+    const map = await drawDetour(
+      FOOTWAY,
+      {},
+      {facilities: [{...STEEP_RAMP, on: 'BCD'}]},
+    );
+
+    expect(map.findRoute('AE', {limits: {maxSlopePercent: 14}}).path).toBe(
+      DIRECT_PATH,
+    );
+  });
+
+  it('give a warning at a lift with a narrow door', async () => {
+    const map = await drawOnlyPath(
+      FOOTWAY,
+      {highway: 'elevator'},
+      {
+        facilities: [
+          {category: 'lift', on: 'C', attributes: {doorWidthCm: 60}},
+        ],
+      },
+    );
+
+    expect(map.findRoute('AE').warningTexts).toEqual([
+      'obstacle: Only 60 cm wide',
+    ]);
+  });
+
+  it('replace the incline of the steps beside a ramp', async () => {
+    const map = await drawOnlyPath(
+      {...RAMPED_STEPS, incline: '40%'},
+      {},
+      {
+        facilities: [
+          {category: 'ramp', on: 'BCD', attributes: {slopePercent: 6}},
+        ],
+      },
+    );
+
+    expect(map.findRoute('AE').warnings).toEqual([]);
+  });
+});
