@@ -26,8 +26,8 @@ async function createMacauRouter() {
   const builder = createGraphBuilder();
   const filePath = path.join(REAL_DATA_DIR, 'cities/macau.osm.pbf');
   const {geometry} = await readOsmFile(filePath, [builder]);
-  const {bytes} = await builder.buildGraph(geometry, {});
-  return createRouter(loadGraph(bytes), {
+  const {buffers} = await builder.buildGraph(geometry, {});
+  return createRouter(loadGraph(buffers), {
     facilities: [],
     findEntrances: () => [],
     hasPanorama: () => false,

@@ -7,7 +7,6 @@ export type {CityRecord} from './records';
 export {
   loadCityRecord,
   loadFacilities,
-  loadGraphBytes,
   loadStoredCity,
   type StoredCity,
 } from './storedCity';

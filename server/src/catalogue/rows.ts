@@ -1,9 +1,25 @@
+import type {PlaceAccess} from '@evenway/contract';
+
 import type {FacilityRecord, LocalizedText, StoredPlace} from './records';
 import type {FacilityRow, PlaceRow} from './tables';
 
 /** Equal translations share one string, which saves memory in a large city. */
 function toLocalizedText(zh: string, en: string): LocalizedText {
   return {zh, en: en === zh ? zh : en};
+}
+
+const accessByKey = new Map<string, PlaceAccess>();
+
+/** Places with equal access share one object. */
+function toPlaceAccess({
+  entrance_access: entrance,
+  toilet_access: toilet,
+  parking_access: parking,
+}: PlaceRow): PlaceAccess {
+  const key = `${entrance} ${toilet} ${parking}`;
+  const access = accessByKey.get(key) ?? {entrance, toilet, parking};
+  accessByKey.set(key, access);
+  return access;
 }
 
 export function toPlaceRecord(row: PlaceRow): StoredPlace {
@@ -14,11 +30,7 @@ export function toPlaceRecord(row: PlaceRow): StoredPlace {
     lon: row.lon,
     address: toLocalizedText(row.address_zh, row.address_en),
     serviceType: row.service_type,
-    access: {
-      entrance: row.entrance_access,
-      toilet: row.toilet_access,
-      parking: row.parking_access,
-    },
+    access: toPlaceAccess(row),
     lastVerified: row.last_verified,
     entrances: row.entrances,
     elementKeys: row.element_keys,

@@ -1,8 +1,8 @@
 import {getBoundsOfPoints} from '@evenway/contract';
 import {sql} from 'kysely';
-import {setImmediate} from 'node:timers/promises';
 
 import type {Database} from '../db';
+import {readPages} from '../db/overlap';
 import {createRadiusSearch, type RadiusSearch} from './matches';
 import type {
   CityRecord,
@@ -12,13 +12,13 @@ import type {
   StoredPlace,
 } from './records';
 import {toFacilityRecord, toPlaceRecord} from './rows';
-import {compareSpatially, TextIndex} from './search/TextIndex';
+import {TextIndex} from './search/TextIndex';
 import {createSpatialIndex, type SpatialIndex} from './spatialIndex';
-import type {BuildingRow, PlaceRow} from './tables';
+import type {BuildingRow} from './tables';
 
 const ATTRIBUTION = '© OpenStreetMap contributors, ODbL 1.0';
 /** Small enough that indexing one page does not delay requests. */
-const PAGE_ROW_COUNT = 4000;
+const PAGE_ROW_COUNT = 1000;
 
 interface PlaceIndexes {
   placesById: Map<string, StoredPlace>;
@@ -64,55 +64,27 @@ export async function loadFacilities(
   return (await loadFacilityRows(database)).map(toFacilityRecord);
 }
 
-export async function loadGraphBytes(database: Database): Promise<Uint8Array> {
-  const table = database.selectFrom('graph_chunks');
-  const chunks = await table
-    .select(['byte_offset', sql<number>`length(bytes)`.as('length')])
-    .execute();
-  const bytes = new Uint8Array(
-    chunks.reduce((sum, chunk) => sum + chunk.length, 0),
-  );
-  // Decoding each chunk in place avoids holding the graph in memory twice.
-  for (const {byte_offset: offset} of chunks) {
-    const {hex} = await table
-      .select(sql<string>`encode(bytes, 'hex')`.as('hex'))
-      .where('byte_offset', '=', offset)
-      .executeTakeFirstOrThrow();
-    Buffer.from(bytes.buffer).write(hex, offset, 'hex');
-  }
-  return bytes;
-}
-
-async function loadPlaceEntries(database: Database) {
-  const entries: {place: StoredPlace; searchText: string}[] = [];
-  let rows: PlaceRow[];
-  do {
-    rows = await database
-      .selectFrom('places')
-      .selectAll()
-      .where('id', '>', entries.at(-1)?.place.id ?? '')
-      .orderBy('id')
-      .limit(PAGE_ROW_COUNT)
-      .execute();
-    for (const row of rows) {
-      entries.push({place: toPlaceRecord(row), searchText: row.search_text});
-    }
-  } while (rows.length === PAGE_ROW_COUNT);
-  return entries;
-}
-
 async function loadPlaces(database: Database): Promise<PlaceIndexes> {
-  const entries = await loadPlaceEntries(database);
-  entries.sort((a, b) => compareSpatially(a.place, b.place));
+  const table = database.selectFrom('places');
+  const {placeCount} = await table
+    .select(sql<number>`coalesce(max(sort_index) + 1, 0)`.as('placeCount'))
+    .executeTakeFirstOrThrow();
   const placesById = new Map<string, StoredPlace>();
-  const placeTextIndex = new TextIndex<PlaceRecord>(entries.length);
-  for (const {place, searchText} of entries) {
-    if (placesById.size % PAGE_ROW_COUNT === 0) {
-      await setImmediate();
-    }
-    placesById.set(place.id, place);
-    placeTextIndex.addRecord(place, searchText);
-  }
+  const placeTextIndex = new TextIndex<PlaceRecord>(placeCount);
+  await readPages(
+    pageIndex =>
+      table
+        .selectAll()
+        .where('sort_index', '>=', pageIndex * PAGE_ROW_COUNT)
+        .where('sort_index', '<', (pageIndex + 1) * PAGE_ROW_COUNT)
+        .orderBy('sort_index')
+        .execute(),
+    row => {
+      const place = toPlaceRecord(row);
+      placesById.set(place.id, place);
+      placeTextIndex.addRecord(place, row.search_text);
+    },
+  );
   const places = [...placesById.values()];
   return {
     placesById,

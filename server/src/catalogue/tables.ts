@@ -36,6 +36,8 @@ interface EntryRow extends LatLon {
 }
 
 export interface PlaceRow extends EntryRow {
+  /** Numbers the places from 0, in `compareSpatially` order. */
+  sort_index: number;
   service_type: PlaceType;
   entrance_access: AccessValue;
   toilet_access: AccessValue;
@@ -56,11 +58,6 @@ export interface BuildingRow {
   entrances: Entrance[];
 }
 
-interface GraphChunkRow {
-  byte_offset: number;
-  bytes: Uint8Array;
-}
-
 export interface OutlineRow {
   kind: 'street' | 'railway' | 'building' | 'park' | 'water' | 'coastline';
   subkind: string;
@@ -75,6 +72,7 @@ export interface CityTables {
   places: PlaceRow;
   facilities: FacilityRow;
   buildings: BuildingRow;
-  graph_chunks: GraphChunkRow;
   outlines: OutlineRow;
+  /** Exists only inside a city import. */
+  staged_outlines: OutlineRow;
 }

@@ -1,6 +1,6 @@
 import {type Selectable, sql} from 'kysely';
-import {setImmediate} from 'node:timers/promises';
 
+import {computeDuringQuery} from './overlap';
 import type {Database, Schema} from './schema';
 
 const BATCH_ROW_COUNT = 1000;
@@ -31,10 +31,8 @@ export async function insertRows<TableName extends keyof Schema>(
   let batch = batches.next();
   while (!batch.done) {
     const statement = sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${batch.value})`;
-    // The next batch is built once the statement is sent, while PostgreSQL runs it.
-    [, batch] = await Promise.all([
-      statement.execute(database),
-      setImmediate().then(() => batches.next()),
-    ]);
+    [, batch] = await computeDuringQuery(statement.execute(database), () =>
+      batches.next(),
+    );
   }
 }

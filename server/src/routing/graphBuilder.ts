@@ -1,6 +1,7 @@
+import {setImmediate} from 'node:timers/promises';
+
 import type {FacilityRecord} from '../catalogue/records';
 import type {OsmGeometry, OsmHandler} from '../importing/osm/elements';
-import {computeLinkCosts} from './costs/linkCosts';
 import {getTransport, mapTravellers} from './costs/tripRules';
 import {findFacilitySites} from './facilities/facilitySites';
 import {buildStreetGraph} from './graph/buildStreetGraph';
@@ -9,11 +10,16 @@ import {ElementCollector} from './graph/ElementCollector';
 import {collectLines} from './graph/lines';
 import {namePavements} from './graph/pavementNames';
 import {estimateSlopes} from './graph/slopeEstimates';
+import type {StreetGraph} from './graph/streetGraph';
 import {resolveTurnBans} from './graph/turnBans';
 import {findComponents} from './network/components';
 import {buildNetwork} from './network/network';
 import {findPrivateZones} from './network/privateZones';
-import {createDefaultRules} from './profile';
+import {
+  applyFacilities,
+  computeCostTables,
+  createDefaultRules,
+} from './profile';
 import {buildLandmarks} from './search/landmarks';
 import {type Graph, serializeGraph} from './storedGraph';
 import {mapTransports} from './tags/access';
@@ -21,23 +27,30 @@ import {mapTransports} from './tags/access';
 interface BuildOptions {
   /** A GeoTIFF of elevations, from which slopes are estimated. */
   elevationPath?: string;
-  /** The city's facilities. Passing them spares each server from recomputing landmarks. */
-  facilities?: readonly FacilityRecord[];
+  /** The city's facilities, which are awaited last. They spare each server from recomputing landmarks. */
+  facilities?: readonly FacilityRecord[] | Promise<FacilityRecord[]>;
+}
+
+export interface BuiltGraph {
+  /** The argument of `loadGraph`. Empty if there is no street. */
+  buffers: ArrayBuffer[];
+  streetCount: number;
 }
 
 interface GraphBuilder extends OsmHandler {
-  /** Consumes the elements handled so far. Without any street, `bytes` is empty and cannot be loaded. */
-  buildGraph(
-    geometry: OsmGeometry,
-    options: BuildOptions,
-  ): Promise<{bytes: Uint8Array; streetCount: number}>;
+  /** Consumes the elements handled so far. */
+  buildGraph(geometry: OsmGeometry, options: BuildOptions): Promise<BuiltGraph>;
 }
 
-function prepareGraph(
-  edgeIndex: EdgeIndex,
-  facilities: readonly FacilityRecord[],
-): Graph {
-  const {streets} = edgeIndex;
+async function prepareGraph(
+  streets: StreetGraph,
+  {elevationPath, facilities = []}: BuildOptions,
+): Promise<Graph> {
+  if (elevationPath !== undefined) {
+    streets.slopeEstimates = await estimateSlopes(streets, elevationPath);
+  }
+  const edgeIndex = new EdgeIndex(streets);
+  namePavements(edgeIndex);
   const networks = mapTransports(transport => {
     const network = buildNetwork(
       streets,
@@ -46,14 +59,23 @@ function prepareGraph(
     );
     return {network, components: findComponents(network, () => true)};
   });
-  const sites = findFacilitySites(edgeIndex, facilities);
+  const noSites = findFacilitySites(edgeIndex, []);
+  const baseTables = mapTravellers(traveller =>
+    computeCostTables(
+      createDefaultRules(streets, traveller, noSites),
+      networks[getTransport(traveller)].network,
+    ),
+  );
+  const sites = findFacilitySites(edgeIndex, await facilities);
   const landmarks = mapTravellers(traveller => {
     const {network, components} = networks[getTransport(traveller)];
-    const rules = createDefaultRules(streets, traveller, sites);
-    const linkCosts = computeLinkCosts(rules, network);
+    const {linkCosts} = applyFacilities(
+      baseTables[traveller],
+      createDefaultRules(streets, traveller, sites),
+    );
     return buildLandmarks({streets, network, components, linkCosts});
   });
-  return {edgeIndex, networks, landmarks};
+  return {edgeIndex, networks, baseTables, landmarks};
 }
 
 /** Returns null for an extract without streets. */
@@ -67,29 +89,29 @@ function buildStreets(elements: ElementCollector, geometry: OsmGeometry) {
   return {streets, streetCount: new Set(lines.map(line => line.way)).size};
 }
 
+async function finishGraph(
+  result: ReturnType<typeof buildStreets>,
+  options: BuildOptions,
+): Promise<BuiltGraph> {
+  if (!result) {
+    return {buffers: [], streetCount: 0};
+  }
+  // Unwinding the stack frees the geometry before the larger arrays are allocated.
+  await setImmediate();
+  const graph = await prepareGraph(result.streets, options);
+  return {buffers: serializeGraph(graph), streetCount: result.streetCount};
+}
+
 export function createGraphBuilder(): GraphBuilder {
   let elements = new ElementCollector();
   return {
     handleNode: node => elements.handleNode(node),
     handleWay: way => elements.handleWay(way),
     handleRelation: relation => elements.handleRelation(relation),
-    async buildGraph(geometry, {elevationPath, facilities = []}) {
+    buildGraph(geometry, options) {
       const result = buildStreets(elements, geometry);
-      // Frees the collected elements before the larger arrays are allocated.
       elements = new ElementCollector();
-      if (!result) {
-        return {bytes: new Uint8Array(), streetCount: 0};
-      }
-      const {streets, streetCount} = result;
-      if (elevationPath !== undefined) {
-        streets.slopeEstimates = await estimateSlopes(streets, elevationPath);
-      }
-      const edgeIndex = new EdgeIndex(streets);
-      namePavements(edgeIndex);
-      return {
-        bytes: serializeGraph(prepareGraph(edgeIndex, facilities)),
-        streetCount,
-      };
+      return finishGraph(result, options);
     },
   };
 }

@@ -1,76 +1,70 @@
-import {deserialize, serialize} from 'node:v8';
+import {isArrayBuffer} from 'node:util/types';
+import {Deserializer, Serializer} from 'node:v8';
 
 import {OperatorError} from '../errors';
 import type {Traveller} from './costs/tripRules';
+import type {CostTables} from './costs/TripWeights';
 import {EdgeIndex} from './graph/EdgeIndex';
-import type {StreetGraph} from './graph/streetGraph';
 import type {Components} from './network/components';
-import {buildNetwork, type Network} from './network/network';
+import type {Network} from './network/network';
 import type {Landmarks} from './search/landmarks';
-import {mapTransports, type Transport} from './tags/access';
+import type {Transport} from './tags/access';
 
 /** The routing data of one city import. */
 export interface Graph {
   edgeIndex: EdgeIndex;
   networks: Record<Transport, {network: Network; components: Components}>;
+  /** Computed without facilities, which a survey can change. */
+  baseTables: Record<Traveller, CostTables>;
   landmarks: Record<Traveller, Landmarks>;
 }
 
-/** Increase it whenever `StoredGraph` or the numbering of a network's states changes. */
-const FORMAT_VERSION = 2;
+/** Increase it whenever the layout of `Graph`, or a rule for tags, costs or hazards, changes. */
+const FORMAT_VERSION = 3;
 
-/** Omits the networks' links, which are quicker to rebuild than to read. */
-interface StoredGraph {
-  version: number;
-  streets: StreetGraph;
-  treeData: EdgeIndex['treeData'];
-  networks: Record<Transport, {edgeZones: Uint32Array; components: Components}>;
-  landmarks: Graph['landmarks'];
-}
+type StoredGraph = Omit<Graph, 'edgeIndex'> &
+  Pick<EdgeIndex, 'streets' | 'treeData'> & {version: number};
 
-export function serializeGraph({
-  edgeIndex,
-  networks,
-  landmarks,
-}: Graph): Uint8Array {
-  return serialize({
-    version: FORMAT_VERSION,
-    streets: edgeIndex.streets,
-    treeData: edgeIndex.treeData,
-    networks: mapTransports(transport => ({
-      edgeZones: networks[transport].network.edgeZones,
-      components: networks[transport].components,
-    })),
-    landmarks,
-  } satisfies StoredGraph);
-}
-
-/** `deserialize` leaves some arrays as views of its input, which would keep all of it in memory. */
-function copyViews(owner: object, input: Uint8Array): void {
-  for (const [key, value] of Object.entries(owner)) {
-    if (value?.buffer === input.buffer) {
-      Object.assign(owner, {[key]: value.slice()});
-    } else if (value?.constructor === Object) {
-      copyViews(value, input);
-    }
+/** Returns the buffers behind the typed arrays in `value` and its nested objects. */
+function findBuffers(value: unknown): ArrayBuffer[] {
+  const buffer = ArrayBuffer.isView(value) ? value.buffer : value;
+  if (isArrayBuffer(buffer)) {
+    return [buffer];
   }
+  return value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.values(value).flatMap(findBuffers)
+    : [];
 }
 
-export function loadGraph(bytes: Uint8Array): Graph {
-  const stored: StoredGraph = deserialize(bytes);
-  copyViews(stored, bytes);
-  const {version, streets, treeData, networks, landmarks} = stored;
+/** Returns a header with the graph's objects, then the buffers of its typed arrays, uncopied. */
+export function serializeGraph({
+  edgeIndex: {streets, treeData},
+  ...tables
+}: Graph): ArrayBuffer[] {
+  const stored: StoredGraph = {
+    version: FORMAT_VERSION,
+    streets,
+    treeData,
+    ...tables,
+  };
+  const buffers = [...new Set(findBuffers(stored))];
+  const serializer = new Serializer();
+  buffers.forEach((buffer, id) => serializer.transferArrayBuffer(id, buffer));
+  serializer.writeHeader();
+  serializer.writeValue(stored);
+  return [new Uint8Array(serializer.releaseBuffer()).buffer, ...buffers];
+}
+
+export function loadGraph([header, ...buffers]: ArrayBuffer[]): Graph {
+  const deserializer = new Deserializer(new Uint8Array(header));
+  buffers.forEach((buffer, id) => deserializer.transferArrayBuffer(id, buffer));
+  deserializer.readHeader();
+  const {version, streets, treeData, ...tables}: StoredGraph =
+    deserializer.readValue();
   if (version !== FORMAT_VERSION) {
     throw new OperatorError(
       `The stored routing graph has format ${version}, but this server reads format ${FORMAT_VERSION}. Import the city again with "npm run import:city".`,
     );
   }
-  return {
-    edgeIndex: new EdgeIndex(streets, treeData),
-    networks: mapTransports(transport => ({
-      network: buildNetwork(streets, transport, networks[transport].edgeZones),
-      components: networks[transport].components,
-    })),
-    landmarks,
-  };
+  return {edgeIndex: new EdgeIndex(streets, treeData), ...tables};
 }

@@ -26,22 +26,28 @@ function getPruningDistanceM(distanceM: number): number {
     : Infinity;
 }
 
-/** Keeps the records in `mask` that are in every bucket of at least one of `offsetLists`. */
-function filterBlock(
+/** Adds to `union` the records of `masks` that are in the bucket at each of `offsets`. */
+function addIntersection(
+  union: Int32Array,
+  masks: Int32Array,
   bits: Int32Array,
-  block: number,
-  mask: number,
-  offsetLists: readonly number[][],
-): number {
-  let union = 0;
-  for (const offsets of offsetLists) {
-    let intersection = mask;
-    for (let index = 0; intersection !== 0 && index < offsets.length; index++) {
-      intersection &= bits[offsets[index] + block];
+  offsets: readonly number[],
+): void {
+  // Four buckets empty nearly every block, so the loop's branch is predictable.
+  const [first, second = first, third = first, fourth = first] = offsets;
+  for (let block = 0; block < masks.length; block++) {
+    let mask =
+      masks[block] &&
+      masks[block] &
+        bits[first + block] &
+        bits[second + block] &
+        bits[third + block] &
+        bits[fourth + block];
+    for (let index = 4; mask !== 0 && index < offsets.length; index++) {
+      mask &= bits[offsets[index] + block];
     }
-    union |= intersection;
+    union[block] |= mask;
   }
-  return union;
 }
 
 /** Orders records in bands of latitude, so that consecutive ones lie close together. */
@@ -63,6 +69,8 @@ export class TextIndex<Item extends Entry> {
   /** The west, south, east and north of each block of `BLOCK_SIZE` records. */
   private readonly blockBounds: Float64Array;
   private readonly bits: Int32Array;
+  /** The bits of the block being filled, which fit in the CPU's cache. */
+  private readonly pendingBits = new Int32Array(BUCKET_COUNT);
 
   constructor(private readonly recordCount: number) {
     this.blockCount = Math.ceil(recordCount / BLOCK_SIZE);
@@ -72,19 +80,16 @@ export class TextIndex<Item extends Entry> {
 
   /** Searches are fastest if all `recordCount` records are added in `compareSpatially` order. */
   addRecord(record: Item, searchText: string): void {
-    const {bits, blockCount} = this;
+    const {pendingBits} = this;
     const index = this.records.push(record) - 1;
     this.searchTexts.push(searchText);
     const block = Math.floor(index / BLOCK_SIZE);
     const mask = 1 << (index % BLOCK_SIZE);
     visitBuckets(searchText, bucket => {
-      bits[bucket * blockCount + block] |= mask;
+      pendingBits[bucket] |= mask;
     });
     if (index + 1 === Math.min((block + 1) * BLOCK_SIZE, this.recordCount)) {
-      const {west, south, east, north} = getBoundsOfPoints(
-        this.records.slice(block * BLOCK_SIZE),
-      );
-      this.blockBounds.set([west, south, east, north], 4 * block);
+      this.finishBlock(block);
     }
   }
 
@@ -118,6 +123,18 @@ export class TextIndex<Item extends Entry> {
       }
     }
     return matches.sort(compareMatches);
+  }
+
+  private finishBlock(block: number): void {
+    const {bits, pendingBits, blockCount} = this;
+    for (let bucket = 0; bucket < BUCKET_COUNT; bucket++) {
+      bits[bucket * blockCount + block] = pendingBits[bucket];
+    }
+    pendingBits.fill(0);
+    const {west, south, east, north} = getBoundsOfPoints(
+      this.records.slice(block * BLOCK_SIZE),
+    );
+    this.blockBounds.set([west, south, east, north], 4 * block);
   }
 
   /** Queues the blocks that have candidates by their planar distance from `anchor`. */
@@ -155,16 +172,16 @@ export class TextIndex<Item extends Entry> {
 
   /** Returns, for each block, a bit mask of the records that may match. */
   private findCandidates({clauses}: TextQuery): Int32Array {
-    const masks = new Int32Array(this.blockCount).fill(~0);
+    let masks = new Int32Array(this.blockCount).fill(~0);
     for (const clause of clauses.toSorted((a, b) => a.length - b.length)) {
       const offsetLists = clause.map(substrings => this.getOffsets(substrings));
-      for (let block = 0; block < masks.length; block++) {
-        masks[block] &&= filterBlock(
-          this.bits,
-          block,
-          masks[block],
-          offsetLists,
-        );
+      // An empty substring has no bucket, and every text contains it.
+      if (offsetLists.every(offsets => offsets.length > 0)) {
+        const union = new Int32Array(this.blockCount);
+        for (const offsets of offsetLists) {
+          addIntersection(union, masks, this.bits, offsets);
+        }
+        masks = union;
       }
     }
     return masks;

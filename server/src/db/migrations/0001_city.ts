@@ -29,6 +29,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     CREATE TABLE places (
       ${ENTRY_COLUMNS},
+      sort_index integer NOT NULL UNIQUE,
       service_type text NOT NULL,
       entrance_access text NOT NULL,
       toilet_access text NOT NULL,
@@ -50,7 +51,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
 
     CREATE TABLE graph_chunks (
-      byte_offset integer PRIMARY KEY,
+      chunk_index integer PRIMARY KEY,
+      buffer_index integer NOT NULL,
+      byte_offset integer NOT NULL,
       bytes bytea NOT NULL
     );
     -- EXTERNAL disables compression, which would slow both import and start-up.

@@ -3,7 +3,6 @@ import {iso1A2Code} from '@rapideditor/country-coder';
 
 import {toFacilityRecord} from '../../catalogue/rows';
 import {type Database, runImport} from '../../db';
-import {createGraphBuilder} from '../../routing';
 import {getLocalizedName} from '../osm/names';
 import {type OsmExtract, readOsmFile} from '../osm/readOsmFile';
 import {buildCatalogue} from './buildCatalogue';
@@ -16,6 +15,7 @@ import {inferCityName} from './cityName';
 import {countBy} from './collections';
 import {Collector} from './collector';
 import {resolveFeatures} from './features';
+import {type GraphJob, startGraphJob} from './graphJob';
 import {createOutlineRows} from './outlineRows';
 import {saveCity} from './saveCity';
 import {type CityImportSummary, createSkippedCounts} from './summary';
@@ -45,7 +45,7 @@ function buildCity(
     extract,
     options.bounds,
   );
-  // splice() releases the tags before the graph is built.
+  // splice() releases the tags before the city is saved.
   const features = resolveFeatures(
     collector.elements.splice(0),
     geometry,
@@ -77,19 +77,16 @@ function buildCity(
   return {city, catalogue, skippedCounts};
 }
 
-/** Replaces the stored city with the extract at `filePath`, in one transaction. */
-export async function importCity(
+async function importExtract(
   database: Database,
   filePath: string,
-  options: CityImportOptions = {},
+  graphJob: GraphJob,
+  options: CityImportOptions,
 ): Promise<CityImportSummary> {
-  const {elevationPath, onProgress} = options;
+  const {onProgress} = options;
   const collector = new Collector();
-  const graphBuilder = createGraphBuilder();
-  const extract = await readOsmFile(
-    filePath,
-    [collector, graphBuilder],
-    fraction => onProgress?.('reading', fraction),
+  const extract = await readOsmFile(filePath, [collector], fraction =>
+    onProgress?.('reading', fraction),
   );
 
   onProgress?.('building', 0);
@@ -99,30 +96,18 @@ export async function importCity(
     extract,
     options,
   );
-  onProgress?.('building', 0.5);
-  const graph = await graphBuilder.buildGraph(extract.geometry, {
-    elevationPath,
-    facilities: catalogue.facilities.map(toFacilityRecord),
-  });
-  if (graph.streetCount === 0) {
-    throw createNoStreetsError(filePath);
-  }
+  graphJob.setFacilities(catalogue.facilities.map(toFacilityRecord));
 
   onProgress?.('saving', 0);
   const outlines = createOutlineRows(collector.outlines, extract.geometry);
-  await runImport(database, 'city', transaction =>
-    saveCity(transaction, {
-      ...catalogue,
-      city,
-      outlines,
-      graphBytes: graph.bytes,
-    }),
+  const {streetCount} = await runImport(database, 'city', transaction =>
+    saveCity(transaction, {...catalogue, city, outlines, graphJob}),
   );
   onProgress?.('saving', 1);
 
   return {
     city,
-    streetCount: graph.streetCount,
+    streetCount,
     placeCounts: countBy(
       catalogue.places,
       place => place.kind?.serviceType ?? 'other',
@@ -133,4 +118,19 @@ export async function importCity(
     ),
     skippedCounts,
   };
+}
+
+/** Replaces the stored city with the extract at `filePath`, in one transaction. */
+export async function importCity(
+  database: Database,
+  filePath: string,
+  options: CityImportOptions = {},
+): Promise<CityImportSummary> {
+  const {elevationPath} = options;
+  const graphJob = await startGraphJob({filePath, elevationPath});
+  try {
+    return await importExtract(database, filePath, graphJob, options);
+  } finally {
+    await graphJob.stop?.();
+  }
 }

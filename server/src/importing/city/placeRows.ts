@@ -5,6 +5,7 @@ import type {PlaceKind} from '../../catalogue/placeKinds';
 import type {Entrance, LocalizedText} from '../../catalogue/records';
 import {normalizeText} from '../../catalogue/search/normalizeText';
 import {buildSearchText} from '../../catalogue/search/searchText';
+import {compareSpatially} from '../../catalogue/search/TextIndex';
 import type {PlaceRow} from '../../catalogue/tables';
 import {memoize} from '../osm/memoize';
 import {hasHanCharacter, splitNameValue} from '../osm/names';
@@ -48,11 +49,12 @@ function getAddressTerms({zh, en}: LocalizedText): string[] {
     .concat(expandNumberRange(en));
 }
 
-function createPlaceRow(draft: PlaceDraft): PlaceRow {
+function createPlaceRow(draft: PlaceDraft, sortIndex: number): PlaceRow {
   const {elementKeys, name, position, kind, address = NO_ADDRESS} = draft;
   const names = [...new Set(draft.searchNames.flatMap(normalizeNameValue))];
   return {
     id: elementKeys[0],
+    sort_index: sortIndex,
     name_zh: name.zh,
     name_en: name.en,
     lat: position.lat,
@@ -75,10 +77,8 @@ function createPlaceRow(draft: PlaceDraft): PlaceRow {
   };
 }
 
-export function* createPlaceRows(
-  drafts: readonly PlaceDraft[],
-): Generator<PlaceRow> {
-  for (const draft of drafts) {
-    yield createPlaceRow(draft);
-  }
+export function createPlaceRows(drafts: readonly PlaceDraft[]): PlaceRow[] {
+  return drafts
+    .toSorted((a, b) => compareSpatially(a.position, b.position))
+    .map(createPlaceRow);
 }

@@ -2,7 +2,10 @@ import {sql} from 'kysely';
 
 import type {OutlineRow} from '../../catalogue/tables';
 import {type Database, insertRows} from '../../db';
+import {insertGraphBuffers} from '../../db/graphChunks';
+import {computeDuringQuery} from '../../db/overlap';
 import type {CatalogueContent} from './buildCatalogue';
+import type {GraphJob} from './graphJob';
 import {createPlaceRows} from './placeRows';
 import type {CityImportSummary} from './summary';
 
@@ -14,50 +17,27 @@ const SNAPSHOT_TABLE_NAMES = [
   'graph_chunks',
 ] as const;
 
-/** The driver reads a bytea as one hexadecimal string, so a large graph needs chunks. */
-const GRAPH_CHUNK_BYTE_COUNT = 2 ** 20;
+// A new table is indexed faster than the old one is updated, and readers wait
+// only for the swap.
+const CREATE_STAGED_OUTLINES = sql`CREATE TABLE staged_outlines (LIKE outlines)`;
+const INDEX_STAGED_OUTLINES = sql`CREATE INDEX staged_outlines_geometry ON staged_outlines USING gist (geometry)`;
+const SWAP_OUTLINES = sql`
+  DROP TABLE outlines;
+  ALTER TABLE staged_outlines RENAME TO outlines;
+  ALTER INDEX staged_outlines_geometry RENAME TO outlines_geometry
+`;
 
 interface CityContent extends CatalogueContent {
   city: CityImportSummary['city'];
   outlines: Iterable<OutlineRow>;
-  graphBytes: Uint8Array;
-}
-
-async function insertGraph(database: Database, bytes: Uint8Array) {
-  for (
-    let offset = 0;
-    offset < bytes.length;
-    offset += GRAPH_CHUNK_BYTE_COUNT
-  ) {
-    await database
-      .insertInto('graph_chunks')
-      .values({
-        byte_offset: offset,
-        bytes: bytes.subarray(offset, offset + GRAPH_CHUNK_BYTE_COUNT),
-      })
-      .execute();
-  }
-}
-
-/** Rebuilds the index, which is faster than updating it. No server snapshot reads this table. */
-async function replaceOutlines(
-  transaction: Database,
-  rows: Iterable<OutlineRow>,
-) {
-  await sql`TRUNCATE outlines; DROP INDEX outlines_geometry`.execute(
-    transaction,
-  );
-  await insertRows(transaction, 'outlines', rows);
-  await sql`CREATE INDEX outlines_geometry ON outlines USING gist (geometry)`.execute(
-    transaction,
-  );
+  graphJob: GraphJob;
 }
 
 /** Replaces the stored city. `transaction` must be an import transaction. */
 export async function saveCity(
   transaction: Database,
   content: CityContent,
-): Promise<void> {
+): Promise<{streetCount: number}> {
   // TRUNCATE would empty the tables under a server that is reading its snapshot.
   for (const tableName of SNAPSHOT_TABLE_NAMES) {
     await transaction.deleteFrom(tableName).execute();
@@ -73,9 +53,17 @@ export async function saveCity(
       data_date: dataDate,
     },
   ]);
-  await insertRows(transaction, 'places', createPlaceRows(content.places));
+  await CREATE_STAGED_OUTLINES.execute(transaction);
+  await insertRows(transaction, 'staged_outlines', content.outlines);
+  const [, placeRows] = await computeDuringQuery(
+    INDEX_STAGED_OUTLINES.execute(transaction),
+    () => createPlaceRows(content.places),
+  );
+  await insertRows(transaction, 'places', placeRows);
   await insertRows(transaction, 'facilities', content.facilities);
   await insertRows(transaction, 'buildings', content.buildings);
-  await insertGraph(transaction, content.graphBytes);
-  await replaceOutlines(transaction, content.outlines);
+  const {buffers, streetCount} = await content.graphJob.getGraph();
+  await insertGraphBuffers(transaction, buffers);
+  await SWAP_OUTLINES.execute(transaction);
+  return {streetCount};
 }

@@ -86,7 +86,8 @@ function createExtractBuilder(
   };
 }
 
-async function getExtractSize(filePath: string): Promise<number> {
+/** Returns the size in bytes, or throws if the file is missing, empty or of another type. */
+export async function getExtractSize(filePath: string): Promise<number> {
   const stats = await stat(filePath).catch(error => {
     throw createFileError(filePath, error);
   });

@@ -40,7 +40,7 @@ export async function buildGraph({nodes, ways, relations = []}, options = {}) {
     builder.handleWay(way);
   }
   relations.forEach(relation => builder.handleRelation(relation));
-  return loadGraph((await builder.buildGraph(store.build(), options)).bytes);
+  return loadGraph((await builder.buildGraph(store.build(), options)).buffers);
 }
 
 /**

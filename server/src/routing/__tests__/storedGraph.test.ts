@@ -5,9 +5,8 @@ import {createGraphBuilder, loadGraph} from '..';
 import {createGeometryStore} from '../../importing/osm/geometryStore';
 
 test('loadGraph asks for a new import when the format differs', () => {
-  expect(() => loadGraph(serialize({version: 0}))).toThrow(
-    'Import the city again',
-  );
+  const header = new Uint8Array(serialize({version: 0})).buffer;
+  expect(() => loadGraph([header])).toThrow('Import the city again');
 });
 
 test('buildGraph reports an extract without streets', async () => {

@@ -43,43 +43,50 @@ export function getSpanSeverity(rules: TripRules, span: Span): number {
     : 0;
 }
 
-function flagHazards(rules: TripRules, edgeFlags: Uint8Array): void {
-  const strictRules = {...rules, limits: STRICTEST_LIMITS};
-  for (let edge = 0; edge < edgeFlags.length; edge++) {
-    const span = getFullSpan(rules.streets, getForwardArc(edge));
-    if (getSpanSeverity(strictRules, span) > 0) {
-      edgeFlags[edge] =
-        getSpanSeverity(rules, span) > 0 ? CHECK_ALWAYS : CHECK_IF_STRICT;
+/** Returns a function from an edge to its flag, for a possible hazard or a closed facility. */
+export function createEdgeFlagLookup(
+  defaultRules: TripRules,
+): (edge: number) => number {
+  const strictRules = {...defaultRules, limits: STRICTEST_LIMITS};
+  const closedEdges = new Set(defaultRules.facilities.sites.closedEdges);
+  return edge => {
+    if (closedEdges.has(edge)) {
+      return CHECK_ALWAYS;
     }
-  }
+    const span = getFullSpan(defaultRules.streets, getForwardArc(edge));
+    if (getSpanSeverity(strictRules, span) > 0) {
+      return getSpanSeverity(defaultRules, span) > 0
+        ? CHECK_ALWAYS
+        : CHECK_IF_STRICT;
+    }
+    return CHECK_NEVER;
+  };
 }
 
-function computeEdgeFlags(rules: TripRules): Uint8Array {
-  const {streets, facilities, traveller} = rules;
-  const flags = new Uint8Array(streets.edgeLengthsM.length).fill(CHECK_NEVER);
-  if (traveller === 'wheelchair') {
-    flagHazards(rules, flags);
-  }
-  for (const edge of facilities.sites.closedEdges) {
-    flags[edge] = CHECK_ALWAYS;
-  }
-  return flags;
+/** A link has the flag of its edge, unless it crosses a private zone's boundary. */
+export function getLinkFlag(
+  {edgeZones, stateArcs, linkArcs, linkSources}: Network,
+  link: number,
+  edgeFlag: number,
+): number {
+  const edge = getEdge(linkArcs[link]);
+  const previousEdge = getEdge(stateArcs[linkSources[link]]);
+  return edgeZones[edge] === edgeZones[previousEdge] ? edgeFlag : CHECK_ALWAYS;
 }
 
-/** Flags the links with a possible hazard, a closed facility or a private zone's boundary. */
 export function computeLinkFlags(
   defaultRules: TripRules,
-  {edgeZones, stateArcs, linkArcs, linkSources}: Network,
+  network: Network,
 ): Uint8Array {
-  const edgeFlags = computeEdgeFlags(defaultRules);
-  const flags = new Uint8Array(linkArcs.length);
+  const getEdgeFlag = createEdgeFlagLookup(defaultRules);
+  const edgeCount = defaultRules.streets.edgeLengthsM.length;
+  const edgeFlags = new Uint8Array(edgeCount).map((_, edge) =>
+    getEdgeFlag(edge),
+  );
+  const flags = new Uint8Array(network.linkArcs.length);
   for (let link = 0; link < flags.length; link++) {
-    const edge = getEdge(linkArcs[link]);
-    const previousEdge = getEdge(stateArcs[linkSources[link]]);
-    flags[link] =
-      edgeZones[edge] === edgeZones[previousEdge]
-        ? edgeFlags[edge]
-        : CHECK_ALWAYS;
+    const edgeFlag = edgeFlags[getEdge(network.linkArcs[link])];
+    flags[link] = getLinkFlag(network, link, edgeFlag);
   }
   return flags;
 }

@@ -3,6 +3,7 @@ import {
   canTravel,
   getArcWay,
   getEdge,
+  getEdgeArcs,
   getEndNode,
   getForwardArc,
   getNodeAttributes,
@@ -48,6 +49,25 @@ export const PUBLIC_ZONE = 0;
 export function hasEdge({arcStates}: Network, edge: number): boolean {
   const arc = getForwardArc(edge);
   return arcStates[arc] >= 0 || arcStates[reverseArc(arc)] >= 0;
+}
+
+/** Returns the links that follow `edge`, in either direction. */
+export function getEdgeLinks(
+  streets: StreetGraph,
+  {nodeStateOffsets, linkArcs, outgoing: {offsets}}: Network,
+  edge: number,
+): number[] {
+  const links: number[] = [];
+  for (const arc of getEdgeArcs(edge)) {
+    const node = streets.arcStartNodes[arc];
+    const endLink = offsets[nodeStateOffsets[node + 1]];
+    for (let link = offsets[nodeStateOffsets[node]]; link < endLink; link++) {
+      if (linkArcs[link] === arc) {
+        links.push(link);
+      }
+    }
+  }
+  return links;
 }
 
 type States = Pick<Network, 'nodeStateOffsets' | 'stateArcs'> & {

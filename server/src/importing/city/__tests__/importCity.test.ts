@@ -3,7 +3,10 @@ import {sql} from 'kysely';
 import {gzipSync} from 'node:zlib';
 import {describe, expect, test} from 'vitest';
 
+import {loadGraphBuffers} from '../../../db/graphChunks';
 import {OperatorError} from '../../../errors';
+import {loadGraph} from '../../../routing';
+import {MIN_THREADED_BYTE_COUNT} from '../graphJob';
 import {formatCitySummary} from '../summary';
 import {
   BASE_STREET,
@@ -209,6 +212,33 @@ describe.each([
       createNode(7, [0, 0], {shop: 'books'}),
     ]);
     await expect(importFile(fileName, content)).rejects.toThrow();
+    expect((await loadCity()).places).toEqual(places);
+  });
+});
+
+describe('an extract large enough for the graph thread', () => {
+  const largeXml = XML + ' '.repeat(MIN_THREADED_BYTE_COUNT);
+
+  async function importGraph(xml) {
+    const {database} = await importFile('city.osm', xml);
+    return loadGraph(await loadGraphBuffers(database));
+  }
+
+  test('gives the same graph as a small one', async () => {
+    expect(await importGraph(largeXml)).toEqual(await importGraph(XML));
+  });
+
+  test('reports a missing elevation file to the operator', async () => {
+    await expect(
+      importFile('city.osm', largeXml, {elevationPath: 'missing.tif'}),
+    ).rejects.toThrow(/^Cannot read missing.tif/);
+  });
+
+  test('leaves the stored city unchanged if the thread fails', async () => {
+    const {places} = await importElements([]);
+    await expect(
+      importFile('city.osm', largeXml, {elevationPath: 'missing.tif'}),
+    ).rejects.toThrow();
     expect((await loadCity()).places).toEqual(places);
   });
 });
