@@ -4,11 +4,11 @@ import {setImmediate} from 'node:timers/promises';
 import {
   type Catalogue,
   createCatalogue,
-  loadGraphBytes,
   loadStoredCity,
   type StoredCity,
 } from '../catalogue';
 import type {Database} from '../db';
+import {loadGraphBuffers} from '../db/graphChunks';
 import {loadRevisions, type Revisions} from '../db/imports';
 import {
   createPanoramaIndex,
@@ -33,10 +33,11 @@ export interface Snapshot extends MapData {
 }
 
 async function loadMapData(database: Database): Promise<MapData | null> {
+  // Allocating the buffers triggers full garbage collections, which are cheap
+  // while the heap does not yet hold the places.
+  const buffers = await loadGraphBuffers(database);
   const storedCity = await loadStoredCity(database);
-  return (
-    storedCity && {storedCity, graph: loadGraph(await loadGraphBytes(database))}
-  );
+  return storedCity && {storedCity, graph: loadGraph(buffers)};
 }
 
 /** Reads in one transaction, so that a concurrent import is seen whole or not at all. */

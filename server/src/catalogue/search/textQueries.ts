@@ -79,13 +79,19 @@ function isWithinOneEdit(first: string, second: string): boolean {
 }
 
 /** An edit changes at most two adjacent letters, and leaves the rest intact. */
-function createTypoClause(word: string): Clause {
-  return TYPO_CANDIDATE.test(word)
-    ? Array.from({length: word.length - 1}, (_, index) => [
-        word.slice(0, index),
-        word.slice(index + 2),
-      ])
-    : [[word]];
+function createTypoClauses(word: string): Clause[] {
+  if (!TYPO_CANDIDATE.test(word)) {
+    return [[[word]]];
+  }
+  const middle = Math.floor(word.length / 2);
+  // One side of the middle letter is intact, which is much quicker to test first.
+  return [
+    [[word.slice(0, middle)], [word.slice(middle + 1)]],
+    Array.from({length: word.length - 1}, (_, index) => [
+      word.slice(0, index),
+      word.slice(index + 2),
+    ]),
+  ];
 }
 
 /** Matches words of the names, allowing one edit in each Latin word. */
@@ -93,7 +99,7 @@ export function createTypoQuery(text: string): TextQuery {
   const words = [...new Set(text.split(' '))];
   const wordMatchers = words.map(word => createTermMatcher([word]));
   return {
-    clauses: words.map(createTypoClause),
+    clauses: words.flatMap(createTypoClauses),
     isMatch(searchText) {
       const names = getNames(searchText);
       return words.every(
