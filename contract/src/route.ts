@@ -39,7 +39,8 @@ export const routeRequestSchema = z.object({
   destination: latLonSchema,
   mode: travelModeSchema,
   destinationId: idSchema.optional().describe('A place or facility id.'),
-  limits: wheelchairLimitsSchema.partial().optional(),
+  // Strict, so that a misspelt limit is refused instead of replaced by its default.
+  limits: wheelchairLimitsSchema.partial().strict().optional(),
   closedFacilityIds: z.array(idSchema).max(MAX_ROUTE_LIST_LENGTH).optional(),
   avoid: z
     .array(latLonSchema)

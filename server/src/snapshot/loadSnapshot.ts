@@ -16,6 +16,10 @@ import {
   type PanoramaIndex,
 } from '../panorama/panoramaIndex';
 import {createRouter, type Graph, loadGraph, type Router} from '../routing';
+import {
+  createEntranceFinder,
+  loadSurveyedEntrances,
+} from '../survey/surveyedEntrances';
 import {applySurveyEntries, loadSurveyEntries} from '../survey/surveyEntries';
 
 /** What only a city import changes. */
@@ -48,10 +52,15 @@ function loadDatasets(database: Database, previous: Snapshot | null) {
     .execute(async transaction => {
       const revisions = await loadRevisions(transaction);
       const isSameMap = revisions.city === previous?.revisions.city;
+      const surveyEntries = await loadSurveyEntries(transaction);
       return {
         revisions,
         mapData: isSameMap ? previous : await loadMapData(transaction),
-        surveyEntries: await loadSurveyEntries(transaction),
+        surveyEntries,
+        surveyedEntrances: await loadSurveyedEntrances(
+          transaction,
+          surveyEntries,
+        ),
         panoramaRows: await loadPanoramaRows(transaction),
       };
     });
@@ -65,10 +74,8 @@ export async function loadSnapshot(
   database: Database,
   previous: Snapshot | null = null,
 ): Promise<Snapshot | null> {
-  const {revisions, mapData, surveyEntries, panoramaRows} = await loadDatasets(
-    database,
-    previous,
-  );
+  const {revisions, mapData, surveyEntries, surveyedEntrances, panoramaRows} =
+    await loadDatasets(database, previous);
   if (!mapData) {
     return null;
   }
@@ -89,7 +96,7 @@ export async function loadSnapshot(
   await setImmediate();
   const router = createRouter(graph, {
     facilities,
-    findEntrances: catalogue.findEntrances,
+    findEntrances: createEntranceFinder(catalogue, surveyedEntrances),
     hasPanorama: panoramas.hasNearby,
   });
   return {storedCity, graph, revisions, catalogue, panoramas, router};

@@ -28,6 +28,10 @@ const PLACE_TAGS = [
   {amenity: 'library', name: '澳門大學伍宜孫圖書館'},
   {'addr:street': STREET_NAME, 'addr:housenumber': '12'},
   {'addr:street': STREET_NAME, 'addr:housenumber': '120-126'},
+  {railway: 'station', name: '排角 Pai Kok'},
+  {highway: 'bus_stop', name: '排角 Pai Kok'},
+  {highway: 'bus_stop', name: '澳門機場'},
+  {aeroway: 'aerodrome', name: '澳門國際機場'},
 ];
 
 let catalogue;
@@ -96,6 +100,8 @@ test.each(
         'ruinaz',
       ],
     ],
+    ['排角', ['排角轻轨站', 'Pai Kok station']],
+    ['排角（公交站）', ['排角巴士站', 'Pai Kok bus stop']],
     ['2号航站楼', ['２号']],
     ['Hauptbahnhof', ['bahnhof', 'bahn', 'haupttbahnhof']],
     ["McDonald's", ['mcdonalds', 'McDonald’s']],
@@ -129,4 +135,8 @@ test('the cap keeps the nearest partial matches, in order', () => {
 
 test('the cap does not drop a distant exact match', () => {
   expect(searchNames('lotus').slice(MAX_RESULT_COUNT)).toEqual(['Lotus']);
+});
+
+test('a stop with the short name of a landmark does not hide the landmark', () => {
+  expect(searchNames('澳门机场')).toContain('澳門國際機場');
 });

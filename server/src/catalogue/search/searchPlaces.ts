@@ -13,6 +13,7 @@ import {
   createKindQuery,
   createNameQuery,
   createTypoQuery,
+  intersectQueries,
   type TextQuery,
 } from './textQueries';
 
@@ -67,17 +68,30 @@ function findDirectMatches(
   ];
 }
 
+/** Finds the stations called `name`, of the kind that `suffix` names if there are any. */
 function findStations(
   index: TextIndex<PlaceRecord>,
   name: string,
+  suffix: string,
   anchor: LatLon,
 ): Match<PlaceRecord>[] {
-  const findMatches = (query: TextQuery, limit: number) =>
-    index.findNearest(query, anchor, limit, isTransport);
-  const exactMatches = findMatches(createExactQuery(name), Infinity);
-  return exactMatches.length > 0
-    ? exactMatches
-    : findMatches(createNameQuery(name), MAX_RESULT_COUNT);
+  const kind = KIND_BY_KEYWORD.get(suffix);
+  const exactQuery = createExactQuery(name);
+  const exactQueries = kind
+    ? [intersectQueries(exactQuery, createKindQuery(kind)), exactQuery]
+    : [exactQuery];
+  for (const query of exactQueries) {
+    const matches = index.findNearest(query, anchor, Infinity, isTransport);
+    if (matches.length > 0) {
+      return matches;
+    }
+  }
+  return index.findNearest(
+    createNameQuery(name),
+    anchor,
+    MAX_RESULT_COUNT,
+    isTransport,
+  );
 }
 
 function findPlaces(
@@ -91,7 +105,15 @@ function findPlaces(
   const matches = findDirectMatches(index, text, anchor);
   const stationName = removeStationSuffix(text);
   if (stationName !== text && !KIND_BY_KEYWORD.has(text)) {
-    matches.push(...findStations(index, stationName, anchor));
+    const suffix = text.slice(stationName.length).trim();
+    matches.push(...findStations(index, stationName, suffix, anchor));
+  } else if (
+    matches.length > 0 &&
+    matches.every(({record}) => isTransport(record))
+  ) {
+    // A stop often has the short form of a landmark's name: 澳門機場 for 澳門國際機場.
+    const query = createNameQuery(segmentWords(text).join(' '));
+    matches.push(...index.findNearest(query, anchor, MAX_RESULT_COUNT));
   }
   if (matches.length > 0) {
     return mergeMatches(matches);

@@ -60,6 +60,17 @@ export function createKindQuery(kind: string): TextQuery {
   return createInfixQuery(formatKind(kind));
 }
 
+export function intersectQueries(
+  first: TextQuery,
+  second: TextQuery,
+): TextQuery {
+  return {
+    clauses: [...first.clauses, ...second.clauses],
+    isMatch: searchText =>
+      first.isMatch(searchText) && second.isMatch(searchText),
+  };
+}
+
 /** An edit is an insertion, a deletion, a substitution or a transposition. */
 function isWithinOneEdit(first: string, second: string): boolean {
   if (Math.abs(first.length - second.length) > 1) {

@@ -190,6 +190,7 @@ describe('errors', () => {
     [`/search?q=${'a'.repeat(101)}`, 400, '100'],
     ['/search?q=a&q=b', 400, 'parameter q'],
     ['/search?q=a&lat=31.2', 400, 'lat and lon'],
+    ['/facilities?q=lift', 400, 'parameter lat is required'],
     ['/facilities?lat=&lon=', 400, 'parameter lat'],
     ['/facilities?lat=NaN&lon=1', 400, 'parameter lat'],
     [`/facilities?${POSITION}&radius=-1`, 400, 'parameter radius'],
@@ -205,6 +206,7 @@ describe('errors', () => {
 
   test.each([
     ['truncated JSON', '{"origin":', 400, 'malformed'],
+    ['a misspelt limit', {...TRIP, limits: {maxSlope: 3}}, 400, 'maxSlope'],
     ['an unknown mode', {...TRIP, mode: 'bicycle'}, 400, 'parameter mode'],
     [
       'a list over the limit',

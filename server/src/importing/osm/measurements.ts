@@ -20,7 +20,8 @@ const CENTIMETRES_PER_UNIT = new Map([
 ]);
 
 const QUANTITY_PATTERN = /^~?\s*([+-]?)\s*(\d*[.,]?\d+)\s*(\D*)$/;
-const GRADIENT_PATTERN = /^1\s*:\s*([1-9]\d*(?:\.\d+)?)$/;
+/** Building codes give a slope as rise to run, such as 1:12. */
+const GRADIENT_PATTERN = /^1\s*[:∶/]\s*([1-9]\d*(?:[.,]\d+)?)$/;
 const RANGE_PATTERN = /^([\d.,]+)[^\d-]*-\s*([\d.,]+)(\D*)$/;
 const FEET_AND_INCHES_PATTERN = /^(\d+)\s*'\s*(\d*\.?\d+)\s*"$/;
 
@@ -79,7 +80,7 @@ export function parseInclinePercent(text: string | undefined): number | null {
   }
   const gradientMatch = GRADIENT_PATTERN.exec(text.trim());
   if (gradientMatch) {
-    return roundToHundredths(100 / Number(gradientMatch[1]));
+    return roundToHundredths(100 / Number(gradientMatch[1].replace(',', '.')));
   }
   const quantity = parseQuantity(text);
   if (quantity?.unit === '' || quantity?.unit === '%') {

@@ -17,8 +17,8 @@ import {createTermLookup} from './terms';
 
 const MAX_TEXT_LENGTH = 255;
 const DECIMAL_PATTERN = /^[+-]?\d*[.,]?\d+(e[+-]?\d+)?$/i;
-/** Building codes give a slope as rise to run, such as 1:12. */
-const SLOPE_RATIO_PATTERN = /^1\s*[:∶/]\s*([\d.,]+)$/;
+/** A spreadsheet may save 12 % as 0.12, which must not read as nearly level. */
+const MIN_UNITLESS_SLOPE = 0.5;
 
 const CATEGORY_PREFIXES = ['', 'accessible ', 'disabled ', '无障碍'];
 
@@ -70,10 +70,13 @@ export function parseDegrees(text: string): number {
 
 export function parseSlope(text: string): number {
   const normalizedText = normalizeNumber(text).replace('度', '°');
-  const run = parseDecimal(SLOPE_RATIO_PATTERN.exec(normalizedText)?.[1] ?? '');
-  const percent = run
-    ? Math.round(10_000 / run) / 100
-    : (parseDecimal(normalizedText) ?? parseInclinePercent(normalizedText));
+  const decimal = parseDecimal(normalizedText);
+  if (decimal !== null && decimal > 0 && decimal < MIN_UNITLESS_SLOPE) {
+    throw new RowError(
+      `"${text}" may be a fraction or a percentage; write it with %`,
+    );
+  }
+  const percent = decimal ?? parseInclinePercent(normalizedText);
   return requireInRange(text, percent, ATTRIBUTE_RANGES.slopePercent, '%');
 }
 

@@ -9,6 +9,8 @@ const collectionSchema = z.object({
   features: z.array(z.unknown()),
 });
 
+const propertiesSchema = z.record(z.string(), z.unknown());
+
 const featureSchema = z.object({
   id: z.union([z.string(), z.number()]).nullish(),
   geometry: z
@@ -17,7 +19,7 @@ const featureSchema = z.object({
       coordinates: z.array(z.union([z.number(), z.string()])).min(2),
     })
     .nullish(),
-  properties: z.record(z.string(), z.unknown()).nullish(),
+  properties: propertiesSchema.nullish(),
 });
 
 function parseFeatures(text: string): unknown[] {
@@ -47,8 +49,17 @@ function formatCell(value: unknown): string {
   return typeof value === 'string' ? value : JSON.stringify(value);
 }
 
+/** Unnests `attributes`, so that a facility reads as the API returns it. */
+function flattenProperty([key, value]: [string, unknown]): [string, unknown][] {
+  const attributes =
+    key === 'attributes' && propertiesSchema.safeParse(value).data;
+  return attributes ? Object.entries(attributes) : [[key, value]];
+}
+
 function getCells(feature: z.infer<typeof featureSchema>): RawRow['cells'] {
-  let entries = Object.entries(feature.properties ?? {});
+  let entries = Object.entries(feature.properties ?? {}).flatMap(
+    flattenProperty,
+  );
   if (!entries.some(([key]) => findColumn(key) === 'id')) {
     entries.push(['id', feature.id]);
   }

@@ -1,9 +1,9 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 
 import {drawMap, FOOTWAY, STREET} from './drawMap';
 
 describe('an end just behind a barrier', () => {
-  it.each(['AC', 'CA'])(
+  test.each(['AC', 'CA'])(
     'gets a warning on trip %s past a locked gate',
     async trip => {
       const map = await drawMap('A-------------------BC', {
@@ -17,7 +17,7 @@ describe('an end just behind a barrier', () => {
     },
   );
 
-  it('is not chosen as parking', async () => {
+  test('is not chosen as parking', async () => {
     const map = await drawMap(
       `
       A--------------B-------Q-C

@@ -1,4 +1,4 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 
 import {
   DETOUR_PATH,
@@ -13,7 +13,7 @@ const RAMPED_STEPS = {...STEPS, 'ramp:wheelchair': 'yes'};
 const STEEP_RAMP = {category: 'ramp', attributes: {slopePercent: 14}};
 
 describe('the measurements of a facility', () => {
-  it.each([
+  test.each([
     ['a mapped ramp', FOOTWAY, {on: 'BCD'}],
     ['a ramp beside steps', RAMPED_STEPS, {on: 'BCD'}],
     ['a ramp that only a survey has', FOOTWAY, {at: 'C'}],
@@ -27,7 +27,7 @@ describe('the measurements of a facility', () => {
     expect(map.findRoute('AE').path).toBe(DETOUR_PATH);
   });
 
-  it('are compared with the limits of the request', async () => {
+  test('are compared with the limits of the request', async () => {
     const map = await drawDetour(
       FOOTWAY,
       {},
@@ -39,7 +39,7 @@ describe('the measurements of a facility', () => {
     );
   });
 
-  it('give a warning at a lift with a narrow door', async () => {
+  test('give a warning at a lift with a narrow door', async () => {
     const map = await drawOnlyPath(
       FOOTWAY,
       {highway: 'elevator'},
@@ -55,7 +55,7 @@ describe('the measurements of a facility', () => {
     ]);
   });
 
-  it('replace the incline of the steps beside a ramp', async () => {
+  test('replace the incline of the steps beside a ramp', async () => {
     const map = await drawOnlyPath(
       {...RAMPED_STEPS, incline: '40%'},
       {},
@@ -67,5 +67,49 @@ describe('the measurements of a facility', () => {
     );
 
     expect(map.findRoute('AE').warnings).toEqual([]);
+  });
+});
+
+describe('one surveyed point of tactile paving', () => {
+  test.each([
+    [10, ['depart A', 'tactile_start B', 'tactile_end D', 'arrive E']],
+    [250, ['depart A', 'arrive E']],
+  ])(
+    'is announced only on a short path (cellM %d)',
+    async (cellM, expectedManeuvers) => {
+      const map = await drawOnlyPath(
+        FOOTWAY,
+        {},
+        {cellM, facilities: [{category: 'tactile_paving', at: 'C'}]},
+      );
+
+      expect(
+        map.findRoute('AE', {mode: 'visually_impaired'}).maneuvers,
+      ).toEqual(expectedManeuvers);
+    },
+  );
+
+  test.each([
+    ['G', true],
+    ['1F', true],
+    ['一楼', true],
+    ['2F', false],
+    ['二樓', false],
+    ['B1', false],
+    ['地下一层', false],
+  ])('on floor %s counts for the street: %s', async (floor, isAnnounced) => {
+    const map = await drawOnlyPath(
+      FOOTWAY,
+      {},
+      {
+        facilities: [
+          {category: 'tactile_paving', at: 'C', attributes: {floor}},
+        ],
+      },
+    );
+
+    const {maneuvers} = map.findRoute('AE', {mode: 'visually_impaired'});
+
+    expect(maneuvers.includes('tactile_start B')).toBe(isAnnounced);
   });
 });

@@ -1,4 +1,4 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 
 import {
   DETOUR_PATH,
@@ -6,10 +6,11 @@ import {
   drawDetour,
   drawOnlyPath,
   FOOTWAY,
+  STREET,
 } from './drawMap';
 
 describe('less common tagging', () => {
-  it.each([
+  test.each([
     [{step_count: '3'}, 'steps'],
     [{steps: 'yes'}, 'steps'],
     [{footway: 'steps'}, 'steps'],
@@ -27,7 +28,7 @@ describe('less common tagging', () => {
     expect(map.findRoute('AE').warnings).toMatchObject([{type: expectedType}]);
   });
 
-  it.each([
+  test.each([
     {incline: '1:20'},
     {incline: '2-8%'},
     {width: '2 - 2.5 m'},
@@ -38,7 +39,7 @@ describe('less common tagging', () => {
     expect(map.findRoute('AE').path).toBe(DIRECT_PATH);
   });
 
-  it.each([
+  test.each([
     {kerb: 'lowered;raised'},
     {'kerb:height': '>3 cm'},
     {'kerb:height': '2-6 cm'},
@@ -54,7 +55,7 @@ describe('less common tagging', () => {
     expect(map.findRoute('AE').path).toBe(DETOUR_PATH);
   });
 
-  it.each([
+  test.each([
     [FOOTWAY, {highway: 'elevator', disused: 'yes'}],
     [FOOTWAY, {'disused:highway': 'elevator'}],
     [FOOTWAY, {highway: 'construction', construction: 'elevator'}],
@@ -67,7 +68,18 @@ describe('less common tagging', () => {
     ]);
   });
 
-  it('warns a visually impaired user of a moving walkway', async () => {
+  test.each([
+    {'sidewalk:both:wheelchair': 'no'},
+    {'sidewalk:both:incline': '12%'},
+    {'sidewalk:both:smoothness': 'horrible'},
+    {surface: 'asphalt; Sand'},
+  ])('avoids a street with %o', async tags => {
+    const map = await drawDetour({...STREET, ...tags});
+
+    expect(map.findRoute('AE').path).toBe(DETOUR_PATH);
+  });
+
+  test('warns a visually impaired user of a moving walkway', async () => {
     const map = await drawOnlyPath({...FOOTWAY, conveying: 'yes'});
 
     expect(

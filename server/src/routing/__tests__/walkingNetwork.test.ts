@@ -186,9 +186,9 @@ describe('a pedestrian square', () => {
       },
     );
 
-  test('is not crossed through a hole', async () => {
+  test('is crossed by the corners of a hole', async () => {
     const map = await drawSquareWithHole();
-    expect(map.findRoute('AF').path).toMatch(/CD|HG|IJ|LK/);
+    expect(map.findRoute('AF').path).toMatch(/^AB(IJ|LK)EF$/);
   });
 
   test('connects a path inside a hole', async () => {

@@ -1,12 +1,16 @@
 import {type FacilityCategory, isOutOfService} from '@evenway/contract';
 
 import type {FacilityRecord} from '../../catalogue/records';
+import {getEdgeWay, type StreetGraph} from '../graph/streetGraph';
 import {isRoad, type WayAttributes} from '../tags/wayAttributes';
 import type {FacilitySites} from './facilitySites';
 import {isSurveyOnly} from './locateSite';
 import {type Measurements, mergeMeasurements} from './measurements';
 
 export type FacilityState = 'absent' | 'available' | 'closed';
+
+/** One surveyed point is evidence of paving for about a city block, not for a path of any length. */
+const PAVING_M_PER_SURVEYED_POINT = 150;
 
 /** Says which facilities are in service, given the ids that a request reports as closed. */
 export class FacilityStates {
@@ -34,12 +38,19 @@ export class FacilityStates {
   }
 
   /** Counts only paving that runs along `edge`, not a patch mapped at a kerb or a stop nearby. */
-  getPavingState(edge: number, way: WayAttributes): FacilityState {
+  getPavingState(streets: StreetGraph, edge: number): FacilityState {
     const facilities = this.sites.facilitiesByEdge.get(edge);
-    return this.getState(
-      way.hasTactilePaving ? facilities : facilities?.filter(isSurveyOnly),
-      'tactile_paving',
+    if (!facilities || getEdgeWay(streets, edge).hasTactilePaving) {
+      return this.getState(facilities, 'tactile_paving');
+    }
+    const surveyedPoints = facilities.filter(
+      facility =>
+        facility.category === 'tactile_paving' && isSurveyOnly(facility),
     );
+    const coveredM = surveyedPoints.length * PAVING_M_PER_SURVEYED_POINT;
+    return coveredM < streets.edgeLengthsM[edge]
+      ? 'absent'
+      : this.getState(surveyedPoints, 'tactile_paving');
   }
 
   /** Applies the measurements of the ramps and lifts on `edge` to those of its tags. */

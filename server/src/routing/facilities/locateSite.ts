@@ -15,8 +15,8 @@ import {
   isCrossingPoint,
   type StreetGraph,
 } from '../graph/streetGraph';
-import {parseLevel} from '../tags/values';
 import {isOnGround, isRoad, type WayAttributes} from '../tags/wayAttributes';
+import {getFloorLevel} from './floorLevels';
 
 /** The edges and nodes that one facility belongs to. */
 export interface Site {
@@ -48,7 +48,7 @@ function isOnFacilityLevel(
   way: WayAttributes,
   facility: FacilityRecord,
 ): boolean {
-  const floor = parseLevel(facility.attributes.floor) ?? 0;
+  const floor = getFloorLevel(facility.attributes.floor);
   if (way.level !== null) {
     return way.level === floor;
   }

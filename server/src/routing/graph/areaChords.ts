@@ -51,6 +51,26 @@ function sortByDistanceFrom(origin: Vertex, vertices: Vertex[]): Vertex[] {
   return sortByDistance(measured).map(({vertex}) => vertex);
 }
 
+/** Returns the leftmost and the rightmost vertex of `ring`, as seen from `from`. */
+function findTangentVertices(from: Vertex, ring: Vertex[]): Vertex[] {
+  return [1, -1].map(side =>
+    ring.reduce((tangent, vertex) =>
+      getSide(from, tangent, vertex) === side ? vertex : tangent,
+    ),
+  );
+}
+
+/** Returns `to` if it is visible, or else the corners of each hole that obstructs it. */
+function findChordEnds(from: Vertex, to: Vertex, rings: Vertex[][]): Vertex[] {
+  if (isChordInside(from, to, rings)) {
+    return [to];
+  }
+  return rings
+    .filter(ring => !ring.includes(from) && meetsRing(from, to, ring))
+    .flatMap(ring => findTangentVertices(from, ring))
+    .filter(vertex => isChordInside(from, vertex, rings));
+}
+
 /**
  * Returns straight lines across an area, as pairs of node indexes. They join
  * the entries, where other ways touch the area, and join each hole's entries
@@ -75,7 +95,7 @@ export function findAreaChords(
   const chords = entries.flatMap(from =>
     sortByDistanceFrom(from, entries)
       .slice(0, MAX_CHORDS_PER_ENTRY)
-      .filter(to => isChordInside(from, to, rings))
+      .flatMap(to => findChordEnds(from, to, rings))
       .map(to => [from.nodeIndex, to.nodeIndex]),
   );
   ringEntries.forEach(([from], ringIndex) => {

@@ -80,7 +80,7 @@ export function readCrossingAids(
       aids,
       way,
       'absent',
-      facilities.getPavingState(getEdge(arc), way),
+      facilities.getPavingState(streets, getEdge(arc)),
     );
   }
   return aids;

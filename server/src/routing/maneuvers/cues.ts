@@ -200,8 +200,9 @@ class CueBuilder {
     if (way.kind === 'crossing' || way.kind === 'lift' || isStairway(way)) {
       return;
     }
+    const {streets, facilities} = this.rules;
     const isPaved =
-      this.rules.facilities.getPavingState(getEdge(arc), way) === 'available';
+      facilities.getPavingState(streets, getEdge(arc)) === 'available';
     if (isPaved === this.isOnPaving) {
       return;
     }

@@ -9,7 +9,7 @@ import {
 import {
   isDefunctLift,
   isSet,
-  readInclinePercent,
+  parseSteepestPercent,
   readKerbCm,
   readStepCount,
   readWidthCm,
@@ -156,7 +156,7 @@ export function readNodeAttributes(tags: OsmTags): NodeAttributes {
   const {foot, car} = readNodeAccess(tags);
   // The `kerb` and `wheelchair` tags of a stop describe boarding.
   const isStop = tags.highway === 'bus_stop' || isSet(tags.public_transport);
-  const inclinePercent = readInclinePercent(tags);
+  const inclinePercent = parseSteepestPercent(tags.incline);
   return {
     kind: readKind(tags),
     foot,

@@ -56,14 +56,17 @@ export function getPavementKeys(property: string): string[] {
 }
 
 const PAVEMENT_SURFACE_KEYS = getPavementKeys('surface');
+const PAVEMENT_SMOOTHNESS_KEYS = getPavementKeys('smoothness');
 
 export function readSurface(tags: OsmTags): Surface {
   const value = readPavementTag(tags, PAVEMENT_SURFACE_KEYS) ?? tags.surface;
+  const smoothness =
+    readPavementTag(tags, PAVEMENT_SMOOTHNESS_KEYS) ?? tags.smoothness;
   // A value may be a list (`dirt;sand`) or have a subtype (`cobblestone:flattened`).
-  const materials = value?.split(/[;:/]/) ?? [];
+  const materials = value?.toLowerCase().split(/\s*[;:/,]\s*/) ?? [];
   if (
     materials.some(material => ROUGH_SURFACES.has(material)) ||
-    ROUGH_SMOOTHNESS.has(tags.smoothness) ||
+    ROUGH_SMOOTHNESS.has(smoothness) ||
     tags.sac_scale?.endsWith('_hiking') ||
     (!value && SOFT_TRACK_TYPES.has(tags.tracktype))
   ) {
@@ -72,7 +75,7 @@ export function readSurface(tags: OsmTags): Surface {
   if (!value || value === 'unknown') {
     return 'unknown';
   }
-  return tags.smoothness === 'bad' ||
+  return smoothness === 'bad' ||
     materials.some(material => UNEVEN_SURFACES.has(material))
     ? 'uneven'
     : 'smooth';

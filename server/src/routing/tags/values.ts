@@ -60,7 +60,9 @@ function parseKerbHeightCm(text: string): number | null {
 }
 
 /** Returns the signed slope, or Infinity for one with no upper bound, such as `steep` or `>10%`. */
-export function readInclinePercent({incline}: OsmTags): number | null {
+export function parseSteepestPercent(
+  incline: string | undefined,
+): number | null {
   if (incline?.includes('steep') || incline?.startsWith('>')) {
     return Infinity;
   }

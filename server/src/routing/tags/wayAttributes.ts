@@ -32,7 +32,7 @@ import {
   isDefunctLift,
   isSet,
   parseLevel,
-  readInclinePercent,
+  parseSteepestPercent,
   readKerbCm,
   readStepCount,
   readWidthCm,
@@ -101,6 +101,8 @@ const DRIVEWAY_SERVICES = new Set<string | undefined>([
 ]);
 
 const PAVEMENT_WIDTH_KEYS = getPavementKeys('width');
+const PAVEMENT_INCLINE_KEYS = getPavementKeys('incline');
+const PAVEMENT_WHEELCHAIR_KEYS = getPavementKeys('wheelchair');
 
 function readPathKind(tags: OsmTags, defaultKind: WayKind): WayKind {
   if (tags.area === 'yes' || tags.type === 'multipolygon') {
@@ -200,8 +202,8 @@ function readHasRamp(tags: OsmTags, kind: WayKind): boolean {
 }
 
 function readIncline(tags: OsmTags) {
-  const {incline} = tags;
-  const percent = readInclinePercent(tags);
+  const incline = readPavementTag(tags, PAVEMENT_INCLINE_KEYS) ?? tags.incline;
+  const percent = parseSteepestPercent(incline);
   if (percent === null) {
     const hasDirection = incline === 'up' || incline === 'down';
     return {
@@ -229,6 +231,8 @@ export function readWayAttributes(tags: OsmTags): WayAttributes | null {
   }
   const roadClass = ROAD_TYPES.get(tags.highway)?.roadClass ?? null;
   const {isUphill, slopePercent} = readIncline(tags);
+  const wheelchair =
+    readPavementTag(tags, PAVEMENT_WHEELCHAIR_KEYS) ?? tags.wheelchair;
   // The kerb of a road or a platform runs alongside it, not across it.
   const hasKerbAlongside = roadClass !== null || kind === 'platform';
   return {
@@ -253,9 +257,7 @@ export function readWayAttributes(tags: OsmTags): WayAttributes | null {
     kerbCm: hasKerbAlongside ? null : readKerbCm(tags),
     surface: readSurface(tags),
     wheelchair:
-      tags.wheelchair === 'no' || tags.wheelchair === 'limited'
-        ? tags.wheelchair
-        : null,
+      wheelchair === 'no' || wheelchair === 'limited' ? wheelchair : null,
     control: readCrossingControl(tags),
     hasSound: readHasSound(tags),
     hasTactilePaving: readHasTactilePaving(tags),

@@ -125,6 +125,12 @@ describe('GeoJSON', () => {
     expect(parseFields(readGeoJson(text))).toEqual([CLEAN_FIELDS]);
   });
 
+  test('reads values nested under attributes', () => {
+    const text = createCollection(null, {attributes: {doorWidthCm: 90}});
+
+    expect(parseFields(readGeoJson(text))).toEqual([{doorWidthCm: 90}]);
+  });
+
   test.each([
     ['truncated JSON', '{"type": "Feat', 'not valid JSON'],
     ['other JSON', '{"lifts": []}', 'not a GeoJSON FeatureCollection'],
@@ -175,6 +181,7 @@ describe('cells', () => {
     ['lastVerified', '2025-02-30', 'not a date'],
     ['lastVerified', '2999-01-01', 'and today'],
     ['doorWidthCm', '0.9', 'from 20 to 1000 cm'],
+    ['slopePercent', '0.12', 'write it with %'],
     ['slopePercent', 'gentle', 'from 0 to 100 %'],
     ['name', 'Caf\uFFFD', 'encoding'],
     ['status', 'none', 'not one of open'],
