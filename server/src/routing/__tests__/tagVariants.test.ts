@@ -79,6 +79,15 @@ describe('less common tagging', () => {
     expect(map.findRoute('AE').path).toBe(DETOUR_PATH);
   });
 
+  test.each(['room', 'building:part'])(
+    'connects through a lift tagged %s=elevator',
+    async key => {
+      const map = await drawOnlyPath({[key]: 'elevator'});
+
+      expect(map.findRoute('AE').maneuvers).toContain('lift B');
+    },
+  );
+
   test('warns a visually impaired user of a moving walkway', async () => {
     const map = await drawOnlyPath({...FOOTWAY, conveying: 'yes'});
 

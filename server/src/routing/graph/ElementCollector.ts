@@ -6,6 +6,7 @@ import type {
   OsmTags,
   OsmWay,
 } from '../../importing/osm/elements';
+import {isLift} from '../../importing/osm/lifts';
 import {
   hasRoutingTags,
   type NodeAttributes,
@@ -103,7 +104,7 @@ export class ElementCollector implements OsmHandler {
 
   private createRecord(osmId: number, tags: OsmTags): WayRecord | null {
     const attributeIndex =
-      (tags.highway ?? tags.railway ?? tags.public_transport)
+      (tags.highway ?? tags.railway ?? tags.public_transport) || isLift(tags)
         ? this.getAttributeIndex(tags)
         : -1;
     if (attributeIndex < 0) {

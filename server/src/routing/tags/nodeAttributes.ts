@@ -1,4 +1,5 @@
 import type {OsmTags} from '../../importing/osm/elements';
+import {isDefunctLift, isLift} from '../../importing/osm/lifts';
 import {type Access, parseAccess, readCarAccess} from './access';
 import {
   type CrossingControl,
@@ -7,7 +8,6 @@ import {
   readHasTactilePaving,
 } from './crossing';
 import {
-  isDefunctLift,
   isSet,
   parseSteepestPercent,
   readKerbCm,
@@ -72,7 +72,7 @@ const DRIVABLE_BARRIERS = new Set([
 ]);
 
 function readKind(tags: OsmTags): NodeAttributes['kind'] {
-  if (tags.highway === 'elevator') {
+  if (isLift(tags)) {
     return 'lift';
   }
   if (tags.railway?.endsWith('crossing')) {
@@ -103,10 +103,7 @@ function readObstacle(tags: OsmTags): Obstacle | null {
 
 /** On any other node, such as a car park, access tags describe that feature and not the way. */
 function isPassage(tags: OsmTags): boolean {
-  return (
-    isSet(tags.barrier ?? tags.entrance ?? tags.door) ||
-    tags.highway === 'elevator'
-  );
+  return isSet(tags.barrier ?? tags.entrance ?? tags.door) || isLift(tags);
 }
 
 function readNodeAccess(tags: OsmTags): {foot: Access; car: Access} {

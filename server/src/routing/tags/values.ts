@@ -19,12 +19,6 @@ const KERB_HEIGHTS_CM = new Map([
   ['yes', RAISED_KERB_CM],
 ]);
 
-const LIFECYCLE_KEYS = ['disused', 'abandoned', 'construction', 'proposed'];
-const LIFECYCLE_HIGHWAY_KEYS = LIFECYCLE_KEYS.flatMap(key => [
-  key,
-  `${key}:highway`,
-]);
-
 const WIDTH_LIMIT_KEYS = [
   'maxwidth',
   'maxwidth:physical',
@@ -98,13 +92,6 @@ export function readWidthCm(tags: OsmTags): number | null {
 export function readStepCount(tags: OsmTags): number | null {
   const stepCount = Number(tags.step_count);
   return Number.isInteger(stepCount) && stepCount > 0 ? stepCount : null;
-}
-
-/** Returns whether the element is a lift that is disused, abandoned or not yet built. */
-export function isDefunctLift(tags: OsmTags): boolean {
-  return tags.highway === 'elevator'
-    ? LIFECYCLE_KEYS.some(key => tags[key] === 'yes')
-    : LIFECYCLE_HIGHWAY_KEYS.some(key => tags[key] === 'elevator');
 }
 
 /** Returns the level if `text` names exactly one. */

@@ -1,4 +1,5 @@
 import type {OsmTags} from '../../importing/osm/elements';
+import {isDefunctLift, isLift} from '../../importing/osm/lifts';
 import {parseLengthCm} from '../../importing/osm/measurements';
 import {
   type Access,
@@ -29,7 +30,6 @@ import {
   type Surface,
 } from './surface';
 import {
-  isDefunctLift,
   isSet,
   parseLevel,
   parseSteepestPercent,
@@ -122,6 +122,9 @@ function readPathKind(tags: OsmTags, defaultKind: WayKind): WayKind {
 }
 
 function readKind(tags: OsmTags): WayKind | null {
+  if (isLift(tags)) {
+    return isDefunctLift(tags) ? null : 'lift';
+  }
   const {highway} = tags;
   if (highway === undefined || highway === 'platform') {
     return highway ||
@@ -140,9 +143,6 @@ function readKind(tags: OsmTags): WayKind | null {
   }
   if (highway === 'escalator') {
     return 'escalator';
-  }
-  if (highway === 'elevator') {
-    return isDefunctLift(tags) ? null : 'lift';
   }
   const pathKind = PATH_KINDS.get(highway);
   return pathKind ? readPathKind(tags, pathKind) : null;

@@ -178,6 +178,6 @@ export const CHINESE: Phrasebook = {
       ? '本路线的终点是目的地的无障碍停车位。'
       : `本路线的终点是无障碍停车位，距目的地${distanceM}米。`,
   describeMissingParking: radiusM =>
-    `目的地${radiusM}米内没有已知可用的无障碍停车位，本路线直达目的地。`,
+    `目的地${radiusM}米内没有已知可用的无障碍停车位。`,
   joinActions: clauses => clauses.join('，'),
 };

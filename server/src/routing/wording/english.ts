@@ -231,7 +231,7 @@ export const ENGLISH: Phrasebook = {
       ? 'This route ends at the accessible parking at your destination.'
       : `This route ends at accessible parking, ${formatCount(distanceM, 'metre')} from your destination.`,
   describeMissingParking: radiusM =>
-    `No usable accessible parking is known within ${radiusM} metres, so this route ends at your destination.`,
+    `No usable accessible parking is known within ${radiusM} metres of your destination.`,
   joinActions(clauses) {
     const sentence = formatList(clauses);
     return sentence[0].toUpperCase() + sentence.slice(1);

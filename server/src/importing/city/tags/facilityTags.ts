@@ -6,6 +6,7 @@ import {
 } from '@evenway/contract';
 
 import type {OsmTags} from '../../osm/elements';
+import {isLift} from '../../osm/lifts';
 import {parseInclinePercent, parseLengthCm} from '../../osm/measurements';
 import {
   getParkingAccess,
@@ -51,14 +52,6 @@ interface CategoryRule {
 
 function isWheelchairAccessible(tags: OsmTags): boolean {
   return parseAccess(tags.wheelchair) === 'yes';
-}
-
-function isLift(tags: OsmTags): boolean {
-  return (
-    tags.highway === 'elevator' ||
-    tags['building:part'] === 'elevator' ||
-    tags.room === 'elevator'
-  );
 }
 
 /** On steps, a bare `ramp=yes` may be a rail for bicycles or prams. */
