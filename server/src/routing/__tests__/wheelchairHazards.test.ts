@@ -264,7 +264,7 @@ describe('warnings', () => {
   test('are worded in Chinese', async () => {
     const map = await drawOnlyPath({...STEPS, step_count: '12', incline: 'up'});
     expect(map.findRoute('EA', {language: 'zh'}).warningTexts).toEqual([
-      'steps: 有12级台阶，向下',
+      'steps: 需要下12级台阶',
     ]);
   });
 

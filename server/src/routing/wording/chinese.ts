@@ -47,11 +47,12 @@ const DIRECTIONS = {
   behind: '后方',
 };
 
-function formatDirection(isUphill: boolean | null, prefix = ''): string {
+/** Returns 上 or 下 before `suffix`, or nothing if the direction is unknown. */
+function formatDirection(isUphill: boolean | null, suffix = ''): string {
   if (isUphill === null) {
     return '';
   }
-  return prefix + (isUphill ? '上' : '下');
+  return (isUphill ? '上' : '下') + suffix;
 }
 
 function formatSteps(stepCount: number | null): string {
@@ -86,13 +87,14 @@ export const CHINESE: Phrasebook = {
   },
   compassPoints: ['北', '东北', '东', '东南', '南', '西南', '西', '西北'],
   tactileChanges: {
-    tactile_start: '，开始有盲道',
+    tactile_start: '，从这里起有盲道',
     tactile_end: '，盲道到此结束',
   },
   hazards: {
-    escalator: ({isUphill}) => `自动扶梯${formatDirection(isUphill, '，向')}`,
+    escalator: ({isUphill}) => `有${formatDirection(isUphill, '行')}自动扶梯`,
     steps: ({size, isUphill}) =>
-      `有${formatSteps(size)}${formatDirection(isUphill, '，向')}`,
+      (isUphill === null ? '有' : `需要${formatDirection(isUphill)}`) +
+      formatSteps(size),
     stile: () => '有需要翻越的栅栏梯',
     turnstile: () => '有旋转闸门',
     barrier: () => '路上有障碍物',
@@ -102,8 +104,8 @@ export const CHINESE: Phrasebook = {
     narrow: details => `宽度仅${details.size}厘米${formatExtent(details)}`,
     kerb: ({size}) => `路缘高约${size}厘米`,
     slope: details =>
-      (details.size === null ? '陡坡' : `坡度${details.size}%`) +
-      formatDirection(details.isUphill, '，向') +
+      formatDirection(details.isUphill, '坡，') +
+      (details.size === null ? '坡度较陡' : `坡度${details.size}%`) +
       formatExtent(details),
     estimated_slope: describeEstimatedSlope,
     coarse_slope: describeEstimatedSlope,
@@ -141,7 +143,7 @@ export const CHINESE: Phrasebook = {
     if (type === 'steps') {
       return (formatDirection(isUphill) || '走') + formatSteps(stepCount);
     }
-    const direction = formatDirection(isUphill, '向');
+    const direction = formatDirection(isUphill, '行');
     if (type === 'escalator') {
       return `乘自动扶梯${direction}`;
     }
