@@ -48,33 +48,48 @@ export function mergeSearchResults({
   );
 }
 
+/** Returns the names of a place in both languages, and none for a facility. */
+function getPlaceNames({item}: Match): string[] {
+  if ('category' in item) {
+    return [];
+  }
+  return item.alternateName ? [item.name, item.alternateName] : [item.name];
+}
+
 /** The server ignores script and accents, so 妈阁 may be spelt 媽閣 in its results. */
 function findCatalogueSpelling(matches: readonly Match[], query: string) {
-  const names = matches.map(({item}) => item.name);
+  const nameLists = matches
+    .map(getPlaceNames)
+    .filter(names => names.length > 0);
+  const nearestNames = nameLists[0]?.join() ?? '';
   return (
-    names.find(
-      name => name.length === query.length && names[0]?.includes(name),
-    ) ?? query
+    nameLists
+      .flat()
+      .find(
+        name => name.length === query.length && nearestNames.includes(name),
+      ) ?? query
   );
 }
 
+/** Returns the largest fraction of one of the place's names that `query` spells out. */
+function getNameCoverage(match: Match, query: string): number {
+  const coverages = getPlaceNames(match)
+    .filter(name => name.toLowerCase().includes(query.toLowerCase()))
+    .map(name => query.length / name.length);
+  return Math.max(0, ...coverages);
+}
+
 function findNamedPlaces(matches: readonly Match[], query: string): Match[] {
-  const places = matches.filter(
-    ({item}) =>
-      'serviceType' in item &&
-      item.name.toLowerCase().includes(query.toLowerCase()),
-  );
-  const exactMatches = places.filter(
-    ({item}) => item.name.length === query.length,
-  );
+  const getCoverage = (match: Match) => getNameCoverage(match, query);
+  const exactMatches = matches.filter(match => getCoverage(match) === 1);
   if (exactMatches.length > 0) {
     return exactMatches.slice(0, MAX_BEST_MATCHES);
   }
   // A station lends its name to its stops and car parks, so its own is the shortest.
-  return places
+  return matches
     .filter(({item}) => 'access' in item && item.serviceType === 'transport')
-    .filter(({item}) => query.length / item.name.length >= MIN_NAME_COVERAGE)
-    .sort((a, b) => a.item.name.length - b.item.name.length)
+    .filter(match => getCoverage(match) >= MIN_NAME_COVERAGE)
+    .sort((a, b) => getCoverage(b) - getCoverage(a))
     .slice(0, 1);
 }
 

@@ -32,7 +32,7 @@ function getSearchText(item: CatalogueItem): string {
     const otherText =
       'category' in item
         ? KEYWORDS_BY_CATEGORY.get(item.category)
-        : item.address;
+        : `${item.alternateName ?? ''} ${item.address}`;
     text = normalizeText(`${item.name} ${otherText}`);
     searchTextsByItem.set(item, text);
   }

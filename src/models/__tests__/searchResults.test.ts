@@ -29,6 +29,20 @@ test('recognises an exact name in the other Chinese script', () => {
   ]);
 });
 
+test('recognises an exact name in the other language', () => {
+  const [street, station] = [
+    {name: 'Rua do Pai Kok', alternateName: '排角路'},
+    {name: 'Pai Kok', alternateName: '排角'},
+  ].map((names, index) => ({
+    item: {...CENTRAL_STATION, ...names},
+    distanceM: index,
+  }));
+
+  const {bestMatches} = splitBestMatches([street, station], '排角');
+
+  expect(bestMatches).toEqual([station]);
+});
+
 test('prefers a station to the stops named after it', () => {
   expect(
     getBestNames('Hauptbahnhof', {
