@@ -9,8 +9,7 @@ import Section from '@/components/Section';
 import SegmentedControl from '@/components/SegmentedControl';
 import SettingLabel from '@/components/SettingLabel';
 
-import SettingRow from '../components/SettingRow';
-import SwitchIndicator from '../components/SwitchIndicator';
+import SwitchRow from '../components/SwitchRow';
 
 /** Each language is named in itself, so that its readers can always find it. */
 const LANGUAGE_OPTIONS: {value: Language; label: string}[] = [
@@ -25,13 +24,11 @@ export default function DisplaySection() {
 
   return (
     <Section title={t('me.section.display')}>
-      <SettingRow
+      <SwitchRow
         icon={mdiFormatSize}
-        role="switch"
-        aria-checked={isLargeText}
         label={t('me.largeText')}
-        accessory={<SwitchIndicator isOn={isLargeText} />}
-        onPress={() => setIsLargeText(!isLargeText)}
+        value={isLargeText}
+        onChange={setIsLargeText}
       />
       <View className="flex-row flex-wrap items-center gap-2 px-5 py-2">
         <SettingLabel icon={mdiTranslate} label={t('me.language')} />
