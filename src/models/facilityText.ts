@@ -12,20 +12,23 @@ export const ATTRIBUTE_NAMES = [
   'floor',
 ] as const;
 
-const HOURS_WORD_PATTERN = /24\/7|[A-Za-z]+/g;
+/** OpenStreetMap's `level` of the ground floor. */
+const GROUND_LEVEL = '0';
+const HOURS_TOKEN_PATTERN = /24\/7|[A-Za-z]+|-|[,;] */g;
 
 /** Translates OpenStreetMap's `opening_hours`. Text with other words is kept as is. */
 function formatHours(hours: string, language: Language): string {
   const translations = new Map<string, string>(
     Object.entries(detailMessages[language].hours),
   );
-  const words = hours.match(HOURS_WORD_PATTERN) ?? [];
-  if (!words.every(word => translations.has(word))) {
+  const tokens = hours.match(HOURS_TOKEN_PATTERN) ?? [];
+  if (!tokens.every(token => translations.has(token.trim()))) {
     return hours;
   }
-  return hours
-    .replace(HOURS_WORD_PATTERN, word => translations.get(word) ?? word)
-    .replace(/,(?=\S)/g, ', ');
+  return hours.replace(
+    HOURS_TOKEN_PATTERN,
+    token => translations.get(token.trim()) ?? token,
+  );
 }
 
 /** Returns the value with its unit, or undefined if it is unknown. */
@@ -37,6 +40,9 @@ export function formatAttribute(
   const value = attributes[name];
   if (value === undefined) {
     return undefined;
+  }
+  if (name === 'floor' && value === GROUND_LEVEL) {
+    return i18n.t('detail.groundFloor', {lng: language});
   }
   return name === 'hours'
     ? formatHours(String(value), language)
@@ -51,6 +57,9 @@ export function getFacilityFacts(
   const t = i18n.getFixedT(language);
   const categoryLabel = t(`common.category.${category}`);
   const attributeFacts = ATTRIBUTE_NAMES.flatMap(attributeName => {
+    if (attributeName === 'floor' && attributes.floor === GROUND_LEVEL) {
+      return t('detail.groundFloor');
+    }
     const value = formatAttribute(attributes, attributeName, language);
     return value ? t(`detail.attributeFact.${attributeName}`, {value}) : [];
   });

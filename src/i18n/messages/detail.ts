@@ -39,6 +39,7 @@ export default defineMessages({
       doorWidthCm: '{{value}} cm',
       floor: '{{value}}',
     },
+    groundFloor: 'Ground floor',
     attributeFact: {
       slopePercent: 'Slope {{value}}',
       doorWidthCm: 'Door {{value}}',
@@ -56,6 +57,9 @@ export default defineMessages({
       Su: 'Sun',
       PH: 'public holidays',
       off: 'closed',
+      '-': '–',
+      ',': ', ',
+      ';': '; ',
     },
     feature: {entrance: 'Entrance', toilet: 'Toilet', parking: 'Parking'},
     accessibleFeature: {
@@ -92,7 +96,7 @@ export default defineMessages({
     status: '状态',
     address: '地址',
     mapLink: '地图',
-    lastVerified: '最近核实',
+    lastVerified: '上次核实',
     neverVerified: '未经核实',
     source: '来源',
     catalogue: '设施目录',
@@ -107,6 +111,7 @@ export default defineMessages({
       doorWidthCm: '{{value}}厘米',
       floor: '{{value}}',
     },
+    groundFloor: '地面层',
     attributeFact: {
       slopePercent: '坡度{{value}}',
       doorWidthCm: '门宽{{value}}',
@@ -124,6 +129,9 @@ export default defineMessages({
       Su: '周日',
       PH: '节假日',
       off: '不开放',
+      '-': '至',
+      ',': '、',
+      ';': '；',
     },
     feature: {entrance: '入口', toilet: '卫生间', parking: '停车位'},
     accessibleFeature: {

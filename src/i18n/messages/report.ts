@@ -56,6 +56,10 @@ export default defineMessages({
       noFix: 'Could not find you. Try again outdoors, or choose a place.',
       inaccurate: 'Your location may be off by {{distance}}. Check the pin.',
     },
+    misplaced: {
+      title: 'Outside the city',
+      detail: 'This report cannot be shared. Edit its position, or delete it.',
+    },
     photos: {
       hint: 'Up to {{maxCount}} photos, {{maxSizeMb}} MB each.',
       camera: 'Take photo',
@@ -116,7 +120,7 @@ export default defineMessages({
     },
   },
   zh: {
-    title: {new: '上报设施', problem: '报告问题', edit: '编辑上报'},
+    title: {new: '上报设施', problem: '上报问题', edit: '编辑上报'},
     state: {draft: '草稿', saved: '已保存', withdrawn: '已撤回'},
     staysOnPhone: '除非你主动分享，上报内容只保存在本机。',
     save: '保存上报',
@@ -166,6 +170,10 @@ export default defineMessages({
       noFix: '暂时无法定位，请到室外重试，或选择地点。',
       inaccurate: '定位可能有{{distance}}的偏差，请核对图钉位置。',
     },
+    misplaced: {
+      title: '不在本市范围内',
+      detail: '这条上报无法分享，请修改位置或将其删除。',
+    },
     photos: {
       hint: '最多{{maxCount}}张，每张不超过{{maxSizeMb}} MB。',
       camera: '拍照',
@@ -178,7 +186,7 @@ export default defineMessages({
         too_large: '超过{{maxSizeMb}} MB的照片未能添加。',
         not_stored: '照片保存失败，请清理存储空间后重试。',
         permission: '请在手机设置中允许坦途使用相机和相册。',
-        camera_unavailable: '这台手机的相机不可用。',
+        camera_unavailable: '这部手机的相机不可用。',
         unknown: '无法打开这张照片，请换一张试试。',
       },
     },
@@ -196,7 +204,7 @@ export default defineMessages({
       leaveMessage: '草稿未能存入本机，离开后刚才的修改将会丢失。',
     },
     own: {
-      title: '你的上报',
+      title: '我的上报',
       effect: {
         saved: '已显示在你的地图上',
         withdrawn: '不在地图上显示，也不影响路线',

@@ -3,7 +3,7 @@ import {defineMessages} from '../defineMessages';
 export default defineMessages({
   en: {
     label: 'Search places and facilities',
-    placeholder: 'Search here',
+    placeholder: 'Search',
     clearText: 'Clear the search text',
     tooLong: 'Use {{limit}} characters or fewer.',
     summary_one: '{{count}} result for “{{query}}”, measured from {{anchor}}',
@@ -66,9 +66,9 @@ export default defineMessages({
     placeholder: '搜索地点',
     clearText: '清空搜索内容',
     tooLong: '最多输入{{limit}}个字。',
-    summary_other: '“{{query}}”有{{count}}个结果，按离{{anchor}}的距离排序',
+    summary_other: '“{{query}}”有{{count}}个结果，离{{anchor}}近的在前',
     bestMatch: '最佳匹配',
-    otherMatches: '其他结果，按离{{anchor}}的距离排序',
+    otherMatches: '其他结果，离{{anchor}}近的在前',
     noMatches: '没有找到“{{query}}”',
     unavailable: {
       title: '已保存的数据中没有相关结果',
@@ -80,12 +80,12 @@ export default defineMessages({
     },
     history: {
       title: '最近搜索',
-      clear: '清除',
-      clearLabel: '清除最近搜索',
-      confirmTitle: '清除最近搜索？',
+      clear: '清空',
+      clearLabel: '清空搜索历史',
+      confirmTitle: '清空搜索历史？',
       confirmMessage: '保存在本机的搜索结果也会一并删除。',
-      confirm: '全部清除',
-      cleared: '已清除最近搜索',
+      confirm: '全部清空',
+      cleared: '搜索历史已清空',
     },
     dictation: {
       start: '语音搜索',
@@ -101,7 +101,7 @@ export default defineMessages({
     picker: {
       chooseOnMap: '在地图上选点',
       saved: '我的收藏',
-      mapHint: '点按地图或拖动标记来选点。',
+      mapHint: '点按地图或拖动图钉来选点。',
       outsideCity: '此位置不在{{city}}范围内。',
       confirmPoint: '使用此位置',
       backToSearch: '改用搜索',

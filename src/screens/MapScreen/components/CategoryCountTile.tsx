@@ -33,7 +33,9 @@ export default function CategoryCountTile({
     if (nearestM === undefined) {
       return t(count === 0 ? 'map.noneMapped' : 'map.noneInService');
     }
-    return t('map.nearest', {distance: format(nearestM, language)});
+    return nearestM < 1
+      ? t('map.onSite')
+      : t('map.nearest', {distance: format(nearestM, language)});
   }
 
   return (

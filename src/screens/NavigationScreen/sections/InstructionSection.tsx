@@ -37,7 +37,12 @@ function splitInstruction(instruction: string) {
 
 /** A component of its own, so that the ticking distance re-renders nothing else. */
 function StepDistance() {
-  return formatDistance(useAtomValue(stepDistanceAtom), useLanguage());
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const distanceM = useAtomValue(stepDistanceAtom);
+  return distanceM > 0
+    ? formatDistance(distanceM, language)
+    : t('guidance.now');
 }
 
 function FollowingStep({step}: {step: Step}) {
