@@ -3,6 +3,7 @@ import {
   type City,
   FACILITY_CATEGORIES,
   isInsideBounds,
+  type LatLon,
   latLonSchema,
 } from '@evenway/contract';
 import {z} from 'zod';
@@ -66,11 +67,18 @@ function createMeasurementSchema(name: keyof typeof ATTRIBUTE_RANGES) {
 }
 
 /** `city` is undefined until the first connection, which must not block a report. */
+export function isOutsideCity(
+  position: LatLon,
+  city: City | undefined,
+): boolean {
+  return city !== undefined && !isInsideBounds(position, city.bounds);
+}
+
 function createPositionSchema(city: City | undefined) {
   return z
     .object(latLonSchema.shape, i18n.t('report.error.position'))
     .refine(
-      position => !city || isInsideBounds(position, city.bounds),
+      position => !isOutsideCity(position, city),
       i18n.t('report.error.outsideCity', {city: city?.name ?? ''}),
     );
 }

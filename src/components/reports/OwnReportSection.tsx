@@ -13,6 +13,7 @@ import type {UserReport} from '@/models/report';
 import {useStackNavigation} from '@/navigation/useStackNavigation';
 
 import DeleteReportButton from './DeleteReportButton';
+import MisplacedReportBanner from './MisplacedReportBanner';
 import PrivacyNote from './PrivacyNote';
 import ReportStateBadge from './ReportStateBadge';
 
@@ -63,6 +64,7 @@ export default function OwnReportSection({facilityId}: {facilityId: string}) {
             {t(`report.own.effect.${report.state}`)}
           </Text>
         </View>
+        <MisplacedReportBanner report={report} />
         {report.note ? (
           <View className="rounded-control bg-surface-muted px-4 py-3">
             <Text>{report.note}</Text>

@@ -129,6 +129,27 @@ describe('My Reports', () => {
     expect(features).toMatchObject([{properties: {id: report.id}}]);
   });
 
+  test('flags a report that lies outside the loaded city', async () => {
+    await renderSaved({reports: [createReport({lat: 0, lon: 0})]});
+
+    await pressControl('button', /^Library ramp, Saved, Outside the city/);
+
+    expect(screen.getByText(/Edit its position/)).toBeOnTheScreen();
+  });
+
+  test('does not share a report that lies outside the loaded city', async () => {
+    const report = createReport();
+    const {sharing} = await renderSaved({
+      reports: [report, createReport({lat: 0, lon: 0})],
+    });
+    await findRow(/Outside the city/);
+
+    await pressControl('button', 'Share reports');
+
+    const {features} = JSON.parse(sharing.shareText.mock.lastCall[0].message);
+    expect(features).toMatchObject([{properties: {id: report.id}}]);
+  });
+
   test('undoes several deletions in turn', async () => {
     const reports = [createReport(), createReport({name: 'Old ramp'})];
     const {storage} = await renderSaved({reports});

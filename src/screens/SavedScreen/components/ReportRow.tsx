@@ -8,8 +8,10 @@ import Badge from '@/components/Badge';
 import ListRow from '@/components/ListRow';
 import ReportStateBadge from '@/components/reports/ReportStateBadge';
 import {FACILITY_SYMBOLS, PLACE_SYMBOLS} from '@/constant/symbols';
+import {useCity} from '@/hooks/useCity';
 import {useLanguage} from '@/hooks/useLanguage';
 import {applyReport} from '@/models/reportOverlay';
+import {isOutsideCity} from '@/models/reportValidation';
 import {useStackNavigation} from '@/navigation/useStackNavigation';
 import {formatDate} from '@/utils/format';
 
@@ -22,6 +24,8 @@ function ReportRow({report, hasUnsavedEdit}: ReportEntry) {
   const navigation = useStackNavigation();
   const deleteReport = useSetAtom(deleteReportAtom);
   const offerUndo = useSetAtom(offerUndoAtom);
+  const city = useCity().data;
+  const isMisplaced = report.state !== 'draft' && isOutsideCity(report, city);
   const {category, name, status} =
     report.state === 'draft' ? report.values : report;
   const title = name.trim() || t('saved.reports.untitled');
@@ -50,11 +54,15 @@ function ReportRow({report, hasUnsavedEdit}: ReportEntry) {
           ]}
           clauses={[
             t(`report.state.${report.state}`),
+            isMisplaced && t('report.misplaced.title'),
             hasUnsavedEdit && t('saved.reports.unsavedChanges'),
           ]}
           onPress={onPress}>
           <View className="flex-row flex-wrap gap-1.5">
             <ReportStateBadge state={report.state} />
+            {isMisplaced ? (
+              <Badge tone="negative" label={t('report.misplaced.title')} />
+            ) : null}
             {hasUnsavedEdit ? (
               <Badge tone="caution" label={t('saved.reports.unsavedChanges')} />
             ) : null}

@@ -6,15 +6,20 @@ import {View} from 'react-native';
 import {reportsAtom} from '@/atoms/reports';
 import Button from '@/components/Button';
 import Text from '@/components/Text';
+import {useCity} from '@/hooks/useCity';
 import {useServices} from '@/hooks/useServices';
 import {useToast} from '@/hooks/useToast';
 import {exportReports} from '@/models/reportExport';
+import {isOutsideCity} from '@/models/reportValidation';
 
 export default function ShareReportsCard() {
   const {t} = useTranslation();
   const {sharing} = useServices();
   const showToast = useToast();
-  const reports = useAtomValue(reportsAtom);
+  const city = useCity().data;
+  const reports = useAtomValue(reportsAtom).filter(
+    report => !isOutsideCity(report, city),
+  );
   if (!reports.some(({state}) => state === 'saved')) {
     return null;
   }
