@@ -26,14 +26,15 @@ test.each([
   expect(getRowNames()).toEqual(expectedNames);
 });
 
-test('surrounds the searched place', async () => {
+test('lists the other places by distance from the searched place', async () => {
   await renderApp();
   await chooseSearchResult('Old Market');
 
   await pressControl('button', 'Nearby services');
+  await pressControl('radio', '1 km');
   await advanceTime(10);
 
-  expect(getRowNames()).toEqual(['Old Market']);
+  expect(getRowNames()).toEqual(['City Museum', 'Central Station']);
 });
 
 test('filters the map by service type', async () => {

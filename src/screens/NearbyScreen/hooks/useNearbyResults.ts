@@ -30,10 +30,10 @@ export function useNearbyResults() {
   const features = useDeferredAtomValue(requiredFeaturesAtom);
   const {query, loadState} = useAreaQuery('getNearbyPlaces', anchor, radiusM);
 
-  const matchesInRange = useMemo(
-    () => (anchor ? findNearest(query.data ?? [], anchor, radiusM) : []),
-    [query.data, anchor, radiusM],
-  );
+  const matchesInRange = useMemo(() => {
+    const otherPlaces = (query.data ?? []).filter(({id}) => id !== anchor?.id);
+    return anchor ? findNearest(otherPlaces, anchor, radiusM) : [];
+  }, [query.data, anchor, radiusM]);
   const {matches, unknownCount} = useMemo(
     () => filterPlaces(matchesInRange, types, features),
     [matchesInRange, types, features],
