@@ -6,7 +6,10 @@ import {
   travelModeSchema,
   wheelchairLimitsSchema,
 } from '@evenway/contract';
+import {atom} from 'jotai';
 import {z} from 'zod';
+
+import {LARGE_TEXT_SCALE} from '@/constant/theme';
 
 import {servicesAtom} from './services';
 import {createStoredAtom} from './storedAtoms';
@@ -30,6 +33,10 @@ export const largeTextAtom = createStoredAtom(
   'settings/largeText',
   z.boolean(),
   () => false,
+);
+
+export const textScaleAtom = atom(get =>
+  get(largeTextAtom) ? LARGE_TEXT_SCALE : 1,
 );
 
 export const languageAtom = createStoredAtom(

@@ -4,6 +4,7 @@ import Toast from 'react-native-root-toast';
 import {getTextStyle, PALETTES} from '@/constant/theme';
 
 import {servicesAtom} from './services';
+import {textScaleAtom} from './settings';
 
 /** Clears the tab bar and any pinned action. */
 const BOTTOM_OFFSET = -120;
@@ -19,7 +20,7 @@ export const showToastAtom = atom(null, (get, _set, message: string) => {
     opacity: 1,
     backgroundColor: PALETTES.dark['surface-pressed'],
     textColor: PALETTES.dark.content,
-    textStyle: getTextStyle('label'),
+    textStyle: getTextStyle('label', get(textScaleAtom)),
     containerStyle: {
       borderRadius: 12,
       paddingHorizontal: 20,

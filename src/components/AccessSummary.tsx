@@ -5,22 +5,30 @@ import {View} from 'react-native';
 
 import {ACCESS_INDICATORS} from '@/constant/indicators';
 import {TONES} from '@/constant/tones';
+import {useIsCompactWidth} from '@/hooks/useIsCompactWidth';
 import {ACCESS_FEATURES} from '@/models/placeText';
 
 import Icon from './Icon';
 import Text from './Text';
 
-/** A place's entrance, toilet and parking, side by side. */
+/** A place's entrance, toilet and parking, in three columns or, if narrow, three rows. */
 function AccessSummary(access: PlaceAccess) {
   const {t} = useTranslation();
+  const isStacked = useIsCompactWidth();
 
   return (
-    <View className="flex-row flex-wrap gap-y-1">
+    <View className={isStacked ? undefined : 'flex-row flex-wrap gap-y-1'}>
       {ACCESS_FEATURES.map(feature => {
         const value = access[feature];
         const {tone, icon} = ACCESS_INDICATORS[value];
         return (
-          <View key={feature} className="min-w-[33%] pr-2">
+          <View
+            key={feature}
+            className={
+              isStacked
+                ? 'flex-row flex-wrap justify-between gap-x-2'
+                : 'min-w-[33%] pr-2'
+            }>
             <Text variant="caption">{t(`detail.feature.${feature}`)}</Text>
             <View className="flex-row items-center gap-1">
               <Icon path={icon} size={16} color={TONES[tone].color} />

@@ -2,19 +2,39 @@ import {View} from 'react-native';
 
 import {type Tone, TONES} from '@/constant/tones';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsCompactWidth} from '@/hooks/useIsCompactWidth';
 import {useTheme} from '@/hooks/useTheme';
 import {cn} from '@/utils/cn';
 
 import Button, {type ButtonProps} from './Button';
 import Icon from './Icon';
+import IconButton from './IconButton';
 import Text from './Text';
+
+interface BannerActionProps extends Pick<
+  ButtonProps,
+  'label' | 'aria-label' | 'onPress'
+> {
+  /** Replaces the label on a narrow screen, to leave room for the message. */
+  compactIcon?: string;
+}
+
+function BannerAction({compactIcon, ...props}: BannerActionProps) {
+  const isCompact = useIsCompactWidth();
+
+  return isCompact && compactIcon ? (
+    <IconButton icon={compactIcon} color="brand" {...props} />
+  ) : (
+    <Button variant="text" {...props} />
+  );
+}
 
 interface BannerProps {
   message: string;
   detail?: string;
   tone: Tone;
   icon: string;
-  action?: Pick<ButtonProps, 'label' | 'aria-label' | 'onPress'>;
+  action?: BannerActionProps;
   /** False where the message is static, or reaches the user through speech. */
   isAnnounced?: boolean;
   className?: string;
@@ -30,6 +50,7 @@ export default function Banner({
   className,
 }: BannerProps) {
   const isLarge = useTheme().name === 'highContrast';
+  const isCompact = useIsCompactWidth();
   const {background, color} = TONES[tone];
   useAnnouncement(isAnnounced ? message : null);
 
@@ -41,7 +62,9 @@ export default function Banner({
         background,
         className,
       )}>
-      <Icon path={icon} size={20} color={color} />
+      {isCompact && action ? null : (
+        <Icon path={icon} size={20} color={color} />
+      )}
       <View className="flex-1 py-2">
         <Text variant={isLarge ? 'heading' : 'badge'} color={color}>
           {message}
@@ -52,7 +75,7 @@ export default function Banner({
           </Text>
         ) : null}
       </View>
-      {action ? <Button variant="text" {...action} /> : null}
+      {action ? <BannerAction {...action} /> : null}
     </View>
   );
 }

@@ -1,6 +1,9 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 
+import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
+import {cn} from '@/utils/cn';
+
 import Icon from './Icon';
 import Text from './Text';
 
@@ -17,10 +20,18 @@ export default function EmptyState({
   message,
   children,
 }: EmptyStateProps) {
+  // On a short screen, a full-size illustration would push the buttons out of view.
+  const isCompact = useIsCompactHeight();
+
   return (
-    <View className="items-center gap-2 px-8 py-10">
-      <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-brand-tint">
-        <Icon path={icon} size={40} color="brand" />
+    <View
+      className={cn('items-center gap-2', isCompact ? 'p-5' : 'px-8 py-10')}>
+      <View
+        className={cn(
+          'rounded-full bg-brand-tint',
+          isCompact ? 'p-3' : 'mb-2 p-5',
+        )}>
+        <Icon path={icon} size={isCompact ? 24 : 40} color="brand" />
       </View>
       {title ? (
         <Text variant="heading" className="text-center">

@@ -1,4 +1,4 @@
-import {mdiAlertCircleOutline, mdiCloudOffOutline} from '@mdi/js';
+import {mdiAlertCircleOutline, mdiCloudOffOutline, mdiRefresh} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 
 import type {BackendQuery} from '@/hooks/useBackendQuery';
@@ -26,7 +26,7 @@ export default function QueryErrorBanner({
 
   const sharedProps = {
     className,
-    action: {label: t('common.retry'), onPress: retry},
+    action: {label: t('common.retry'), compactIcon: mdiRefresh, onPress: retry},
   };
   if (error instanceof RequestRejectedError) {
     return (

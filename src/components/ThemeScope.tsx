@@ -4,9 +4,9 @@ import {type PropsWithChildren, useMemo} from 'react';
 import {View} from 'react-native';
 import {ThemeProvider as PaperThemeProvider} from 'react-native-paper';
 
-import {largeTextAtom} from '@/atoms/settings';
+import {textScaleAtom} from '@/atoms/settings';
 import {createPaperTheme} from '@/constant/paperTheme';
-import {LARGE_TEXT_SCALE, PALETTES, type ThemeName} from '@/constant/theme';
+import {PALETTES, type ThemeName} from '@/constant/theme';
 import {ThemeContext} from '@/hooks/useTheme';
 
 /** Applies one palette to Tailwind classes, Paper and `useTheme` below it. */
@@ -14,7 +14,7 @@ export default function ThemeScope({
   name,
   children,
 }: PropsWithChildren<{name: ThemeName}>) {
-  const textScale = useAtomValue(largeTextAtom) ? LARGE_TEXT_SCALE : 1;
+  const textScale = useAtomValue(textScaleAtom);
   const theme = useMemo(
     () => ({name, palette: PALETTES[name], textScale}),
     [name, textScale],

@@ -26,7 +26,8 @@ function DirectionList({route, firstStepIndex = 0}: DirectionListProps) {
   const startM = getItemAt(steps, firstStepIndex).distanceAlongM;
 
   const stepRows = steps.map((step, index) => ({
-    alongM: step.distanceAlongM,
+    // A warning about the entrance precedes the arrival.
+    alongM: index === steps.length - 1 ? Infinity : step.distanceAlongM,
     element: (
       <RouteRow
         key={`step-${index}`}

@@ -6,6 +6,7 @@ import QueryStatusBanner, {
   type QueryStatus,
 } from '@/components/QueryStatusBanner';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
 import type {AreaResults} from '@/models/areaResults';
 
 import AreaList from './AreaList';
@@ -22,7 +23,7 @@ interface AreaLayoutProps extends ViewSwitchProps, AreaMapActions {
   filters: ReactNode;
   /** Replaces the summary below the map. */
   mapPanel?: ReactNode;
-  listFooter?: ReactNode;
+  listActions?: ReactNode;
 }
 
 /** One header over a map or its list, so that switching views keeps the focus. */
@@ -33,7 +34,7 @@ export default function AreaLayout({
   field,
   filters,
   mapPanel,
-  listFooter,
+  listActions,
   onViewChange,
   ...mapActions
 }: AreaLayoutProps) {
@@ -41,6 +42,15 @@ export default function AreaLayout({
   const [headerHeight, setHeaderHeight] = useState(0);
   const {anchor, radiusM, matches, loadState, summary} = results;
   useAnnouncement(loadState === 'loading' ? null : summary);
+
+  // On a short screen, pinned banners and actions would leave no room for rows.
+  const isCompactList = useIsCompactHeight() && view === 'list';
+  const banners = (
+    <>
+      <QueryStatusBanner query={query} />
+      <OutsideCityBanner anchor={anchor} />
+    </>
+  );
 
   return (
     <View
@@ -58,8 +68,7 @@ export default function AreaLayout({
           <ViewSwitch view={view} onViewChange={onViewChange} />
         </View>
         {filters}
-        <QueryStatusBanner query={query} />
-        <OutsideCityBanner anchor={anchor} />
+        {isCompactList ? null : banners}
       </View>
       {view === 'map' && anchor ? (
         <AreaMap
@@ -77,9 +86,19 @@ export default function AreaLayout({
       ) : (
         <>
           <View className="h-px bg-divider" />
-          <AreaList results={results} />
-          {listFooter ? (
-            <View className="border-t border-divider pt-1">{listFooter}</View>
+          <AreaList
+            results={results}
+            header={
+              isCompactList ? (
+                <View className="pt-1">
+                  {banners}
+                  {listActions}
+                </View>
+              ) : null
+            }
+          />
+          {listActions && !isCompactList ? (
+            <View className="border-t border-divider pt-1">{listActions}</View>
           ) : null}
         </>
       )}

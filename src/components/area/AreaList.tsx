@@ -1,4 +1,5 @@
 import {mdiCloudOffOutline, mdiMapSearchOutline} from '@mdi/js';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {match} from 'ts-pattern';
 
@@ -11,8 +12,14 @@ import type {AreaResults} from '@/models/areaResults';
 import AreaSummary from './AreaSummary';
 import EmptyAreaActions from './EmptyAreaActions';
 
+interface AreaListProps {
+  results: AreaResults;
+  /** Scrolls with the rows, above the summary. */
+  header: ReactNode;
+}
+
 /** Every pin of an `AreaMap` as a row, nearest first. */
-export default function AreaList({results}: {results: AreaResults}) {
+export default function AreaList({results, header}: AreaListProps) {
   const {t} = useTranslation();
   const openDetail = useOpenDetail();
   const {anchor, matches, filters} = results;
@@ -38,9 +45,12 @@ export default function AreaList({results}: {results: AreaResults}) {
       matches={matches}
       resetKey={[anchor?.name, ...filters].join()}
       header={
-        anchor && (
-          <AreaSummary results={results} showsCount={matches.length > 0} />
-        )
+        <>
+          {header}
+          {anchor ? (
+            <AreaSummary results={results} showsCount={matches.length > 0} />
+          ) : null}
+        </>
       }
       emptyState={emptyState}
       onPress={openDetail}

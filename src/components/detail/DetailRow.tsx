@@ -13,9 +13,9 @@ export default function DetailRow({label, children}: DetailRowProps) {
   return (
     <View
       accessible
-      className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-6 px-5 py-2.5">
+      className="min-h-11 flex-row flex-wrap items-center gap-x-6 px-5 py-2.5">
       <Text color="content-muted">{label}</Text>
-      {children}
+      <View className="ml-auto shrink">{children}</View>
     </View>
   );
 }
@@ -34,8 +34,7 @@ export function TextDetailRow({label, value, placeholder}: TextDetailRowProps) {
     <DetailRow label={label}>
       <Text
         variant={value ? 'label' : 'body'}
-        color={value ? 'content' : 'content-muted'}
-        className="shrink">
+        color={value ? 'content' : 'content-muted'}>
         {value || (placeholder ?? t('detail.unknown'))}
       </Text>
     </DetailRow>

@@ -1,4 +1,4 @@
-import {mdiMapOutline} from '@mdi/js';
+import {mdiMapOutline, mdiRefresh} from '@mdi/js';
 import {useIsFocused} from '@react-navigation/native';
 import {useAtomValue} from 'jotai';
 import {useCallback, useEffect, useState} from 'react';
@@ -12,10 +12,12 @@ import Banner from '@/components/Banner';
 import Text from '@/components/Text';
 import {getTextStyle} from '@/constant/theme';
 import {useCity} from '@/hooks/useCity';
+import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
 import {useLanguage} from '@/hooks/useLanguage';
 import {useServices} from '@/hooks/useServices';
 import {useTheme} from '@/hooks/useTheme';
 import type {MapPadding, MapViewProps} from '@/services/map';
+import {cn} from '@/utils/cn';
 
 import PlainMap from './PlainMap';
 
@@ -58,6 +60,8 @@ export default function MapCanvas({
   const isAnimated = !useReducedMotion();
   const userPosition = useVisibleUserPosition();
   const isOnline = useAtomValue(isOnlineAtom);
+  // On a short screen, the floating buttons reach up to the failure banner.
+  const isCompact = useIsCompactHeight();
 
   const [hasFailed, setHasFailed] = useState(false);
   const handleLoadError = useCallback(() => setHasFailed(true), []);
@@ -83,7 +87,12 @@ export default function MapCanvas({
         <PlainMap {...overlayProps} />
       )}
       {hasFailed ? (
-        <View className="absolute inset-x-5" style={{top: padding.top + 8}}>
+        <View
+          className={cn(
+            'absolute left-5',
+            isCompact ? 'right-[68px]' : 'right-5',
+          )}
+          style={{top: padding.top + 8}}>
           <Banner
             tone="caution"
             icon={mdiMapOutline}
@@ -91,6 +100,7 @@ export default function MapCanvas({
             action={{
               label: t('common.retry'),
               'aria-label': t('common.reloadMap'),
+              compactIcon: mdiRefresh,
               onPress: () => setHasFailed(false),
             }}
           />

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
 import {type Tone, TONES} from '@/constant/tones';
+import {useIsCompactWidth} from '@/hooks/useIsCompactWidth';
 import {useTheme} from '@/hooks/useTheme';
 import {cn} from '@/utils/cn';
 
@@ -16,6 +17,7 @@ interface RouteRowProps {
 /** A step, a warning or a note. It takes the focus, so that a keyboard can scroll to it. */
 export default function RouteRow({icon, tone, title, caption}: RouteRowProps) {
   const isLarge = useTheme().name === 'highContrast';
+  const largeTitleVariant = useIsCompactWidth() ? 'heading' : 'title';
   const {background, color} = TONES[tone];
 
   return (
@@ -31,9 +33,9 @@ export default function RouteRow({icon, tone, title, caption}: RouteRowProps) {
         <Icon path={icon} color={color} />
       </View>
       <View className="flex-1">
-        <Text variant={isLarge ? 'title' : 'body'}>{title}</Text>
+        <Text variant={isLarge ? largeTitleVariant : 'body'}>{title}</Text>
         {caption ? (
-          <Text variant={isLarge ? 'heading' : 'caption'} color="content-muted">
+          <Text variant={isLarge ? 'body' : 'caption'} color="content-muted">
             {caption}
           </Text>
         ) : null}

@@ -45,7 +45,7 @@ export default function MapScreen() {
           />
         )
       }
-      listFooter={place && <PlaceActions place={place} />}
+      listActions={place && <PlaceActions place={place} />}
       onViewChange={setView}
       onSearchArea={centre => setSearchCentre({kind: 'area', ...centre})}
       onFollowUser={() => setSearchCentre(null)}

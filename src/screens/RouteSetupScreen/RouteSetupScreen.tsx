@@ -32,7 +32,7 @@ export default function RouteSetupScreen({
     <>
       <EndpointsSection endpoints={endpoints} />
       <ModeSection mode={mode} onChange={setMode} />
-      <RouteMapSection options={options} />
+      {isHeaderPinned ? <RouteMapSection options={options} /> : null}
     </>
   );
 
@@ -45,6 +45,8 @@ export default function RouteSetupScreen({
           <StatusSection endpoints={endpoints} query={options.query} />
           <RouteListSection options={options} />
         </View>
+        {/* On a short screen, errors and hazards come before the map. */}
+        {isHeaderPinned ? null : <RouteMapSection options={options} />}
         <WarningsSection options={options} />
         {followsWheelchairRules(mode) ? <LimitsSection /> : null}
       </ScrollView>

@@ -25,7 +25,9 @@ export default function PlaceSheet({
 }: PlaceSheetProps) {
   const details = place.snapshot;
   // On a short screen, pinned actions would leave no room for the content.
-  const pinsActions = !useIsCompactHeight();
+  const isCompact = useIsCompactHeight();
+  const actions = <PlaceActions place={place} />;
+  const accessRow = details ? <PlaceAccessRow place={details} /> : null;
 
   return (
     <View
@@ -40,17 +42,17 @@ export default function PlaceSheet({
           titleRef={titleRef}
           onClose={onClose}
         />
-        {pinsActions ? null : <PlaceActions place={place} />}
-        {details ? <PlaceAccessRow place={details} /> : null}
+        {isCompact ? actions : accessRow}
+        <CategoryCounts results={results} categoryCounts={categoryCounts} />
         <View className="px-5 py-1">
           <RadiusControl
             radiusM={results.radiusM}
             onChange={results.setRadiusM}
           />
         </View>
-        <CategoryCounts results={results} categoryCounts={categoryCounts} />
+        {isCompact ? accessRow : null}
       </ScrollView>
-      {pinsActions ? <PlaceActions place={place} /> : null}
+      {isCompact ? null : actions}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import Icon from '@/components/Icon';
 import Text from '@/components/Text';
+import {getTextStyle} from '@/constant/theme';
 import {useIsCompactHeight} from '@/hooks/useIsCompactHeight';
 import {cn} from '@/utils/cn';
 
@@ -24,20 +25,31 @@ function HighContrastCard({
   text,
   detail,
 }: HeaderCardProps) {
+  const isCompact = useIsCompactHeight();
+  // Already twice the body size, this text would not fit a short screen if scaled.
+  const displayStyle = isCompact ? getTextStyle('display') : undefined;
+
   return (
-    <View accessible tabIndex={0} className="gap-1 bg-surface px-5 pb-4 pt-3">
+    <View
+      accessible
+      tabIndex={0}
+      className={cn('gap-1 bg-surface px-5', isCompact ? 'py-2' : 'pb-4 pt-3')}>
       <View className="flex-row items-center gap-3">
-        <Icon path={icon} size={56} color="brand" />
-        <Text variant="display" color="brand" className="flex-1">
+        <Icon path={icon} size={isCompact ? 44 : 56} color="brand" />
+        <Text
+          variant="display"
+          color="brand"
+          className="flex-1"
+          style={displayStyle}>
           {headline}
         </Text>
         {secondaryIcon ? <Icon path={secondaryIcon} size={44} /> : null}
       </View>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant="display" style={displayStyle}>
         {text}
       </Text>
       {detail ? (
-        <Text variant="title" color="brand">
+        <Text variant={isCompact ? 'heading' : 'title'} color="brand">
           {detail}
         </Text>
       ) : null}

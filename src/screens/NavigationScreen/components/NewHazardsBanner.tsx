@@ -1,4 +1,5 @@
 import type {Route} from '@evenway/contract';
+import {mdiCheck} from '@mdi/js';
 import {useAtomValue} from 'jotai';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,6 +21,7 @@ export default function NewHazardsBanner() {
       isAnnounced={false}
       action={{
         label: t('guidance.acknowledge'),
+        compactIcon: mdiCheck,
         onPress: () => setAcknowledgedRoute(route),
       }}
     />

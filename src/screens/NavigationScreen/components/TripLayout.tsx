@@ -19,6 +19,8 @@ import {isHighContrastAtom} from '../atoms';
 
 /** A shorter gap between the header and the footer has no room for buttons. */
 const MIN_CONTROLS_GAP = 110;
+/** Of the height above the footer. */
+const MAX_BANNERS_FRACTION = 0.4;
 
 export interface BackdropProps {
   padding: MapPadding;
@@ -63,8 +65,20 @@ export default function TripLayout({
             className={isHighContrast ? 'bg-surface' : 'bg-brand'}
             style={{height: insets.top}}
           />
-          <ScrollView className="grow-0" alwaysBounceVertical={false}>
+          <ScrollView
+            className="grow-0"
+            alwaysBounceVertical={false}
+            persistentScrollbar>
             {header}
+          </ScrollView>
+          {/* Scrolls separately, so that a long instruction cannot push a hazard out of view. */}
+          <ScrollView
+            className="shrink-0 grow-0"
+            style={{
+              maxHeight: (height - insets.top - bottom) * MAX_BANNERS_FRACTION,
+            }}
+            alwaysBounceVertical={false}
+            persistentScrollbar>
             {banners}
           </ScrollView>
         </View>
