@@ -11,6 +11,8 @@ const untranspiledPackages = [
 
 module.exports = {
   preset: 'react-native',
+  // The preset defaults to iOS, where every selectable control has the role `button`.
+  haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
   resolver: '<rootDir>/test/support/jestResolver.js',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],

@@ -1,15 +1,17 @@
 import {cssInterop} from 'nativewind';
 import {type ReactNode, type RefObject, useRef} from 'react';
-import type {
-  AccessibilityProps,
-  StyleProp,
-  View,
-  ViewStyle,
+import {
+  type AccessibilityProps,
+  Platform,
+  type StyleProp,
+  type View,
+  type ViewStyle,
 } from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
 import {cn} from '@/utils/cn';
 import {recordPressedControl} from '@/utils/lastPressedControl';
+import {adaptRoleForVoiceOver} from '@/utils/voiceOverRoles';
 
 const StyledRipple = cssInterop(TouchableRipple, {className: 'style'});
 
@@ -49,7 +51,7 @@ export default function Touchable({
         className,
       )}
       onPress={handlePress}
-      {...props}>
+      {...(Platform.OS === 'ios' ? adaptRoleForVoiceOver(props) : props)}>
       {/* TouchableRipple accepts exactly one child. */}
       <>{children}</>
     </StyledRipple>
