@@ -8,8 +8,15 @@ import {
 import FlatQueue from 'flatqueue';
 
 import {compareMatches, type Entry, type Match} from '../matches';
-import {BUCKET_COUNT, visitBuckets} from './buckets';
-import type {TextQuery} from './textQueries';
+import {
+  BUCKET_COUNT,
+  getAddressBucket,
+  getBuckets,
+  visitBuckets,
+} from './buckets';
+import {type Candidates, filterCandidates} from './candidates';
+import {getNamesAndRomanizations} from './searchText';
+import {compareClauses, type TextQuery} from './textQueries';
 
 /** The cap on partial matches. Exact matches have none. */
 export const MAX_RESULT_COUNT = 50;
@@ -26,28 +33,8 @@ function getPruningDistanceM(distanceM: number): number {
     : Infinity;
 }
 
-/** Adds to `union` the records of `masks` that are in the bucket at each of `offsets`. */
-function addIntersection(
-  union: Int32Array,
-  masks: Int32Array,
-  bits: Int32Array,
-  offsets: readonly number[],
-): void {
-  // Four buckets empty nearly every block, so the loop's branch is predictable.
-  const [first, second = first, third = first, fourth = first] = offsets;
-  for (let block = 0; block < masks.length; block++) {
-    let mask =
-      masks[block] &&
-      masks[block] &
-        bits[first + block] &
-        bits[second + block] &
-        bits[third + block] &
-        bits[fourth + block];
-    for (let index = 4; mask !== 0 && index < offsets.length; index++) {
-      mask &= bits[offsets[index] + block];
-    }
-    union[block] |= mask;
-  }
+function countTrailingZeros(mask: number): number {
+  return 31 - Math.clz32(mask & -mask);
 }
 
 /** Orders records in bands of latitude, so that consecutive ones lie close together. */
@@ -69,6 +56,7 @@ export class TextIndex<Item extends Entry> {
   /** The west, south, east and north of each block of `BLOCK_SIZE` records. */
   private readonly blockBounds: Float64Array;
   private readonly bits: Int32Array;
+  private readonly allCandidates: Candidates;
   /** The bits of the block being filled, which fit in the CPU's cache. */
   private readonly pendingBits = new Int32Array(BUCKET_COUNT);
 
@@ -76,6 +64,10 @@ export class TextIndex<Item extends Entry> {
     this.blockCount = Math.ceil(recordCount / BLOCK_SIZE);
     this.blockBounds = new Float64Array(4 * this.blockCount);
     this.bits = new Int32Array(BUCKET_COUNT * this.blockCount);
+    this.allCandidates = {
+      blocks: new Int32Array(this.blockCount).map((_, block) => block),
+      masks: new Int32Array(this.blockCount),
+    };
   }
 
   /** Searches are fastest if all `recordCount` records are added in `compareSpatially` order. */
@@ -85,8 +77,13 @@ export class TextIndex<Item extends Entry> {
     this.searchTexts.push(searchText);
     const block = Math.floor(index / BLOCK_SIZE);
     const mask = 1 << (index % BLOCK_SIZE);
-    visitBuckets(searchText, bucket => {
+    this.allCandidates.masks[block] |= mask;
+    const names = getNamesAndRomanizations(searchText);
+    visitBuckets(names, bucket => {
       pendingBits[bucket] |= mask;
+    });
+    visitBuckets(searchText.slice(names.length), bucket => {
+      pendingBits[getAddressBucket(bucket)] |= mask;
     });
     if (index + 1 === Math.min((block + 1) * BLOCK_SIZE, this.recordCount)) {
       this.finishBlock(block);
@@ -100,16 +97,15 @@ export class TextIndex<Item extends Entry> {
     limit: number,
     isIncluded?: (record: Item) => boolean,
   ): Match<Item>[] {
-    const masks = this.findCandidates(query);
-    const blocks = this.queueBlocks(masks, anchor);
+    const {blocks, masks} = this.findCandidates(query);
+    const queue = this.queueBlocks(blocks, anchor);
     const matches: Match<Item>[] = [];
     let maxDistanceM = Infinity;
-    while ((blocks.peekValue() ?? Infinity) < maxDistanceM) {
-      const block = blocks.pop() ?? 0;
-      const endIndex = Math.min((block + 1) * BLOCK_SIZE, this.recordCount);
-      for (let index = block * BLOCK_SIZE; index < endIndex; index++) {
+    while ((queue.peekValue() ?? Infinity) < maxDistanceM) {
+      const position = queue.pop() ?? 0;
+      for (let mask = masks[position]; mask !== 0; mask &= mask - 1) {
+        const index = blocks[position] * BLOCK_SIZE + countTrailingZeros(mask);
         if (
-          masks[block] & (1 << (index % BLOCK_SIZE)) &&
           (!isIncluded || isIncluded(this.records[index])) &&
           query.isMatch(this.searchTexts[index])
         ) {
@@ -137,53 +133,44 @@ export class TextIndex<Item extends Entry> {
     this.blockBounds.set([west, south, east, north], 4 * block);
   }
 
-  /** Queues the blocks that have candidates by their planar distance from `anchor`. */
+  /** Queues the positions in `blocks` by the block's planar distance from the anchor. */
   private queueBlocks(
-    masks: Int32Array,
+    blocks: Int32Array,
     {lat, lon}: LatLon,
   ): FlatQueue<number> {
     const bounds = this.blockBounds;
     const metresPerDegreeLon = getMetresPerDegreeLon(lat);
     const queue = new FlatQueue<number>();
-    for (let block = 0; block < masks.length; block++) {
-      if (masks[block] !== 0) {
-        const offset = 4 * block;
-        const eastM =
-          Math.max(0, bounds[offset] - lon, lon - bounds[offset + 2]) *
-          metresPerDegreeLon;
-        const northM =
-          Math.max(0, bounds[offset + 1] - lat, lat - bounds[offset + 3]) *
-          METRES_PER_DEGREE_LAT;
-        queue.push(block, Math.sqrt(eastM * eastM + northM * northM));
-      }
+    for (let position = 0; position < blocks.length; position++) {
+      const offset = 4 * blocks[position];
+      const eastM =
+        Math.max(0, bounds[offset] - lon, lon - bounds[offset + 2]) *
+        metresPerDegreeLon;
+      const northM =
+        Math.max(0, bounds[offset + 1] - lat, lat - bounds[offset + 3]) *
+        METRES_PER_DEGREE_LAT;
+      queue.push(position, Math.sqrt(eastM * eastM + northM * northM));
     }
     return queue;
   }
 
-  /** Returns the offset in `bits` of each bucket of `substrings`. */
-  private getOffsets(substrings: readonly string[]): number[] {
-    const offsets = new Set<number>();
-    for (const substring of substrings) {
-      visitBuckets(substring, bucket => offsets.add(bucket * this.blockCount));
-    }
-    // Sequence buckets are the most selective, so they go first.
-    return [...offsets].sort((a, b) => b - a);
-  }
-
-  /** Returns, for each block, a bit mask of the records that may match. */
-  private findCandidates({clauses}: TextQuery): Int32Array {
-    let masks = new Int32Array(this.blockCount).fill(~0);
-    for (const clause of clauses.toSorted((a, b) => a.length - b.length)) {
-      const offsetLists = clause.map(substrings => this.getOffsets(substrings));
-      // An empty substring has no bucket, and every text contains it.
-      if (offsetLists.every(offsets => offsets.length > 0)) {
-        const union = new Int32Array(this.blockCount);
-        for (const offsets of offsetLists) {
-          addIntersection(union, masks, this.bits, offsets);
-        }
-        masks = union;
+  private findCandidates({clauses, includesAddress}: TextQuery): Candidates {
+    let candidates = this.allCandidates;
+    for (const clause of clauses.toSorted(compareClauses)) {
+      if (candidates.blocks.length === 0) {
+        break;
       }
+      const bucketLists = clause.map(getBuckets);
+      if (includesAddress) {
+        bucketLists.push(
+          ...bucketLists.map(list => list.map(getAddressBucket)),
+        );
+      }
+      const offsetLists = bucketLists.map(list =>
+        list.map(bucket => bucket * this.blockCount),
+      );
+      candidates = filterCandidates(candidates, this.bits, offsetLists);
     }
-    return masks;
+    return candidates;
   }
 }

@@ -31,6 +31,14 @@ function foldCharacter(character: string): string {
   return folded;
 }
 
+function foldCharacters(text: string): string {
+  let folded = '';
+  for (const character of text) {
+    folded += foldCharacter(character);
+  }
+  return folded;
+}
+
 /**
  * Folds case, accents, character width and traditional script. The result
  * contains only letters, digits and single spaces.
@@ -38,7 +46,7 @@ function foldCharacter(character: string): string {
 export function normalizeText(text: string): string {
   return text
     .toLowerCase()
-    .replace(/[^a-z\d ]/gu, foldCharacter)
+    .replace(/[^a-z\d ]+/g, foldCharacters)
     .replace(/ {2,}/g, ' ')
     .trim();
 }

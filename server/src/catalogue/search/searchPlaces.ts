@@ -40,7 +40,10 @@ function isTransport(place: PlaceRecord): boolean {
 /** Yields ever looser readings of `text`, for when the stricter ones match nothing. */
 function* createFallbackQueries(text: string): Generator<TextQuery> {
   yield createAnyFieldQuery(text.split(' '));
-  yield createAnyFieldQuery(segmentWords(text));
+  const segments = segmentWords(text);
+  if (segments.join(' ') !== text) {
+    yield createAnyFieldQuery(segments);
+  }
   // House number 12 must not match 112.
   if (!/\D\d|\d\D/.test(text)) {
     yield createInfixQuery(text);

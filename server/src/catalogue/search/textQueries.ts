@@ -13,10 +13,17 @@ const TYPO_CANDIDATE = /^[a-z]{4,30}$/;
 /** Holds if a text contains, ignoring spaces, all substrings of at least one list. */
 type Clause = string[][];
 
+/** Orders first the clauses that are quickest to test and reject the most. */
+export function compareClauses(a: Clause, b: Clause): number {
+  return a.length - b.length || b[0].join('').length - a[0].join('').length;
+}
+
 /** The factories below take normalised text. */
 export interface TextQuery {
   /** Conditions that every match meets, by which the index selects candidates. */
   clauses: Clause[];
+  /** Whether a clause may hold in the address and kind instead of the names. */
+  includesAddress?: boolean;
   isMatch(searchText: string): boolean;
 }
 
@@ -44,14 +51,18 @@ export function createNameQuery(text: string): TextQuery {
 
 /** Matches words spread over the names, pinyin, address and kind. */
 export function createAnyFieldQuery(words: string[]): TextQuery {
-  return {clauses: [[words]], isMatch: createTermMatcher(words)};
+  return {
+    clauses: words.map(word => [[word]]),
+    includesAddress: true,
+    isMatch: createTermMatcher(words),
+  };
 }
 
 /** Matches inside words and numbers. */
 export function createInfixQuery(text: string): TextQuery {
   const words = text.split(' ');
   return {
-    clauses: [[words]],
+    ...createAnyFieldQuery(words),
     isMatch: searchText => words.every(word => searchText.includes(word)),
   };
 }
@@ -66,6 +77,7 @@ export function intersectQueries(
 ): TextQuery {
   return {
     clauses: [...first.clauses, ...second.clauses],
+    includesAddress: first.includesAddress || second.includesAddress,
     isMatch: searchText =>
       first.isMatch(searchText) && second.isMatch(searchText),
   };
@@ -89,36 +101,38 @@ function isWithinOneEdit(first: string, second: string): boolean {
   );
 }
 
-/** An edit changes at most two adjacent letters, and leaves the rest intact. */
-function createTypoClauses(word: string): Clause[] {
+/** Matches a word of the names that is within one edit of `word`. */
+function createTypoWordQuery(word: string): TextQuery {
+  const hasWord = createTermMatcher([word]);
   if (!TYPO_CANDIDATE.test(word)) {
-    return [[[word]]];
+    return {clauses: [[[word]]], isMatch: text => hasWord(getNames(text))};
   }
+  // An edit changes at most two adjacent letters, and leaves the rest intact.
+  const intactParts = Array.from({length: word.length - 1}, (_, index) => [
+    word.slice(0, index),
+    word.slice(index + 2),
+  ]);
+  // So one side of the middle letter is intact, which is much quicker to test.
   const middle = Math.floor(word.length / 2);
-  // One side of the middle letter is intact, which is much quicker to test first.
-  return [
-    [[word.slice(0, middle)], [word.slice(middle + 1)]],
-    Array.from({length: word.length - 1}, (_, index) => [
-      word.slice(0, index),
-      word.slice(index + 2),
-    ]),
-  ];
+  const sides = [word.slice(0, middle), word.slice(middle + 1)];
+  return {
+    clauses: [sides.map(side => [side]), intactParts],
+    isMatch(searchText) {
+      const names = getNames(searchText);
+      return (
+        hasWord(names) ||
+        (sides.some(side => names.includes(side)) &&
+          names.split(/[ |]/).some(token => isWithinOneEdit(token, word)))
+      );
+    },
+  };
 }
 
 /** Matches words of the names, allowing one edit in each Latin word. */
 export function createTypoQuery(text: string): TextQuery {
-  const words = [...new Set(text.split(' '))];
-  const wordMatchers = words.map(word => createTermMatcher([word]));
-  return {
-    clauses: words.flatMap(createTypoClauses),
-    isMatch(searchText) {
-      const names = getNames(searchText);
-      return words.every(
-        (word, index) =>
-          wordMatchers[index](names) ||
-          (TYPO_CANDIDATE.test(word) &&
-            names.split(/[ |]/).some(token => isWithinOneEdit(token, word))),
-      );
-    },
-  };
+  // A longer word rejects more candidates, so it is tested first.
+  return [...new Set(text.split(' '))]
+    .sort((a, b) => b.length - a.length)
+    .map(createTypoWordQuery)
+    .reduce(intersectQueries);
 }

@@ -7,7 +7,6 @@ import {getLocalizedName} from '../osm/names';
 import {type OsmExtract, readOsmFile} from '../osm/readOsmFile';
 import {buildCatalogue} from './buildCatalogue';
 import {
-  createNoStreetsError,
   findDensestPoint,
   requireCityBounds,
 } from './cityExtent';

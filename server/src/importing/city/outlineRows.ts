@@ -6,23 +6,13 @@ import type {OsmGeometry} from '../osm/elements';
 import {readLines, type Shape} from '../osm/shapes';
 import type {Outline} from './collector';
 
-const WKB_TYPE = {
-  lineString: 2,
-  polygon: 3,
-  multiLineString: 5,
-  multiPolygon: 6,
+/** The byte order (little-endian) and the 32-bit type of each geometry, in hexadecimal. */
+const WKB_HEADER = {
+  lineString: '0102000000',
+  polygon: '0103000000',
+  multiLineString: '0105000000',
+  multiPolygon: '0106000000',
 };
-const WKB_LITTLE_ENDIAN = 1;
-
-function encodeHeader(type: number, partCount?: number): string {
-  const buffer = Buffer.allocUnsafe(partCount === undefined ? 5 : 9);
-  buffer.writeUInt8(WKB_LITTLE_ENDIAN);
-  buffer.writeUInt32LE(type, 1);
-  if (partCount !== undefined) {
-    buffer.writeUInt32LE(partCount, 5);
-  }
-  return buffer.toString('hex');
-}
 
 function encodePoints(points: readonly LatLon[]): string {
   const buffer = Buffer.allocUnsafe(4 + 16 * points.length);
@@ -35,15 +25,17 @@ function encodePoints(points: readonly LatLon[]): string {
 }
 
 function encodeLine(line: readonly LatLon[]): string {
-  return encodeHeader(WKB_TYPE.lineString) + encodePoints(line);
+  return WKB_HEADER.lineString + encodePoints(line);
 }
 
-function encodeParts(type: number, parts: readonly string[]): string {
-  return encodeHeader(type, parts.length) + parts.join('');
+function encodeParts(header: string, parts: readonly string[]): string {
+  const count = Buffer.allocUnsafe(4);
+  count.writeUInt32LE(parts.length);
+  return header + count.toString('hex') + parts.join('');
 }
 
 function encodePolygon(rings: readonly Ring[]): string {
-  return encodeParts(WKB_TYPE.polygon, rings.map(encodePoints));
+  return encodeParts(WKB_HEADER.polygon, rings.map(encodePoints));
 }
 
 /** Groups `rings` into polygons: each an outer ring followed by its holes. */
@@ -75,7 +67,7 @@ function encodeShape({type, lines}: Pick<Shape, 'type' | 'lines'>): string {
     return parts[0];
   }
   return encodeParts(
-    isArea ? WKB_TYPE.multiPolygon : WKB_TYPE.multiLineString,
+    isArea ? WKB_HEADER.multiPolygon : WKB_HEADER.multiLineString,
     parts,
   );
 }

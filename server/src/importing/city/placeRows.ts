@@ -77,8 +77,13 @@ function createPlaceRow(draft: PlaceDraft, sortIndex: number): PlaceRow {
   };
 }
 
-export function createPlaceRows(drafts: readonly PlaceDraft[]): PlaceRow[] {
-  return drafts
-    .toSorted((a, b) => compareSpatially(a.position, b.position))
-    .map(createPlaceRow);
+export function* createPlaceRows(
+  drafts: readonly PlaceDraft[],
+): Generator<PlaceRow> {
+  const sortedDrafts = drafts.toSorted((a, b) =>
+    compareSpatially(a.position, b.position),
+  );
+  for (const [sortIndex, draft] of sortedDrafts.entries()) {
+    yield createPlaceRow(draft, sortIndex);
+  }
 }

@@ -3,7 +3,6 @@ import {sql} from 'kysely';
 import type {OutlineRow} from '../../catalogue/tables';
 import {type Database, insertRows} from '../../db';
 import {insertGraphBuffers} from '../../db/graphChunks';
-import {computeDuringQuery} from '../../db/overlap';
 import type {CatalogueContent} from './buildCatalogue';
 import type {GraphJob} from './graphJob';
 import {createPlaceRows} from './placeRows';
@@ -55,11 +54,8 @@ export async function saveCity(
   ]);
   await CREATE_STAGED_OUTLINES.execute(transaction);
   await insertRows(transaction, 'staged_outlines', content.outlines);
-  const [, placeRows] = await computeDuringQuery(
-    INDEX_STAGED_OUTLINES.execute(transaction),
-    () => createPlaceRows(content.places),
-  );
-  await insertRows(transaction, 'places', placeRows);
+  await INDEX_STAGED_OUTLINES.execute(transaction);
+  await insertRows(transaction, 'places', createPlaceRows(content.places));
   await insertRows(transaction, 'facilities', content.facilities);
   await insertRows(transaction, 'buildings', content.buildings);
   const {buffers, streetCount} = await content.graphJob.getGraph();

@@ -36,6 +36,7 @@ function emitHeader(header: PbfHeader, sink: OsmSink): void {
 
 function emitElement(element: PbfElement, sink: OsmSink): void {
   const {id, tags = NO_TAGS} = element;
+  sink.handleTimestamp(element.info?.timestamp ?? 0);
   if (element.type === 'node') {
     sink.handleNode({id, lat: element.lat, lon: element.lon, tags});
   } else if (element.type === 'way') {
@@ -50,17 +51,28 @@ function emitElement(element: PbfElement, sink: OsmSink): void {
   }
 }
 
-function emitBlock(block: Buffer, isDated: boolean, sink: OsmSink): void {
-  const parseBlock = (withInfo: boolean) =>
-    parse(block, {withInfo}) as PbfElement[];
-  const elements = parseBlock(false);
-  elements.forEach(element => emitElement(element, sink));
-  // The library throws on the metadata of nodes if mapper names were removed.
-  if (!isDated && elements.every(element => element.type !== 'node')) {
-    parseBlock(true).forEach(({info}) =>
-      sink.handleTimestamp(info?.timestamp ?? 0),
-    );
-  }
+function parseBlock(block: Buffer, withInfo = false): PbfElement[] {
+  return parse(block, {withInfo}) as PbfElement[];
+}
+
+/** Returns a `parseBlock` that also reads the timestamps of the blocks after the nodes. */
+function createTimestampParser(): typeof parseBlock {
+  let isPastNodes = false;
+  return block => {
+    if (!isPastNodes) {
+      const elements = parseBlock(block);
+      if (elements.some(element => element.type === 'node')) {
+        return elements;
+      }
+      isPastNodes = true;
+    }
+    try {
+      return parseBlock(block, true);
+    } catch {
+      // The library throws on the metadata of nodes if mapper names were removed.
+      return parseBlock(block);
+    }
+  };
 }
 
 export async function parsePbf(
@@ -69,16 +81,19 @@ export async function parsePbf(
 ): Promise<void> {
   // OSMTransform throws on bad input. Inside pipe(), that would be an uncaught exception.
   const splitter = new OSMTransform({writeRaw: true});
-  let isDated = false;
+  let parseElements = parseBlock;
   for await (const chunk of chunks) {
     splitter.write(chunk);
     let block: Uint8Array | [PbfHeader] | null;
     while ((block = splitter.read())) {
       if (Array.isArray(block)) {
         emitHeader(block[0], sink);
-        isDated = block[0].osmosis_replication_timestamp > 0;
+        const isDated = block[0].osmosis_replication_timestamp > 0;
+        parseElements = isDated ? parseBlock : createTimestampParser();
       } else {
-        emitBlock(inflateSync(block), isDated, sink);
+        for (const element of parseElements(inflateSync(block))) {
+          emitElement(element, sink);
+        }
       }
     }
   }
