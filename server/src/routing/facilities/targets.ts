@@ -34,22 +34,26 @@ export function createTarget(kind: Target['kind'], {lat, lon}: LatLon): Target {
   };
 }
 
-function createDoor(
-  entrance: Entrance,
-  {facilities, limits}: TripRules,
-): Target {
+function findEntranceFacility({facilityId}: Entrance, {facilities}: TripRules) {
+  return facilities.sites.facilitiesById.get(facilityId ?? '');
+}
+
+function isEntranceClosed(entrance: Entrance, rules: TripRules): boolean {
+  const facility = findEntranceFacility(entrance, rules);
+  return facility !== undefined && rules.facilities.isClosed(facility);
+}
+
+function createDoor(entrance: Entrance, rules: TripRules): Target {
   const door = createTarget('entrance', entrance);
-  const facility = facilities.sites.facilitiesById.get(
-    entrance.facilityId ?? '',
-  );
+  const facility = findEntranceFacility(entrance, rules);
   const widthCm = facility?.attributes.doorWidthCm ?? Infinity;
-  if (facility && facilities.isClosed(facility)) {
+  if (isEntranceClosed(entrance, rules)) {
     door.hazards.push(createHazard('closed_entrance', 0, 0));
   }
   if (entrance.access === 'no') {
     door.hazards.push(createHazard('inaccessible_entrance', 0, 0));
   }
-  if (widthCm < limits.minWidthCm) {
+  if (widthCm < rules.limits.minWidthCm) {
     door.hazards.push(createHazard('narrow', 0, 0, widthCm));
   }
   door.isAccessible = entrance.access === 'yes' && door.hazards.length === 0;
@@ -80,8 +84,31 @@ export class TargetFinder {
       .map(({record}) => createTarget('parking', record));
   }
 
+  /** Returns the positions at which a trip that needs no parking may end. */
+  findTargets(request: RouteRequest, rules: TripRules): Target[] {
+    if (rules.traveller === 'wheelchair') {
+      return this.findWheelchairTargets(request, rules);
+    }
+    const doors =
+      rules.traveller === 'driving' ? [] : this.findOpenDoors(request, rules);
+    return doors.length > 0
+      ? doors
+      : [createTarget('destination', request.destination)];
+  }
+
+  private findOpenDoors(
+    {destination, destinationId}: RouteRequest,
+    rules: TripRules,
+  ): Target[] {
+    return this.context
+      .findEntrances(destination, destinationId)
+      .filter(entrance => !isEntranceClosed(entrance, rules))
+      .slice(0, MAX_TARGET_COUNT)
+      .map(entrance => createTarget('entrance', entrance));
+  }
+
   /** Returns the doors, and the destination itself if nothing is known about any of them. */
-  findWheelchairTargets(
+  private findWheelchairTargets(
     {destination, destinationId}: RouteRequest,
     rules: TripRules,
   ): Target[] {

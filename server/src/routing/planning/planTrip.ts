@@ -1,10 +1,6 @@
 import {getDistanceM} from '@evenway/contract';
 
-import {
-  createTarget,
-  type Target,
-  type TargetFinder,
-} from '../facilities/targets';
+import type {Target, TargetFinder} from '../facilities/targets';
 import type {Projection} from '../graph/edgeGeometry';
 import {isMainComponent} from '../network/components';
 import {RoutingError} from '../RoutingError';
@@ -116,11 +112,7 @@ function* planToDestination(
   origins: Projection[],
   targetFinder: TargetFinder,
 ): Task<Plan[]> {
-  const {request, rules} = trip;
-  const targets =
-    rules.traveller === 'wheelchair'
-      ? targetFinder.findWheelchairTargets(request, rules)
-      : [createTarget('destination', request.destination)];
+  const targets = targetFinder.findTargets(trip.request, trip.rules);
   const destinations = snapTargets(trip, targets);
   if (destinations.length === 0) {
     throw new RoutingError('destination_too_far');
