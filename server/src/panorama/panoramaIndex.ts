@@ -1,15 +1,8 @@
-import {
-  getBoundsAround,
-  getBoundsOfPoints,
-  getDistanceM,
-  type LatLon,
-  PANORAMA_RADIUS_M,
-  type Panorama,
-} from '@evenway/contract';
+import {type LatLon, PANORAMA_RADIUS_M, type Panorama} from '@evenway/contract';
 
 import {createRadiusSearch} from '../catalogue/matches';
-import {createSpatialIndex} from '../catalogue/spatialIndex';
 import type {Database} from '../db';
+import {createProximityTest} from './proximityTest';
 
 export interface PanoramaRow extends Omit<Panorama, 'imageUrl'> {
   /** Relative to `MEDIA_DIR`. */
@@ -19,7 +12,7 @@ export interface PanoramaRow extends Omit<Panorama, 'imageUrl'> {
 export interface PanoramaIndex {
   /** Returns the nearest panorama within `PANORAMA_RADIUS_M` of `point`. */
   findNearest(point: LatLon): PanoramaRow | undefined;
-  /** Returns whether `findNearest` has a result. It runs for each step of a route, so it sorts nothing. */
+  /** Returns whether `findNearest` has a result. It runs for each step of a route. */
   hasNearby(point: LatLon): boolean;
 }
 
@@ -42,15 +35,9 @@ export function createPanoramaIndex(
   const findInRadius = createRadiusSearch(
     rows.map(row => ({id: row.image_path, lat: row.lat, lon: row.lon, row})),
   );
-  const findInBounds = createSpatialIndex(rows, row =>
-    getBoundsOfPoints([row]),
-  );
   return {
     findNearest: point =>
       findInRadius(point, PANORAMA_RADIUS_M, () => true).at(0)?.record.row,
-    hasNearby: point =>
-      findInBounds(getBoundsAround(point, PANORAMA_RADIUS_M + 1)).some(
-        row => getDistanceM(point, row) <= PANORAMA_RADIUS_M,
-      ),
+    hasNearby: createProximityTest(rows, PANORAMA_RADIUS_M),
   };
 }

@@ -20,7 +20,7 @@ export interface Graph {
 }
 
 /** Increase it whenever the layout of `Graph`, or a rule for tags, costs or hazards, changes. */
-const FORMAT_VERSION = 3;
+const FORMAT_VERSION = 4;
 
 type StoredGraph = Omit<Graph, 'edgeIndex'> &
   Pick<EdgeIndex, 'streets' | 'treeData'> & {version: number};
@@ -55,6 +55,15 @@ export function serializeGraph({
   return [new Uint8Array(serializer.releaseBuffer()).buffer, ...buffers];
 }
 
+/** V8 compares deserialised strings by content, but interns property keys, which it compares by address. */
+function internStrings(attributes: object): void {
+  for (const [key, value] of Object.entries(attributes)) {
+    if (typeof value === 'string') {
+      Reflect.set(attributes, key, Object.keys({[value]: true})[0]);
+    }
+  }
+}
+
 export function loadGraph([header, ...buffers]: ArrayBuffer[]): Graph {
   const deserializer = new Deserializer(new Uint8Array(header));
   buffers.forEach((buffer, id) => deserializer.transferArrayBuffer(id, buffer));
@@ -66,5 +75,7 @@ export function loadGraph([header, ...buffers]: ArrayBuffer[]): Graph {
       `The stored routing graph has format ${version}, but this server reads format ${FORMAT_VERSION}. Import the city again with "npm run import:city".`,
     );
   }
+  streets.wayAttributes.forEach(internStrings);
+  streets.nodeAttributes.forEach(internStrings);
   return {edgeIndex: new EdgeIndex(streets, treeData), ...tables};
 }

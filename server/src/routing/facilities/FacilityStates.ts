@@ -87,10 +87,12 @@ export class FacilityStates {
     facilities: FacilityRecord[] | undefined,
     category: FacilityCategory,
   ): FacilityState {
-    const matches = facilities?.filter(item => item.category === category);
-    if (!matches?.length) {
-      return 'absent';
+    let state: FacilityState = 'absent';
+    for (let i = 0; facilities && i < facilities.length; i++) {
+      if (facilities[i].category === category && state !== 'closed') {
+        state = this.isClosed(facilities[i]) ? 'closed' : 'available';
+      }
     }
-    return matches.some(item => this.isClosed(item)) ? 'closed' : 'available';
+    return state;
   }
 }

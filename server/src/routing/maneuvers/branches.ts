@@ -11,6 +11,11 @@ import type {Leg} from './routeLine';
 
 export type Side = 'left' | 'right';
 
+/** Returns whether `arc`, which leaves the node between two legs, belongs to neither. */
+export function isBranch(previous: Leg, leg: Leg, arc: number): boolean {
+  return arc !== leg.arc && arc !== reverseArc(previous.arc);
+}
+
 /** Returns the arcs that leave the node between two legs, except those of the legs, and only of `kind` if given. */
 export function getBranches(
   streets: StreetGraph,
@@ -27,8 +32,7 @@ export function getBranches(
   ) {
     const arc = nodeArcs[i];
     if (
-      arc !== leg.arc &&
-      arc !== reverseArc(previous.arc) &&
+      isBranch(previous, leg, arc) &&
       (!kind || getArcWay(streets, arc).kind === kind)
     ) {
       branches.push(arc);
@@ -59,6 +63,11 @@ export function getFirstName(
   streets: StreetGraph,
   arcs: number[],
 ): LocalizedText | null {
-  const namedArc = arcs.find(arc => getArcName(streets, arc) !== null);
-  return namedArc === undefined ? null : getArcName(streets, namedArc);
+  for (const arc of arcs) {
+    const name = getArcName(streets, arc);
+    if (name) {
+      return name;
+    }
+  }
+  return null;
 }

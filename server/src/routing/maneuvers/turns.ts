@@ -10,7 +10,7 @@ import {
   reverseArc,
 } from '../graph/streetGraph';
 import {canBeArea, isRoad} from '../tags/wayAttributes';
-import {getBranches} from './branches';
+import {isBranch} from './branches';
 import type {Leg} from './routeLine';
 
 export type Turn =
@@ -74,6 +74,28 @@ function isRival(
   );
 }
 
+/** Returns the first rival of `leg` that turns by less than `maxAngle`. */
+function findRival(
+  rules: TripRules,
+  previous: Leg,
+  leg: Leg,
+  maxAngle: number,
+): number | undefined {
+  const {streets} = rules;
+  const {nodeArcOffsets, nodeArcs} = streets;
+  const {node} = leg;
+  for (let i = nodeArcOffsets[node]; i < nodeArcOffsets[node + 1]; i++) {
+    const arc = nodeArcs[i];
+    if (
+      isBranch(previous, leg, arc) &&
+      Math.abs(getArcTurnAngle(streets, previous.arc, arc)) < maxAngle &&
+      isRival(rules, previous, leg, arc)
+    ) {
+      return arc;
+    }
+  }
+}
+
 /** Returns the turn to announce between two legs, or null for a mere bend or the obvious way on. */
 export function findTurn(
   rules: TripRules,
@@ -104,11 +126,7 @@ export function findTurn(
   if (!hasBranches) {
     return null;
   }
-  const rival = getBranches(streets, previous, leg).find(
-    arc =>
-      Math.abs(getArcTurnAngle(streets, previous.arc, arc)) <
-        size + MAX_FORK_ASYMMETRY && isRival(rules, previous, leg, arc),
-  );
+  const rival = findRival(rules, previous, leg, size + MAX_FORK_ASYMMETRY);
   if (rival === undefined) {
     return null;
   }

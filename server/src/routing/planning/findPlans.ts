@@ -24,12 +24,13 @@ function getTrafficHazardM(
   {streets, traveller}: TripRules,
   {spans}: Path,
 ): number {
-  return spans
-    .filter(
-      ({arc}) =>
-        traveller !== 'driving' && getTrafficHazard(getArcWay(streets, arc)),
-    )
-    .reduce((sum, span) => sum + getSpanLengthM(span), 0);
+  let lengthM = 0;
+  for (const span of traveller === 'driving' ? [] : spans) {
+    if (getTrafficHazard(getArcWay(streets, span.arc))) {
+      lengthM += getSpanLengthM(span);
+    }
+  }
+  return lengthM;
 }
 
 function* findPaths(trip: Trip, ends: TripEnds): Task<Path[]> {
@@ -73,7 +74,9 @@ function* findPaths(trip: Trip, ends: TripEnds): Task<Path[]> {
   const maxTrafficM = getTrafficHazardM(rules, best);
   return trip.workspace.alternativeFinder
     .findPaths(search, best, travelCost)
-    .filter(path => getTrafficHazardM(rules, path) <= maxTrafficM);
+    .filter(
+      path => path === best || getTrafficHazardM(rules, path) <= maxTrafficM,
+    );
 }
 
 /** Returns up to three plans between `ends`, best first, or none if they are not connected. */

@@ -44,18 +44,15 @@ export function snapTargets(
   acceptComponent?: ComponentFilter,
 ): TargetSnap[] {
   const {traveller} = trip.rules;
-  return targets.flatMap(target =>
-    snapToNetwork(
-      trip,
-      {
-        position: target.position,
-        traveller,
-        isOrigin: false,
-        heading: undefined,
-      },
-      acceptComponent,
-    ).map(snap => ({target, snap})),
-  );
+  const destinations: TargetSnap[] = [];
+  for (const target of targets) {
+    const {position} = target;
+    const query = {position, traveller, isOrigin: false, heading: undefined};
+    for (const snap of snapToNetwork(trip, query, acceptComponent)) {
+      destinations.push({target, snap});
+    }
+  }
+  return destinations;
 }
 
 /** Returns false for ends on separate islands, where a search would exhaust one of them. */

@@ -12,8 +12,10 @@ import {IndexSet} from './IndexSet';
 import type {Path} from './searchProblem';
 
 const MAX_PATH_COUNT = 3;
-/** How much more than the best path an alternative may cost, in the order tried. */
-const COST_SLACKS = [0.02, 0.04, 0.07, 0.12, 0.2, 0.3];
+/** How much more than the best path an alternative may cost. */
+const MAX_COST_SLACK = 0.3;
+/** A costlier alternative waits until the budget is spent, in case a cheaper one is found. */
+const EARLY_COST_SLACK = 0.1;
 /** Keeps the cost of unavoidable steps from widening the slack. */
 const MAX_COST_PER_METRE = 2;
 /** The share of the trip's length that must lie away from every better path. */
@@ -23,8 +25,26 @@ const MAX_DETOUR_RATIO = 0.5;
 /** The corridor widens with the trip, up to the width of a broad street or more. */
 const CELLS_PER_TRIP = 60;
 /** Alternatives may settle half as many states as the best path did, within these bounds. */
-const MIN_SETTLED_BUDGET = 400;
+const MIN_SETTLED_BUDGET = 540;
 const MAX_SETTLED_BUDGET = 5000;
+/** The new meetings are examined after this many states, so that the search can stop early. */
+const STATES_PER_ROUND = 60;
+
+interface Selection {
+  search: BidirectionalSearch;
+  /** The best path, then the alternatives found so far. */
+  paths: Path[];
+  /** Of the best path. */
+  lengthM: number;
+  travelCost: number;
+}
+
+function getSettledBudget({settledCount}: BidirectionalSearch): number {
+  return Math.min(
+    MAX_SETTLED_BUDGET,
+    Math.max(MIN_SETTLED_BUDGET, settledCount >> 1),
+  );
+}
 
 /** Caches, for each state of one search tree, the length outside the corridor back to its root. */
 class TreeLengths {
@@ -39,8 +59,8 @@ class TreeLengths {
 
 /**
  * Finds alternatives among the other meetings of the search that found the
- * best path. Each is the cheapest that differs enough from the paths before it,
- * and none has worse hazards than the best.
+ * best path. Each is the cheapest so far that differs enough from the paths
+ * before it, and none has worse hazards than the best.
  */
 export class AlternativeFinder {
   private readonly corridor: Corridor;
@@ -65,46 +85,59 @@ export class AlternativeFinder {
       0,
     );
     const travelCost = Math.min(pathCost, lengthM * MAX_COST_PER_METRE);
-    const maxSettledCount =
-      search.settledCount +
-      Math.min(
-        MAX_SETTLED_BUDGET,
-        Math.max(MIN_SETTLED_BUDGET, search.settledCount >> 1),
-      );
+    const maxSettledCount = search.settledCount + getSettledBudget(search);
     const paths = [best];
+    const selection = {search, paths, lengthM, travelCost};
     this.corridor.reset(Math.max(1, lengthM / CELLS_PER_TRIP));
     this.addToCorridor(best);
-    let minCost = 0;
-    for (const slack of COST_SLACKS) {
-      const maxCost = best.cost + travelCost * slack;
-      search.run(travelCost * slack, maxSettledCount);
-      let candidates = search.meetings.filter(
-        ({severity, cost}) =>
-          severity === best.severity && cost >= minCost && cost < maxCost,
-      );
-      minCost = maxCost;
-      while (candidates.length > 0) {
-        candidates = candidates.filter(meeting => {
-          const share = this.getDistinctLengthM(search, meeting) / lengthM;
-          return (
-            share >= MIN_DISTINCT_SHARE &&
-            meeting.cost - best.cost <= travelCost * share * MAX_DETOUR_RATIO
+    const costlyMeetings: Meeting[] = [];
+    let isFinished = false;
+    while (!isFinished && paths.length < MAX_PATH_COUNT) {
+      isFinished =
+        search.run(
+          travelCost * MAX_COST_SLACK,
+          search.settledCount + STATES_PER_ROUND,
+        ) || search.settledCount >= maxSettledCount;
+      const cheapMeetings: Meeting[] = [];
+      for (const meeting of search.takeMeetings()) {
+        const slack = (meeting.cost - best.cost) / travelCost;
+        if (meeting.severity === best.severity && slack < MAX_COST_SLACK) {
+          (slack < EARLY_COST_SLACK ? cheapMeetings : costlyMeetings).push(
+            meeting,
           );
-        });
-        const path = this.takeCheapestPath(
-          search,
-          candidates,
-          lengthM * MIN_DISTINCT_SHARE,
-        );
-        if (path && paths.push(path) === MAX_PATH_COUNT) {
-          return paths;
-        }
-        if (path) {
-          this.addToCorridor(path);
         }
       }
+      this.selectPaths(selection, cheapMeetings);
     }
-    return paths;
+    this.selectPaths(selection, costlyMeetings);
+    return [
+      best,
+      ...paths.slice(1).sort((first, second) => first.cost - second.cost),
+    ];
+  }
+
+  /** Appends the alternatives among `candidates` to `paths`, until it is full. */
+  private selectPaths(
+    {search, paths, lengthM, travelCost}: Selection,
+    candidates: Meeting[],
+  ): void {
+    while (candidates.length > 0 && paths.length < MAX_PATH_COUNT) {
+      candidates = candidates.filter(meeting => {
+        const share = this.getDistinctLengthM(search, meeting) / lengthM;
+        return (
+          share >= MIN_DISTINCT_SHARE &&
+          meeting.cost - paths[0].cost <= travelCost * share * MAX_DETOUR_RATIO
+        );
+      });
+      const path = this.takeCheapestPath(
+        search,
+        candidates,
+        lengthM * MIN_DISTINCT_SHARE,
+      );
+      if (path && paths.push(path) < MAX_PATH_COUNT) {
+        this.addToCorridor(path);
+      }
+    }
   }
 
   /**

@@ -26,9 +26,9 @@ const MIN_PARALLEL_LINK_SHARE = 0.2;
  * searching only its own surroundings.
  */
 export class BidirectionalSearch {
-  readonly meetings: Meeting[] = [];
   best: Meeting | null = null;
   settledCount = 0;
+  private meetings: Meeting[] = [];
 
   constructor(
     readonly streets: StreetGraph,
@@ -80,6 +80,13 @@ export class BidirectionalSearch {
       }
     }
     return false;
+  }
+
+  /** Returns the meetings found since the last call. */
+  takeMeetings(): Meeting[] {
+    const {meetings} = this;
+    this.meetings = [];
+    return meetings;
   }
 
   getPath({forwardState, link, backwardState, severity, cost}: Meeting): Path {
@@ -144,20 +151,23 @@ export class BidirectionalSearch {
     stack[0] = frontier.dequeue();
     for (let depth = stack[0] < 0 ? 0 : 1; depth > 0;) {
       const state = stack[--depth];
+      const stateSeverity = severities[state];
+      const stateCost = costs[state];
       for (let i = offsets[state], end = offsets[state + 1]; i < end; i++) {
         const link = links[i];
         const next = neighbours[i];
         const oldSeverity = severities[next];
-        let severity = severities[state];
-        let cost = costs[state] + linkCosts[link];
-        const isShort = linkCosts[link] < cost * MIN_PARALLEL_LINK_SHARE;
+        const linkCost = linkCosts[link];
+        let severity = stateSeverity;
+        let cost = stateCost + linkCost;
+        const isShort = linkCost < cost * MIN_PARALLEL_LINK_SHARE;
         // A check can only make the link worse.
         if (isShort && severity >= oldSeverity && cost >= costs[next]) {
           continue;
         }
         if (weights.needsCheck(link)) {
           severity += weights.getLinkSeverity(link);
-          cost = costs[state] + weights.getLinkCost(link);
+          cost = stateCost + weights.getLinkCost(link);
           if (severity === Infinity) {
             continue;
           }

@@ -1,5 +1,38 @@
-import {COLUMN_COUNT} from './landmarks';
+import {COLUMN_COUNT, hasUndirectedTable} from './landmarks';
 import type {SearchProblem} from './searchProblem';
+
+/** The other columns would cost more to read than they save in settled states. */
+const ACTIVE_COLUMN_COUNT = 4;
+
+/** A column of the landmark table, with its signed entries at the two ends of a trip. */
+interface ActiveColumn {
+  column: number;
+  sign: number;
+  sourceEntry: number;
+  targetEntry: number;
+}
+
+function createActiveColumn(
+  {landmarks, sources, targets}: SearchProblem,
+  column: number,
+  sign: number,
+): ActiveColumn {
+  let maxSource = -Infinity;
+  for (const {state, cost} of sources) {
+    const entry = sign * landmarks[state * COLUMN_COUNT + column];
+    maxSource = Math.max(maxSource, entry - cost);
+  }
+  let minTarget = Infinity;
+  for (const {state, cost} of targets) {
+    const entry = sign * landmarks[state * COLUMN_COUNT + column];
+    minTarget = Math.min(minTarget, entry + cost);
+  }
+  return {column, sign, sourceEntry: maxSource | 0, targetEntry: minTarget | 0};
+}
+
+function getTripBound({sourceEntry, targetEntry}: ActiveColumn): number {
+  return targetEntry - sourceEntry;
+}
 
 /** Has no branch, unlike `Math.max`, whose outcome the processor cannot predict here. */
 function getIntegerMax(first: number, second: number): number {
@@ -14,44 +47,32 @@ function getIntegerMax(first: number, second: number): number {
  */
 export class Potential {
   private table: Uint16Array = new Uint16Array();
-  private readonly sourceDistances = new Int32Array(COLUMN_COUNT);
-  private readonly targetDistances = new Int32Array(COLUMN_COUNT);
+  private columns: ActiveColumn[] = [];
 
-  reset({landmarks, sources, targets}: SearchProblem): void {
-    this.table = landmarks;
-    for (let column = 0; column < COLUMN_COUNT; column++) {
-      let maxSource = -Infinity;
-      for (const {state, cost} of sources) {
-        maxSource = Math.max(
-          maxSource,
-          landmarks[state * COLUMN_COUNT + column] - cost,
-        );
+  /** Chooses the columns that give the highest lower bounds on the trip's cost. */
+  reset(problem: SearchProblem): void {
+    const columns: ActiveColumn[] = [];
+    for (const sign of hasUndirectedTable(problem.network) ? [1, -1] : [1]) {
+      for (let column = 0; column < COLUMN_COUNT; column++) {
+        columns.push(createActiveColumn(problem, column, sign));
       }
-      let minTarget = Infinity;
-      for (const {state, cost} of targets) {
-        minTarget = Math.min(
-          minTarget,
-          landmarks[state * COLUMN_COUNT + column] + cost,
-        );
-      }
-      this.sourceDistances[column] = maxSource;
-      this.targetDistances[column] = minTarget;
     }
+    this.table = problem.landmarks;
+    this.columns = columns
+      .sort((first, second) => getTripBound(second) - getTripBound(first))
+      .slice(0, ACTIVE_COLUMN_COUNT);
   }
 
   evaluate(state: number): number {
-    const {table, sourceDistances, targetDistances} = this;
-    const columnCount = sourceDistances.length;
-    const row = state * columnCount;
+    const {table, columns} = this;
+    const row = state * COLUMN_COUNT;
     let toTarget = 0;
     let fromSource = 0;
-    for (let column = 0; column < columnCount; column++) {
-      const distance = table[row + column];
-      toTarget = getIntegerMax(toTarget, targetDistances[column] - distance);
-      fromSource = getIntegerMax(
-        fromSource,
-        distance - sourceDistances[column],
-      );
+    for (let i = 0; i < columns.length; i++) {
+      const {column, sign, sourceEntry, targetEntry} = columns[i];
+      const entry = Math.imul(sign, table[row + column]);
+      toTarget = getIntegerMax(toTarget, targetEntry - entry);
+      fromSource = getIntegerMax(fromSource, entry - sourceEntry);
     }
     return toTarget - fromSource;
   }

@@ -63,10 +63,11 @@ function formatCount(count: number, noun: string): string {
 }
 
 function formatList(items: string[]): string {
-  const last = items[items.length - 1];
-  return items.length > 1
-    ? `${items.slice(0, -1).join(', ')} and ${last}`
-    : last;
+  let list = items[0];
+  for (let index = 1; index < items.length; index++) {
+    list += (index < items.length - 1 ? ', ' : ' and ') + items[index];
+  }
+  return list;
 }
 
 function formatDirection(isUphill: boolean | null, suffix = ''): string {

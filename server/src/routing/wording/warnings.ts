@@ -84,9 +84,11 @@ export function findStretches(rules: TripRules, legs: Leg[]): Stretch[] {
         VISUALLY_IMPAIRED_HAZARDS.has(hazard.kind)
       ) {
         addStretch(stretches, {
-          ...hazard,
+          kind: hazard.kind,
           startM: startM + (hazard.startM - span.startM),
           endM: startM + (hazard.endM - span.startM),
+          size: hazard.size,
+          isUphill: hazard.isUphill,
           position: getPositionOnArc(rules.streets, span.arc, hazard.startM),
         });
       }

@@ -1,0 +1,75 @@
+import {
+  getMetresPerDegreeLon,
+  type LatLon,
+  METRES_PER_DEGREE_LAT,
+} from '@evenway/contract';
+
+/** A cell is about 100 m wide. */
+const CELLS_PER_DEGREE = 1000;
+/** The grid wraps around, so that a cell's key is a small integer. */
+const GRID_SIZE = 2 ** 15;
+
+function toCellIndex(degrees: number): number {
+  return Math.floor(degrees * CELLS_PER_DEGREE);
+}
+
+function getCellKey(row: number, column: number): number {
+  return (row % GRID_SIZE) * GRID_SIZE + (column % GRID_SIZE);
+}
+
+/** Returns the latitudes and longitudes in each cell, alternating, which keeps them adjacent in memory. */
+function groupByCell(points: readonly LatLon[]): Map<number, number[]> {
+  const cells = new Map<number, number[]>();
+  for (const {lat, lon} of points) {
+    const key = getCellKey(toCellIndex(lat), toCellIndex(lon));
+    const degrees = cells.get(key) ?? [];
+    degrees.push(lat, lon);
+    cells.set(key, degrees);
+  }
+  return cells;
+}
+
+/** The spans are the semi-axes of the ellipse, in degrees. */
+function hasPointInEllipse(
+  degrees: number[],
+  {lat, lon}: LatLon,
+  latSpan: number,
+  lonSpan: number,
+): boolean {
+  for (let i = 0; i < degrees.length; i += 2) {
+    const y = (degrees[i] - lat) / latSpan;
+    const x = (degrees[i + 1] - lon) / lonSpan;
+    if (x * x + y * y <= 1) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/**
+ * Returns a function that tests whether any of `points` lies within `radiusM`
+ * of `centre`. Unlike a search of an R-tree, it stops at the first match.
+ */
+export function createProximityTest(
+  points: readonly LatLon[],
+  radiusM: number,
+): (centre: LatLon) => boolean {
+  const cells = groupByCell(points);
+  const latSpan = radiusM / METRES_PER_DEGREE_LAT;
+  return centre => {
+    const lonSpan = radiusM / getMetresPerDegreeLon(centre.lat);
+    const firstRow = toCellIndex(centre.lat - latSpan);
+    const lastRow = toCellIndex(centre.lat + latSpan);
+    const firstColumn = toCellIndex(centre.lon - lonSpan);
+    const lastColumn = toCellIndex(centre.lon + lonSpan);
+    for (let row = firstRow; row <= lastRow; row++) {
+      for (let column = firstColumn; column <= lastColumn; column++) {
+        const degrees = cells.get(getCellKey(row, column));
+        if (degrees && hasPointInEllipse(degrees, centre, latSpan, lonSpan)) {
+          return true;
+        }
+      }
+    }
+    return false;
+  };
+}
