@@ -33,9 +33,14 @@ export class EdgeIndex {
       north * UNITS_PER_DEGREE,
       acceptEdge,
     );
-    return edges
-      .map(edge => projectOntoEdge(this.streets, edge, point))
-      .filter(projection => projection.distanceM <= radiusM);
+    const projections: Projection[] = [];
+    for (const edge of edges) {
+      const projection = projectOntoEdge(this.streets, edge, point);
+      if (projection.distanceM <= radiusM) {
+        projections.push(projection);
+      }
+    }
+    return projections;
   }
 
   findNearest(

@@ -10,7 +10,8 @@ import {
 import {
   getArcLengthM,
   getEdge,
-  getEdgeNodes,
+  getEndNode,
+  getForwardArc,
   isForwardArc,
   orientOffsetM,
   type StreetGraph,
@@ -206,9 +207,11 @@ export function getProjectedNode(
   streets: StreetGraph,
   {edge, offsetM}: Projection,
 ): number | null {
-  const [startNode, endNode] = getEdgeNodes(streets, edge);
+  const arc = getForwardArc(edge);
   if (offsetM === 0) {
-    return startNode;
+    return streets.arcStartNodes[arc];
   }
-  return offsetM === streets.edgeLengthsM[edge] ? endNode : null;
+  return offsetM === streets.edgeLengthsM[edge]
+    ? getEndNode(streets, arc)
+    : null;
 }

@@ -201,7 +201,11 @@ export function findFeatures(rules: TripRules, legs: Leg[]): Feature[] {
   if (rules.traveller === 'driving') {
     return findRoundabouts(rules.streets, legs);
   }
-  return findLevelChanges(rules, legs)
-    .concat(findCrossings(rules.streets, legs))
-    .sort((first, second) => first.legIndex - second.legIndex);
+  const crossings = findCrossings(rules.streets, legs);
+  const levelChanges = findLevelChanges(rules, legs);
+  return levelChanges.length === 0
+    ? crossings
+    : [...levelChanges, ...crossings].sort(
+        (first, second) => first.legIndex - second.legIndex,
+      );
 }

@@ -24,8 +24,11 @@ function getTrafficHazardM(
   {streets, traveller}: TripRules,
   {spans}: Path,
 ): number {
+  if (traveller === 'driving') {
+    return 0;
+  }
   let lengthM = 0;
-  for (const span of traveller === 'driving' ? [] : spans) {
+  for (const span of spans) {
     if (getTrafficHazard(getArcWay(streets, span.arc))) {
       lengthM += getSpanLengthM(span);
     }

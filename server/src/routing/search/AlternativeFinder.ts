@@ -101,7 +101,11 @@ export class AlternativeFinder {
       const cheapMeetings: Meeting[] = [];
       for (const meeting of search.takeMeetings()) {
         const slack = (meeting.cost - best.cost) / travelCost;
-        if (meeting.severity === best.severity && slack < MAX_COST_SLACK) {
+        if (
+          meeting.severity === best.severity &&
+          slack < MAX_COST_SLACK &&
+          !search.isReversal(meeting)
+        ) {
           (slack < EARLY_COST_SLACK ? cheapMeetings : costlyMeetings).push(
             meeting,
           );

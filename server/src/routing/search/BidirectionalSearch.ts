@@ -1,4 +1,9 @@
-import {getFullSpan, type Span, type StreetGraph} from '../graph/streetGraph';
+import {
+  getFullSpan,
+  reverseArc,
+  type Span,
+  type StreetGraph,
+} from '../graph/streetGraph';
 import type {Adjacency} from '../network/network';
 import type {Frontier} from './Frontier';
 import {
@@ -89,6 +94,15 @@ export class BidirectionalSearch {
     return meetings;
   }
 
+  /** Returns whether the path of a meeting turns back along its link. */
+  isReversal({forwardState, link, backwardState}: Meeting): boolean {
+    const {forward, backward} = this.space;
+    return (
+      this.areOpposite(forward.parentLinks[forwardState], link) ||
+      this.areOpposite(link, backward.parentLinks[backwardState])
+    );
+  }
+
   getPath({forwardState, link, backwardState, severity, cost}: Meeting): Path {
     const {network, sources, targets} = this.problem;
     const {forward, backward} = this.space;
@@ -114,6 +128,15 @@ export class BidirectionalSearch {
       originIndex: source.endIndex,
       destinationIndex: target.endIndex,
     };
+  }
+
+  private areOpposite(firstLink: number, secondLink: number): boolean {
+    const {linkArcs} = this.problem.network;
+    return (
+      firstLink >= 0 &&
+      secondLink >= 0 &&
+      linkArcs[firstLink] === reverseArc(linkArcs[secondLink])
+    );
   }
 
   /** Appends the spans from `state` to the root of its tree, and returns that terminal's index. */

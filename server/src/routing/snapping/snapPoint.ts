@@ -103,13 +103,18 @@ function findCandidates(
 ): Candidate[] {
   let candidates: Candidate[] = [];
   for (const radiusM of SEARCH_RADII_M) {
-    candidates = edgeIndex
-      .findWithin(query.position, radiusM, acceptEdge)
-      .map(projection => {
-        const penaltyM = getPenaltyM(edgeIndex.streets, projection, query);
-        return {projection, penaltyM, scoreM: projection.distanceM + penaltyM};
-      })
-      .sort((first, second) => first.scoreM - second.scoreM);
+    candidates = [];
+    const projections = edgeIndex.findWithin(
+      query.position,
+      radiusM,
+      acceptEdge,
+    );
+    for (const projection of projections) {
+      const penaltyM = getPenaltyM(edgeIndex.streets, projection, query);
+      const scoreM = projection.distanceM + penaltyM;
+      candidates.push({projection, penaltyM, scoreM});
+    }
+    candidates.sort((first, second) => first.scoreM - second.scoreM);
     if (candidates.length > 0 && getMaxScoreM(candidates[0]) <= radiusM) {
       break;
     }

@@ -47,7 +47,7 @@ function createLineEnd(
 function getRouteId({mode}: RouteRequest, {spans}: Plan): string {
   let hash = 0;
   for (const {arc, startM, endM} of spans) {
-    hash = (Math.imul(hash, 31) + arc + Math.round(endM - startM)) >>> 0;
+    hash = (hash * 31 + arc + Math.round(endM - startM)) >>> 0;
   }
   return `${mode}-${hash.toString(36)}`;
 }
