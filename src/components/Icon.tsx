@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or row around it carries the label. */
-export default function Icon({path, size = 24, color = 'content'}: IconProps) {
+function Icon({path, size = 24, color = 'content'}: IconProps) {
   const {palette} = useTheme();
 
   return (
@@ -23,3 +24,5 @@ export default function Icon({path, size = 24, color = 'content'}: IconProps) {
     </View>
   );
 }
+
+export default memo(Icon);

@@ -6,7 +6,7 @@ export const ACCESS_FEATURES = ['entrance', 'toilet', 'parking'] as const;
 export type AccessFeature = (typeof ACCESS_FEATURES)[number];
 
 /** Returns "Accessible entrance: Yes". */
-export function describeAccessFeature(
+function describeAccessFeature(
   access: PlaceAccess,
   feature: AccessFeature,
   language: Language,
