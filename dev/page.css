@@ -43,3 +43,8 @@ body,
 #root [aria-hidden='true'][style*='display: none'] .maplibregl-map {
   display: none;
 }
+
+/* A phone detaches inactive tabs. On the web they would remain keyboard stops. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
