@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {MapSymbol} from '@/constant/symbols';
 import {useLanguage} from '@/hooks/useLanguage';
 import {useTheme} from '@/hooks/useTheme';
+import {cn} from '@/utils/cn';
 import {
   formatDistance,
   formatSpokenDistance,
@@ -26,10 +27,7 @@ interface ListRowProps extends TouchableProps {
   clauses?: (string | false)[];
 }
 
-export type ItemRowProps = Pick<
-  ListRowProps,
-  'distanceM' | 'accessibilityActions' | 'onAccessibilityAction'
->;
+export type ItemRowProps = Pick<ListRowProps, 'distanceM' | 'className'>;
 
 /** A place or a facility in a list. It reads as one sentence. */
 export default function ListRow({
@@ -38,6 +36,7 @@ export default function ListRow({
   facts = [],
   distanceM,
   clauses = [],
+  className,
   children,
   ...props
 }: ListRowProps) {
@@ -53,7 +52,10 @@ export default function ListRow({
         [title, spokenDistance, ...clauses, ...facts],
         language,
       )}
-      className="flex-row items-start gap-2 bg-surface py-3.5 pl-3 pr-5"
+      className={cn(
+        'flex-row items-start gap-2 bg-surface py-3.5 pl-3 pr-5',
+        className,
+      )}
       {...props}>
       <View
         className="items-center gap-1"

@@ -16,7 +16,7 @@ interface DeletableRowProps {
   name: string;
   onOpen: () => void;
   onDelete: () => void;
-  children: (onPress: () => void) => ReactNode;
+  children: (rowProps: {onPress: () => void; className: string}) => ReactNode;
 }
 
 function SwipeBackground() {
@@ -71,12 +71,14 @@ export default function DeletableRow({
       }}
       onSwipeableOpen={handleSwipe}>
       <View className="flex-row items-start bg-surface pr-2">
-        <View className="flex-1">{children(handlePress)}</View>
+        <View className="flex-1">
+          {children({onPress: handlePress, className: 'pr-0'})}
+        </View>
         <IconButton
           label={t('saved.deleteItem', {name})}
           icon={mdiTrashCanOutline}
           color="content-muted"
-          className="-ml-4 mt-2.5"
+          className="mt-2.5"
           onPress={onDelete}
         />
       </View>

@@ -30,11 +30,11 @@ function FavoriteRow({favorite}: {favorite: Favorite}) {
       name={favorite.label}
       onOpen={openFavorite}
       onDelete={() => offerUndo(favorite.label, deleteFavorite(favorite.id))}>
-      {onPress =>
+      {rowProps =>
         favorite.kind === 'facility' ? (
-          <FacilityRow facility={favorite.snapshot} onPress={onPress} />
+          <FacilityRow facility={favorite.snapshot} {...rowProps} />
         ) : (
-          <PlaceRow place={favorite.snapshot} onPress={onPress} />
+          <PlaceRow place={favorite.snapshot} {...rowProps} />
         )
       }
     </DeletableRow>

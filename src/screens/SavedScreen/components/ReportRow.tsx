@@ -43,7 +43,7 @@ function ReportRow({report, hasUnsavedEdit}: ReportEntry) {
       name={title}
       onOpen={openReport}
       onDelete={() => offerUndo(title, deleteReport(report.id))}>
-      {onPress => (
+      {rowProps => (
         <ListRow
           symbol={category ? FACILITY_SYMBOLS[category] : PLACE_SYMBOLS.other}
           title={title}
@@ -57,7 +57,7 @@ function ReportRow({report, hasUnsavedEdit}: ReportEntry) {
             isMisplaced && t('report.misplaced.title'),
             hasUnsavedEdit && t('saved.reports.unsavedChanges'),
           ]}
-          onPress={onPress}>
+          {...rowProps}>
           <View className="flex-row flex-wrap gap-1.5">
             <ReportStateBadge state={report.state} />
             {isMisplaced ? (
