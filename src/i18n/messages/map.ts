@@ -119,7 +119,7 @@ export default defineMessages({
     onSite: '此处就有',
     noneInService: '均不可用',
     noneMapped: '暂无记录',
-    cluster: '此处共{{total}}个',
+    cluster: '此处有{{total}}个结果',
     empty: '这里没有找到无障碍设施。请扩大范围，或上报一处。',
     widenRange: '扩大到{{radius}}',
     clearFilters: '清除筛选',

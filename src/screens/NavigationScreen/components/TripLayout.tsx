@@ -19,8 +19,8 @@ import {isHighContrastAtom} from '../atoms';
 
 /** A shorter gap between the header and the footer has no room for buttons. */
 const MIN_CONTROLS_GAP = 110;
-/** Of the height above the footer. */
-const MAX_BANNERS_FRACTION = 0.4;
+/** The part of the height above the footer that the header must yield to banners. */
+const BANNERS_FRACTION = 0.4;
 
 export interface BackdropProps {
   padding: MapPadding;
@@ -47,6 +47,12 @@ export default function TripLayout({
   const {height} = useWindowDimensions();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const availableHeight = height - insets.top - bottom;
+  const maxBannersHeight = Math.max(
+    availableHeight * BANNERS_FRACTION,
+    availableHeight - headerHeight,
+  );
   const padding = useMemo(() => ({top, bottom}), [top, bottom]);
   const hasRoom = height - top - bottom >= MIN_CONTROLS_GAP;
   const themeName = isHighContrast ? 'highContrast' : appThemeName;
@@ -68,15 +74,16 @@ export default function TripLayout({
           <ScrollView
             className="grow-0"
             alwaysBounceVertical={false}
-            persistentScrollbar>
+            persistentScrollbar
+            onContentSizeChange={(_width, contentHeight) =>
+              setHeaderHeight(contentHeight)
+            }>
             {header}
           </ScrollView>
           {/* Scrolls separately, so that a long instruction cannot push a hazard out of view. */}
           <ScrollView
             className="shrink-0 grow-0"
-            style={{
-              maxHeight: (height - insets.top - bottom) * MAX_BANNERS_FRACTION,
-            }}
+            style={{maxHeight: maxBannersHeight}}
             alwaysBounceVertical={false}
             persistentScrollbar>
             {banners}
