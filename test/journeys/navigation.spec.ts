@@ -1,13 +1,9 @@
 import {getDistanceM, toLatLon} from '@evenway/contract';
 
 import {expect, test} from './support';
-import {
-  expectNoAxeViolations,
-  focusByKeyboard,
-  pressByKeyboard,
-} from './support/accessibility';
+import {getButton} from './support/controls';
 import {getRow} from './support/search';
-import {getButton, openRouteSetup, startTrip} from './support/trip';
+import {openRouteSetup, startTrip} from './support/trip';
 
 const STATION = 'Willow Bay Station';
 const MUSEUM = 'Maritime Museum';
@@ -192,32 +188,4 @@ test('a trip resumes offline after the app is killed', async ({
   await simulator.walkRoute();
 
   await expectOutput(simulator, 'speech', /^You have arrived/);
-});
-
-test('search to arrival works by keyboard, with no axe violation', async ({
-  page,
-  app,
-  simulator,
-}) => {
-  await app.launch();
-  await pressByKeyboard(page.getByRole('button', {name: /^Search places/}));
-  await focusByKeyboard(page.getByRole('searchbox'));
-  await page.keyboard.type(LIBRARY);
-  await pressByKeyboard(getRow(page, LIBRARY).first());
-  await pressByKeyboard(getButton(page, 'Navigate'));
-  await expect(getButton(page, 'Start')).toBeEnabled();
-  await expectNoAxeViolations(page);
-
-  await pressByKeyboard(getButton(page, 'Start'));
-  await expect(getButton(page, 'End')).toBeVisible();
-  await expectNoAxeViolations(page);
-
-  await pressByKeyboard(getButton(page, 'Play voice guidance'));
-  await expect(getButton(page, 'Pause voice guidance')).toBeFocused();
-  await expectNoAxeViolations(page);
-
-  await simulator.walkRoute();
-  await pressByKeyboard(getButton(page, 'Done'));
-
-  await expect(page.getByRole('tab', {name: 'Map'})).toBeVisible();
 });

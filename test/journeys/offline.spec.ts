@@ -1,6 +1,7 @@
 import {offsetPoint} from '@evenway/contract';
 
 import {expect, test} from './support';
+import {getVisibleText} from './support/controls';
 import {
   getFacilityPins,
   getPlaceSheet,
@@ -13,9 +14,6 @@ const STATION = 'Willow Bay Station';
 const LIFT = 'East footbridge lift';
 const OFFLINE_MESSAGE = 'No connection, showing saved data';
 const API_PATTERN = '**/api/**';
-
-const getVisibleText = (page, text) =>
-  page.getByText(text).filter({visible: true});
 
 async function countRenderedPins(map) {
   const pins = getFacilityPins(await map.getMarkers());

@@ -2,7 +2,8 @@ import {PANORAMA_VIEWER_PATH} from '@evenway/contract';
 
 import {API_PATH} from '../../dev/previewUrls';
 import {expect, test} from './support';
-import {getButton, startTrip} from './support/trip';
+import {getButton} from './support/controls';
+import {startTrip} from './support/trip';
 
 /** On Harbour Avenue's east pavement, where the sample city has a panorama. */
 const PANORAMA_POSITION = {lat: 22.30003, lon: 160.0001};

@@ -1,6 +1,7 @@
 import {expect, test} from './support';
+import {getButton} from './support/controls';
 import {getRow} from './support/search';
-import {getButton, startTrip} from './support/trip';
+import {startTrip} from './support/trip';
 
 const OFFLINE_MESSAGE = 'No connection, showing saved data';
 

@@ -1,12 +1,11 @@
 import {getDistanceM} from '@evenway/contract';
 
 import {expect, test} from './support';
+import {getButton, getTab} from './support/controls';
 import {
   choosePhoto,
   countStoredPhotos,
   expectImageLoaded,
-  getButton,
-  getTab,
   reportRamp,
 } from './support/reports';
 import {getRow, searchPlace, searchText} from './support/search';

@@ -1,9 +1,8 @@
 import {expect, test} from './support';
+import {getButton, getTab} from './support/controls';
 import {
   countStoredPhotos,
   expectImageLoaded,
-  getButton,
-  getTab,
   reportRamp,
 } from './support/reports';
 import {getRow, searchPlace} from './support/search';

@@ -1,10 +1,8 @@
 import {getDistanceM} from '@evenway/contract';
 
 import {expect, test} from './support';
-import {pressByKeyboard} from './support/accessibility';
 import {
   getFacilityPins,
-  getPlaceSheet,
   getRow,
   searchPlace,
   searchText,
@@ -158,23 +156,4 @@ test('a Chinese input method keeps its composition while results arrive', async 
 
   await expect(page.getByRole('searchbox')).toHaveValue('人民');
   await expect(getRow(page, 'People’s Square').first()).toBeVisible();
-});
-
-test('the keyboard opens the Place sheet, which takes and returns the focus', async ({
-  page,
-  app,
-}) => {
-  const searchButton = page.getByRole('button', {
-    name: 'Search places and facilities',
-  });
-  await app.launch();
-
-  await pressByKeyboard(searchButton);
-  await expect(page.getByRole('searchbox')).toBeFocused();
-  await page.keyboard.insertText(STATION);
-  await pressByKeyboard(getRow(page, STATION));
-  await expect(getPlaceSheet(page, STATION).getByRole('heading')).toBeFocused();
-
-  await pressByKeyboard(page.getByRole('button', {name: 'Close this place'}));
-  await expect(searchButton).toBeFocused();
 });

@@ -10,6 +10,16 @@ interface LaunchOptions extends InitialDevice {
   fixedBackend?: FixedBackendOptions;
 }
 
+/** Stores the setting before the first page load. */
+export async function presetLargeText(page: Page) {
+  await page.addInitScript(() =>
+    localStorage.setItem(
+      'storage:settings/largeText',
+      JSON.stringify({version: 1, data: true}),
+    ),
+  );
+}
+
 export function createAppDriver(page: Page) {
   const waitForRender = () =>
     page.locator('#root > *').first().waitFor({state: 'attached'});

@@ -1,14 +1,20 @@
 import {type Language, type Place, placeSchema} from '@evenway/contract';
 import {test as baseTest, expect} from '@playwright/test';
+import type {TFunction} from 'i18next';
+import {createRequire} from 'node:module';
 
 import {API_PATH} from '../../../dev/previewUrls';
-import {createAppDriver} from './app';
+import {createAppDriver, presetLargeText} from './app';
 import {createMapDriver} from './map';
 import {createSimulatorDriver} from './simulator';
 
 interface JourneyFixtures {
   /** The device's language. Choose it with `test.use({language: 'zh'})`. */
   language: Language;
+  /** Starts the app with its large-text setting on. */
+  hasLargeText: boolean;
+  /** The app's messages in `language`. */
+  t: TFunction;
   app: ReturnType<typeof createAppDriver>;
   simulator: ReturnType<typeof createSimulatorDriver>;
   map: ReturnType<typeof createMapDriver>;
@@ -16,11 +22,16 @@ interface JourneyFixtures {
   findPlace: (name: string) => Promise<Place>;
 }
 
+// Playwright compiles src/ to CommonJS, whose exports an ES module cannot name.
+const {i18n} = createRequire(import.meta.url)('../../../src/i18n');
+
 const LOCALES: Record<Language, string> = {en: 'en-GB', zh: 'zh-CN'};
 
 export const test = baseTest.extend<JourneyFixtures>({
   language: ['en', {option: true}],
+  hasLargeText: [false, {option: true}],
   locale: ({language}, use) => use(LOCALES[language]),
+  t: ({language}, use) => use(i18n.getFixedT(language)),
 
   // An uncaught error, or a request to another host, fails the journey.
   page: async ({page, baseURL}, use) => {
@@ -38,7 +49,12 @@ export const test = baseTest.extend<JourneyFixtures>({
     expect(faults).toEqual([]);
   },
 
-  app: ({page}, use) => use(createAppDriver(page)),
+  app: async ({page, hasLargeText}, use) => {
+    if (hasLargeText) {
+      await presetLargeText(page);
+    }
+    await use(createAppDriver(page));
+  },
   simulator: ({page}, use) => use(createSimulatorDriver(page)),
   map: ({page}, use) => use(createMapDriver(page)),
 

@@ -1,11 +1,7 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import sharp from 'sharp';
 
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-
-export const getTab = (page: Page, name: string | RegExp) =>
-  page.getByRole('tab', {name, exact: true});
+import {getButton} from './controls';
 
 /** Answers the picker that `openPicker` opens with one JPEG. */
 export async function choosePhoto(page: Page, openPicker: () => Promise<void>) {

@@ -7,7 +7,7 @@ const SEARCH_LABEL = 'Search places and facilities';
 
 /** Locates the list row of the place or facility called `name`. */
 export function getRow(page: Page, name: string) {
-  return page.getByRole('button', {name: new RegExp(`^${name}, `)});
+  return page.getByRole('button', {name: new RegExp(`^${name}[,，]`)});
 }
 
 export function getPlaceSheet(page: Page, name: string) {

@@ -1,10 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 
+import {getButton} from './controls';
 import {searchPlace} from './search';
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true});
-}
 
 export async function openRouteSetup(page: Page, placeName: string) {
   await searchPlace(page, placeName);
