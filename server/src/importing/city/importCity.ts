@@ -6,10 +6,7 @@ import {type Database, runImport} from '../../db';
 import {getLocalizedName} from '../osm/names';
 import {type OsmExtract, readOsmFile} from '../osm/readOsmFile';
 import {buildCatalogue} from './buildCatalogue';
-import {
-  findDensestPoint,
-  requireCityBounds,
-} from './cityExtent';
+import {findDensestPoint, requireCityBounds} from './cityExtent';
 import {inferCityName} from './cityName';
 import {countBy} from './collections';
 import {Collector} from './collector';
