@@ -26,7 +26,12 @@ export default function SwitchRow({
         <View aria-hidden className="flex-1">
           <SettingLabel icon={icon} label={label} />
         </View>
-        <Switch aria-label={label} value={value} onValueChange={onChange} />
+        {/* Unlike View, the native switch does not map `aria-label`. */}
+        <Switch
+          accessibilityLabel={label}
+          value={value}
+          onValueChange={onChange}
+        />
       </View>
     </TouchableRipple>
   );
