@@ -29,7 +29,10 @@ export default function FrameWebView({
 
   useImperativeHandle(ref, () => ({
     postMessage: data =>
-      frameRef.current?.contentWindow?.postMessage(data, new URL(url).origin),
+      frameRef.current?.contentWindow?.postMessage(
+        data,
+        new URL(url, location.href).origin,
+      ),
   }));
 
   useEffect(() => {
