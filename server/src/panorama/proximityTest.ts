@@ -29,17 +29,16 @@ function groupByCell(points: readonly LatLon[]): Map<number, number[]> {
   return cells;
 }
 
-/** The spans are the semi-axes of the ellipse, in degrees. */
-function hasPointInEllipse(
-  degrees: number[],
+function hasPointWithin(
+  degrees: number[] | undefined,
   {lat, lon}: LatLon,
-  latSpan: number,
-  lonSpan: number,
+  radiusM: number,
+  metresPerDegreeLon: number,
 ): boolean {
-  for (let i = 0; i < degrees.length; i += 2) {
-    const y = (degrees[i] - lat) / latSpan;
-    const x = (degrees[i + 1] - lon) / lonSpan;
-    if (x * x + y * y <= 1) {
+  for (let i = 0; degrees && i < degrees.length; i += 2) {
+    const northM = (degrees[i] - lat) * METRES_PER_DEGREE_LAT;
+    const eastM = (degrees[i + 1] - lon) * metresPerDegreeLon;
+    if (eastM * eastM + northM * northM <= radiusM * radiusM) {
       return true;
     }
   }
@@ -57,7 +56,13 @@ export function createProximityTest(
   const cells = groupByCell(points);
   const latSpan = radiusM / METRES_PER_DEGREE_LAT;
   return centre => {
-    const lonSpan = radiusM / getMetresPerDegreeLon(centre.lat);
+    const lonScale = getMetresPerDegreeLon(centre.lat);
+    // The cell of `centre` is the likeliest to hold a match.
+    const key = getCellKey(toCellIndex(centre.lat), toCellIndex(centre.lon));
+    if (hasPointWithin(cells.get(key), centre, radiusM, lonScale)) {
+      return true;
+    }
+    const lonSpan = radiusM / lonScale;
     const firstRow = toCellIndex(centre.lat - latSpan);
     const lastRow = toCellIndex(centre.lat + latSpan);
     const firstColumn = toCellIndex(centre.lon - lonSpan);
@@ -65,7 +70,7 @@ export function createProximityTest(
     for (let row = firstRow; row <= lastRow; row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
         const degrees = cells.get(getCellKey(row, column));
-        if (degrees && hasPointInEllipse(degrees, centre, latSpan, lonSpan)) {
+        if (hasPointWithin(degrees, centre, radiusM, lonScale)) {
           return true;
         }
       }

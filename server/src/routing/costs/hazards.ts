@@ -105,10 +105,10 @@ function addStairwayHazard(
   hazards: Hazard[],
   rules: TripRules,
   span: Span,
+  {kind}: WayAttributes,
 ): void {
   const {streets} = rules;
   const {arc, startM, endM} = span;
-  const {kind} = getArcWay(streets, arc);
   if (kind === 'escalator' || (kind === 'steps' && !takesRamp(rules, arc))) {
     hazards.push(
       createHazard(
@@ -142,9 +142,9 @@ function addWayHazards(
   hazards: Hazard[],
   {streets, limits, facilities}: TripRules,
   span: Span,
+  way: WayAttributes,
 ): void {
   const {arc, startM, endM} = span;
-  const way = getArcWay(streets, arc);
   const trafficHazard = getTrafficHazard(way);
   if (trafficHazard) {
     hazards.push(createHazard(trafficHazard, startM, endM));
@@ -197,11 +197,10 @@ function addEstimatedSlopeHazards(
 function addNodeHazards(
   hazards: Hazard[],
   {streets, limits, facilities}: TripRules,
-  arc: number,
+  node: number,
   atM: number,
+  way: WayAttributes,
 ): void {
-  const node =
-    atM === 0 ? streets.arcStartNodes[arc] : getEndNode(streets, arc);
   if (
     !hasNodeAttributes(streets, node) &&
     !facilities.sites.facilitiesByNode.has(node)
@@ -210,7 +209,7 @@ function addNodeHazards(
   }
   const attributes = getNodeAttributes(streets, node);
   const {kind, obstacle, stepCount, isWheelchairBarred, kerbCm} = attributes;
-  const isOnRoad = isRoad(getArcWay(streets, arc));
+  const isOnRoad = isRoad(way);
   // The tags of a crossing concern those who cross, not those who follow the road.
   if (isOnRoad && kind === 'crossing') {
     return;
@@ -240,17 +239,20 @@ function addNodeHazards(
 /** The search and the warnings both call this, so a route cannot pass a hazard unannounced. */
 export function findHazards(rules: TripRules, span: Span): Hazard[] {
   const hazards: Hazard[] = [];
-  if (span.startM === span.endM) {
+  const {streets} = rules;
+  const {arc, startM, endM} = span;
+  if (startM === endM) {
     return hazards;
   }
-  if (span.startM === 0) {
-    addNodeHazards(hazards, rules, span.arc, 0);
+  const way = getArcWay(streets, arc);
+  if (startM === 0) {
+    addNodeHazards(hazards, rules, streets.arcStartNodes[arc], 0, way);
   }
-  addStairwayHazard(hazards, rules, span);
-  addWayHazards(hazards, rules, span);
+  addStairwayHazard(hazards, rules, span, way);
+  addWayHazards(hazards, rules, span, way);
   addEstimatedSlopeHazards(hazards, rules, span);
-  if (span.endM === getArcLengthM(rules.streets, span.arc)) {
-    addNodeHazards(hazards, rules, span.arc, span.endM);
+  if (endM === getArcLengthM(streets, arc)) {
+    addNodeHazards(hazards, rules, getEndNode(streets, arc), endM, way);
   }
   return hazards;
 }

@@ -18,14 +18,14 @@ const MAX_COST_SLACK = 0.3;
 const EARLY_COST_SLACK = 0.1;
 /** Keeps the cost of unavoidable steps from widening the slack. */
 const MAX_COST_PER_METRE = 2;
-/** The share of the trip's length that must lie away from every better path. */
+/** The share of the trip's length that must lie away from every path found before. */
 const MIN_DISTINCT_SHARE = 0.25;
 /** How much more its distinct part may cost than the part that it replaces. */
 const MAX_DETOUR_RATIO = 0.5;
 /** The corridor widens with the trip, up to the width of a broad street or more. */
 const CELLS_PER_TRIP = 60;
-/** Alternatives may settle half as many states as the best path did, within these bounds. */
-const MIN_SETTLED_BUDGET = 540;
+/** Alternatives may settle as many states as the best path did, within these bounds. */
+const MIN_SETTLED_BUDGET = 480;
 const MAX_SETTLED_BUDGET = 5000;
 /** The new meetings are examined after this many states, so that the search can stop early. */
 const STATES_PER_ROUND = 60;
@@ -42,7 +42,7 @@ interface Selection {
 function getSettledBudget({settledCount}: BidirectionalSearch): number {
   return Math.min(
     MAX_SETTLED_BUDGET,
-    Math.max(MIN_SETTLED_BUDGET, settledCount >> 1),
+    Math.max(MIN_SETTLED_BUDGET, settledCount),
   );
 }
 
@@ -85,39 +85,43 @@ export class AlternativeFinder {
       0,
     );
     const travelCost = Math.min(pathCost, lengthM * MAX_COST_PER_METRE);
-    const maxSettledCount = search.settledCount + getSettledBudget(search);
     const paths = [best];
-    const selection = {search, paths, lengthM, travelCost};
     this.corridor.reset(Math.max(1, lengthM / CELLS_PER_TRIP));
     this.addToCorridor(best);
+    this.extendSearch({search, paths, lengthM, travelCost});
+    return [
+      best,
+      ...paths.slice(1).sort((first, second) => first.cost - second.cost),
+    ];
+  }
+
+  /** Continues the search until `paths` is full or the budget is spent. */
+  private extendSearch(selection: Selection): void {
+    const {search, paths, travelCost} = selection;
+    const [best] = paths;
+    const maxExtraCost = travelCost * MAX_COST_SLACK;
+    const maxSettledCount = search.settledCount + getSettledBudget(search);
     const costlyMeetings: Meeting[] = [];
     let isFinished = false;
     while (!isFinished && paths.length < MAX_PATH_COUNT) {
       isFinished =
-        search.run(
-          travelCost * MAX_COST_SLACK,
-          search.settledCount + STATES_PER_ROUND,
-        ) || search.settledCount >= maxSettledCount;
+        search.run(maxExtraCost, search.settledCount + STATES_PER_ROUND) ||
+        search.settledCount >= maxSettledCount;
       const cheapMeetings: Meeting[] = [];
       for (const meeting of search.takeMeetings()) {
-        const slack = (meeting.cost - best.cost) / travelCost;
+        const extraCost = meeting.cost - best.cost;
         if (
           meeting.severity === best.severity &&
-          slack < MAX_COST_SLACK &&
+          extraCost < maxExtraCost &&
           !search.isReversal(meeting)
         ) {
-          (slack < EARLY_COST_SLACK ? cheapMeetings : costlyMeetings).push(
-            meeting,
-          );
+          const isCheap = extraCost < travelCost * EARLY_COST_SLACK;
+          (isCheap ? cheapMeetings : costlyMeetings).push(meeting);
         }
       }
       this.selectPaths(selection, cheapMeetings);
     }
     this.selectPaths(selection, costlyMeetings);
-    return [
-      best,
-      ...paths.slice(1).sort((first, second) => first.cost - second.cost),
-    ];
   }
 
   /** Appends the alternatives among `candidates` to `paths`, until it is full. */

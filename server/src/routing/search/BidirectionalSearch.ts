@@ -191,7 +191,7 @@ export class BidirectionalSearch {
         if (weights.needsCheck(link)) {
           severity += weights.getLinkSeverity(link);
           cost = stateCost + weights.getLinkCost(link);
-          if (severity === Infinity) {
+          if (severity > (this.best?.severity ?? Number.MAX_VALUE)) {
             continue;
           }
         }

@@ -22,13 +22,12 @@ export class Frontier {
   private readonly labelledStates: Int32Array;
   private labelledCount = 0;
   private readonly settled: IndexSet;
-  private readonly queue: FlatQueue<number>;
+  private readonly queue = new FlatQueue<number>();
   /** The states behind a further hazard, by severity. */
-  private readonly deferred: FlatQueue<number>;
+  private readonly deferred = new FlatQueue<number>();
 
   constructor(
     stateCount: number,
-    queueCapacity: number,
     private readonly potential: Potential,
     private readonly potentialSign: 1 | -1,
   ) {
@@ -37,8 +36,6 @@ export class Frontier {
     this.costs = new Float64Array(stateCount);
     this.severities = new Float64Array(stateCount).fill(Infinity);
     this.parentLinks = new Int32Array(stateCount);
-    this.queue = new FlatQueue(queueCapacity);
-    this.deferred = new FlatQueue(queueCapacity);
   }
 
   get size(): number {
