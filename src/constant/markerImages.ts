@@ -18,14 +18,17 @@ export type MarkerImage =
   | `cluster_${(typeof CLUSTER_COUNTS)[number]}`
   | 'origin'
   | 'destination'
+  | 'searched_place'
   | 'warning'
   | 'draggable_pin'
   | 'user';
 
-export interface MarkerArtwork {
+interface MarkerArtwork {
   /** Width and height in px. */
   size: number;
   svg: string;
+  /** The children of `svg`, for use in other artwork. */
+  elements: string;
 }
 
 const {surface: WHITE, brand, content, negative} = PALETTES.light;
@@ -38,6 +41,7 @@ const CLUSTER_BADGE_CANVAS_SIZE = 50;
 function createArtwork(size: number, elements: string): MarkerArtwork {
   return {
     size,
+    elements,
     svg: `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${size} ${size}">${elements}</svg>`,
   };
 }
@@ -87,6 +91,17 @@ function drawCluster(count: number): MarkerArtwork {
   );
 }
 
+/** A pin on a stem, so that a facility's pin at the same position cannot hide it. */
+function drawRaisedPin(symbol: MapSymbol): MarkerArtwork {
+  const size = 104;
+  const centre = size / 2;
+  return createArtwork(
+    size,
+    `<path d="M${centre - 9} ${PIN_SIZE - 6}h18L${centre} ${centre}z" fill="${symbol.color}"/>` +
+      `<g transform="translate(${centre - PIN_SIZE / 2} 0)">${drawPin(PIN_SIZE, symbol).elements}</g>`,
+  );
+}
+
 /** The artwork that every map draws. The phone's map uses PNG renderings of it. */
 export const MARKER_ARTWORK = Object.fromEntries([
   ...Object.entries({...FACILITY_SYMBOLS, ...PLACE_SYMBOLS}).flatMap(
@@ -103,6 +118,7 @@ export const MARKER_ARTWORK = Object.fromEntries([
   ['origin', drawDisc(DOT_SIZE, content)],
   ['user', drawDisc(DOT_SIZE, USER_COLOR)],
   ['destination', drawPin(44, {color: content, icon: mdiFlagVariant})],
+  ['searched_place', drawRaisedPin({color: content, icon: mdiFlagVariant})],
   ['warning', drawPin(PIN_SIZE, {color: negative, icon: mdiAlert})],
   [
     'draggable_pin',

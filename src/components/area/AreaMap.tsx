@@ -36,7 +36,7 @@ function getCentreMarker({
   name,
 }: Anchor): MapMarker | undefined {
   return kind === 'place'
-    ? {id: 'anchor', lat, lon, image: 'destination', title: name}
+    ? {id: 'anchor', lat, lon, image: 'searched_place', title: name}
     : undefined;
 }
 
