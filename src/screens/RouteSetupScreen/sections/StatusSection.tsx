@@ -12,6 +12,9 @@ import {RequestRejectedError} from '@/services/backend';
 import type {EndpointName, Endpoints} from '../useEndpoints';
 import type {RouteOptions} from '../useRouteOptions';
 
+/** An end is outside the city, or no route joins the ends. */
+const UNROUTABLE_STATUS = 422;
+
 interface StatusSectionProps {
   endpoints: Endpoints;
   query: RouteOptions['query'];
@@ -22,7 +25,10 @@ export default function StatusSection({endpoints, query}: StatusSectionProps) {
   const {t} = useTranslation();
   const {origin, destination, hasLocation, pickEndpoint} = endpoints;
   const isIncomplete = !origin || !destination;
-  const isRejected = query.error instanceof RequestRejectedError && !query.data;
+  const isUnroutable =
+    query.error instanceof RequestRejectedError &&
+    query.error.status === UNROUTABLE_STATUS &&
+    !query.data;
   const nameToPick: EndpointName = destination ? 'origin' : 'destination';
 
   if (hasLocation && !isIncomplete && !query.error) {
@@ -45,7 +51,7 @@ export default function StatusSection({endpoints, query}: StatusSectionProps) {
       {isIncomplete ? (
         <Text color="content-muted">{t('route.endpointRequired')}</Text>
       ) : null}
-      {isIncomplete || isRejected ? (
+      {isIncomplete || isUnroutable ? (
         <Button
           variant="secondary"
           icon={mdiMapMarkerOutline}
