@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useAtom} from 'jotai';
 import {useCallback, useRef} from 'react';
-import {BackHandler, type Text, type View} from 'react-native';
+import {BackHandler, Platform, type Text, type View} from 'react-native';
 
 import {searchCentreAtom} from '@/atoms/anchor';
 import {useServices} from '@/hooks/useServices';
@@ -46,7 +46,7 @@ export function usePlaceSheet() {
 
   useFocusEffect(
     useCallback(() => {
-      if (!place) {
+      if (!place || Platform.OS !== 'android') {
         return;
       }
       const subscription = BackHandler.addEventListener(
