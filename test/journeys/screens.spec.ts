@@ -336,6 +336,27 @@ for (const variant of VARIANTS) {
       await auditScreen(page, 'saved-undo');
     });
 
+    test('the sheet about an unsaved draft passes the audit', async ({
+      page,
+      app,
+      t,
+      user,
+    }) => {
+      await app.launch();
+      await user.openTab('Saved');
+      await user.pressButton('report.title.new');
+      await app.failStorageWrites();
+
+      await page
+        .getByRole('textbox', {name: t('report.field.name')})
+        .fill(NAMES.library[language]);
+      await user.waitForText('common.saveFailed');
+      await user.pressButton('common.back');
+
+      await user.waitForText('report.draft.leaveTitle');
+      await auditScreen(page, 'report-leave-sheet');
+    });
+
     test('Me and the screens that it opens pass the audit', async ({
       page,
       app,

@@ -45,6 +45,18 @@ export function createAppDriver(page: Page) {
       await waitForRender();
     },
 
+    /** Makes each write of the user's data throw, until the next restart. */
+    failStorageWrites: () =>
+      page.evaluate(() => {
+        const {setItem} = Storage.prototype;
+        Storage.prototype.setItem = function (key, value) {
+          if (key.startsWith('storage:')) {
+            throw new Error('The storage is full');
+          }
+          setItem.call(this, key, value);
+        };
+      }),
+
     /** Changes the fixed backend's options until the next restart. */
     updateFixedBackend: (changes: FixedBackendOptions) =>
       page.evaluate(options => {
