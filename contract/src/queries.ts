@@ -5,7 +5,7 @@ import {serviceTypeSchema} from './place';
 import {latitudeSchema, longitudeSchema} from './position';
 
 export const DEFAULT_RADIUS_M = 500;
-export const MAX_RADIUS_M = 2000;
+const MAX_RADIUS_M = 2000;
 export const MAX_QUERY_LENGTH = 100;
 const MAX_LIST_LENGTH = 20;
 

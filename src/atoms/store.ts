@@ -3,6 +3,7 @@ import {createStore} from 'jotai';
 
 import {i18n} from '@/i18n';
 import type {Services} from '@/services';
+import {allowsBrowsing} from '@/services/location';
 import type {Unsubscribe} from '@/services/subscription';
 
 import {isOnlineAtom} from './connectivity';
@@ -28,7 +29,7 @@ function subscribeToLocation(store: AppStore): Unsubscribe {
 
   const unsubscribePermission = location.watchPermission(permission => {
     store.set(locationPermissionAtom, permission);
-    if (permission === 'granted' || permission === 'approximate') {
+    if (allowsBrowsing(permission)) {
       unsubscribePosition ??= location.watchPosition(
         fix => store.set(locationFixAtom, fix),
         {inBackground: false},

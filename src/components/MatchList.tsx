@@ -13,6 +13,7 @@ import {View} from 'react-native';
 import type {CatalogueItem, Match} from '@/models/distance';
 
 import MatchRow from './MatchRow';
+import RowSeparator from './RowSeparator';
 
 /** New results start at the nearest row, instead of following the old top row. */
 const NO_SCROLL_ANCHORING = {disabled: true};
@@ -53,10 +54,6 @@ function DeferredRow(props: DeferredRowProps) {
   return <MatchRow {...rowProps} />;
 }
 
-function Separator() {
-  return <View className="mx-5 h-px bg-divider" />;
-}
-
 export default function MatchList({
   matches,
   resetKey,
@@ -89,7 +86,7 @@ export default function MatchList({
       getItemType={getItemType}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      ItemSeparatorComponent={Separator}
+      ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header}
       ListEmptyComponent={matches.length === 0 ? emptyState : null}
     />

@@ -3,15 +3,11 @@ import {useStore} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
 import {locationFixAtom, locationPermissionAtom} from '@/atoms/location';
-import type {LocationPermission} from '@/services/location';
+import {allowsBrowsing} from '@/services/location';
 
 import {useCity} from './useCity';
 import {useRequestLocation} from './useRequestLocation';
 import {useToast} from './useToast';
-
-function allowsBrowsing(permission: LocationPermission | null): boolean {
-  return permission === 'granted' || permission === 'approximate';
-}
 
 /**
  * The action obtains the location permission, and resolves with whether it is

@@ -2,7 +2,7 @@ import {createContext, useContext} from 'react';
 
 import {type Palette, PALETTES, type ThemeName} from '@/constant/theme';
 
-export interface Theme {
+interface Theme {
   name: ThemeName;
   palette: Palette;
   /** The large-text multiplier. The system's font scale applies on top of it. */

@@ -11,6 +11,10 @@ import type {Unsubscribe} from './subscription';
 export type LocationPermission =
   'granted' | 'approximate' | 'denied' | 'blocked' | 'unavailable';
 
+export function allowsBrowsing(permission: LocationPermission | null): boolean {
+  return permission === 'granted' || permission === 'approximate';
+}
+
 export interface LocationFix extends LatLon {
   accuracyM: number;
   /** Direction of travel in degrees; null when unknown or nearly stationary. */

@@ -22,7 +22,7 @@ const RULES: Record<SpeechPriority, PriorityRule> = {
   progress: {rank: 0, interrupts: [], isDroppable: true},
 };
 
-export interface Utterance {
+interface Utterance {
   priority: SpeechPriority;
   /** Called just before speaking, so that distances are current. Null skips it. */
   getText: () => string | null;

@@ -12,7 +12,7 @@ const LISTEN_BACKLOG = 4096;
 /** Together these replace a connection whose peer vanished without a reset. */
 const POOL_OPTIONS = {query_timeout: 30_000, maxLifetimeSeconds: 30};
 
-export interface ServerOptions {
+interface ServerOptions {
   registerRoutes?(app: FastifyInstance, database: Database): unknown;
 }
 

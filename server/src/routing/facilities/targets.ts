@@ -24,7 +24,7 @@ const MAX_TARGET_COUNT = 20;
 /** Large enough that an accessible door wins unless only a hazard leads to it. */
 const OTHER_DOOR_PENALTY_M = 2000;
 
-export function createTarget(kind: Target['kind'], {lat, lon}: LatLon): Target {
+function createTarget(kind: Target['kind'], {lat, lon}: LatLon): Target {
   return {
     kind,
     position: {lat, lon},

@@ -10,7 +10,7 @@ import type {ReportFormValues} from '@/models/reportDraft';
 import {formatDistance} from '@/utils/format';
 
 import {isAccurateFix} from '../pinPosition';
-import {useLocateUser} from './useLocateUser';
+import {useRecentFix} from './useRecentFix';
 
 /** The form's position, and the ways to set it. */
 export function usePinPosition() {
@@ -38,7 +38,7 @@ export function usePinPosition() {
     screenReader.announce(t('report.position.moved', {name}));
   }
 
-  const {isLocating, locateUser} = useLocateUser({
+  const {isLocating, locateUser} = useRecentFix({
     onFix(fix) {
       movePinAndMap(fix, t('common.myLocation'));
       if (!isAccurateFix(fix)) {

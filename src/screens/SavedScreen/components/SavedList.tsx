@@ -1,13 +1,10 @@
-import {FlatList, type FlatListProps, View} from 'react-native';
+import {FlatList, type FlatListProps} from 'react-native';
 
+import RowSeparator from '@/components/RowSeparator';
 import {cn} from '@/utils/cn';
 
 /** In viewport heights. */
 const RENDER_WINDOW_SIZE = 5;
-
-function Separator() {
-  return <View className="mx-5 h-px bg-divider" />;
-}
 
 /** Not a FlashList, which would recycle a row together with its swipe state. */
 export default function SavedList<Item>(props: FlatListProps<Item>) {
@@ -17,7 +14,7 @@ export default function SavedList<Item>(props: FlatListProps<Item>) {
       contentContainerClassName={cn(
         !props.data?.length && 'grow justify-center',
       )}
-      ItemSeparatorComponent={Separator}
+      ItemSeparatorComponent={RowSeparator}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 
 import {locationFixAtom, locationPermissionAtom} from '@/atoms/location';
 import {useRequestLocation} from '@/hooks/useRequestLocation';
-import type {LocationFix} from '@/services/location';
+import {allowsBrowsing, type LocationFix} from '@/services/location';
 
 import {isRecentFix} from '../pinPosition';
 
@@ -15,7 +15,7 @@ interface LocateHandlers {
 }
 
 /** `locateUser` asks for the permission if needed, then waits for a recent fix. */
-export function useLocateUser({onFix, onFailure}: LocateHandlers) {
+export function useRecentFix({onFix, onFailure}: LocateHandlers) {
   const store = useStore();
   const requestLocation = useRequestLocation();
   const [isLocating, setIsLocating] = useState(false);
@@ -49,7 +49,7 @@ export function useLocateUser({onFix, onFailure}: LocateHandlers) {
   async function locateUser() {
     const isGranted = store.get(locationPermissionAtom) === 'granted';
     const permission = isGranted ? 'granted' : await requestLocation();
-    if (permission === 'granted' || permission === 'approximate') {
+    if (allowsBrowsing(permission)) {
       setIsLocating(true);
     } else {
       onFailure('noPermission');
