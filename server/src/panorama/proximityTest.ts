@@ -4,45 +4,20 @@ import {
   METRES_PER_DEGREE_LAT,
 } from '@evenway/contract';
 
+import {groupIndexes} from '../routing/graph/groupIndexes';
+
 /** A cell is about 100 m wide. */
 const CELLS_PER_DEGREE = 1000;
-/** The grid wraps around, so that a cell's key is a small integer. */
-const GRID_SIZE = 2 ** 15;
+/** The grid wraps around, so a cell may also hold points from far away. */
+const GRID_SIZE = 512;
 
 function toCellIndex(degrees: number): number {
-  return Math.floor(degrees * CELLS_PER_DEGREE);
+  return Math.floor(degrees * CELLS_PER_DEGREE) | 0;
 }
 
-function getCellKey(row: number, column: number): number {
-  return (row % GRID_SIZE) * GRID_SIZE + (column % GRID_SIZE);
-}
-
-/** Returns the latitudes and longitudes in each cell, alternating, which keeps them adjacent in memory. */
-function groupByCell(points: readonly LatLon[]): Map<number, number[]> {
-  const cells = new Map<number, number[]>();
-  for (const {lat, lon} of points) {
-    const key = getCellKey(toCellIndex(lat), toCellIndex(lon));
-    const degrees = cells.get(key) ?? [];
-    degrees.push(lat, lon);
-    cells.set(key, degrees);
-  }
-  return cells;
-}
-
-function hasPointWithin(
-  degrees: number[] | undefined,
-  {lat, lon}: LatLon,
-  radiusM: number,
-  metresPerDegreeLon: number,
-): boolean {
-  for (let i = 0; degrees && i < degrees.length; i += 2) {
-    const northM = (degrees[i] - lat) * METRES_PER_DEGREE_LAT;
-    const eastM = (degrees[i + 1] - lon) * metresPerDegreeLon;
-    if (eastM * eastM + northM * northM <= radiusM * radiusM) {
-      return true;
-    }
-  }
-  return false;
+function getCell(row: number, column: number): number {
+  const mask = GRID_SIZE - 1;
+  return (row & mask) * GRID_SIZE + (column & mask);
 }
 
 /**
@@ -53,24 +28,47 @@ export function createProximityTest(
   points: readonly LatLon[],
   radiusM: number,
 ): (centre: LatLon) => boolean {
-  const cells = groupByCell(points);
+  const {offsets, indexes} = groupIndexes(
+    Uint32Array.from(points, ({lat, lon}) =>
+      getCell(toCellIndex(lat), toCellIndex(lon)),
+    ),
+    GRID_SIZE ** 2,
+  );
+  const lats = Float64Array.from(indexes, index => points[index].lat);
+  const lons = Float64Array.from(indexes, index => points[index].lon);
   const latSpan = radiusM / METRES_PER_DEGREE_LAT;
+
+  function hasPointInCell(
+    cell: number,
+    {lat, lon}: LatLon,
+    metresPerDegreeLon: number,
+  ): boolean {
+    for (let i = offsets[cell], end = offsets[cell + 1]; i < end; i++) {
+      const northM = (lats[i] - lat) * METRES_PER_DEGREE_LAT;
+      const eastM = (lons[i] - lon) * metresPerDegreeLon;
+      if (eastM * eastM + northM * northM <= radiusM * radiusM) {
+        return true;
+      }
+    }
+    return false;
+  }
+
   return centre => {
-    const lonScale = getMetresPerDegreeLon(centre.lat);
+    const {lat, lon} = centre;
+    const lonScale = getMetresPerDegreeLon(lat);
     // The cell of `centre` is the likeliest to hold a match.
-    const key = getCellKey(toCellIndex(centre.lat), toCellIndex(centre.lon));
-    if (hasPointWithin(cells.get(key), centre, radiusM, lonScale)) {
+    const centreCell = getCell(toCellIndex(lat), toCellIndex(lon));
+    if (hasPointInCell(centreCell, centre, lonScale)) {
       return true;
     }
     const lonSpan = radiusM / lonScale;
-    const firstRow = toCellIndex(centre.lat - latSpan);
-    const lastRow = toCellIndex(centre.lat + latSpan);
-    const firstColumn = toCellIndex(centre.lon - lonSpan);
-    const lastColumn = toCellIndex(centre.lon + lonSpan);
-    for (let row = firstRow; row <= lastRow; row++) {
+    const lastRow = toCellIndex(lat + latSpan);
+    const firstColumn = toCellIndex(lon - lonSpan);
+    const lastColumn = toCellIndex(lon + lonSpan);
+    for (let row = toCellIndex(lat - latSpan); row <= lastRow; row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
-        const degrees = cells.get(getCellKey(row, column));
-        if (hasPointWithin(degrees, centre, radiusM, lonScale)) {
+        const cell = getCell(row, column);
+        if (cell !== centreCell && hasPointInCell(cell, centre, lonScale)) {
           return true;
         }
       }

@@ -2,6 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 
 import type {FacilityRecord} from '../catalogue/records';
 import type {OsmGeometry, OsmHandler} from '../importing/osm/elements';
+import {applyFacilities, computeCostTables} from './costs/costTables';
 import {getTransport, mapTravellers} from './costs/tripRules';
 import {findFacilitySites} from './facilities/facilitySites';
 import {buildStreetGraph} from './graph/buildStreetGraph';
@@ -12,14 +13,8 @@ import {namePavements} from './graph/pavementNames';
 import {estimateSlopes} from './graph/slopeEstimates';
 import type {StreetGraph} from './graph/streetGraph';
 import {resolveTurnBans} from './graph/turnBans';
-import {findComponents} from './network/components';
-import {buildNetwork} from './network/network';
-import {findPrivateZones} from './network/privateZones';
-import {
-  applyFacilities,
-  computeCostTables,
-  createDefaultRules,
-} from './profile';
+import {prepareNetwork} from './network/prepareNetwork';
+import {createDefaultRules} from './profile';
 import {buildLandmarks} from './search/landmarks';
 import {type Graph, serializeGraph} from './storedGraph';
 import {mapTransports} from './tags/access';
@@ -51,29 +46,23 @@ async function prepareGraph(
   }
   const edgeIndex = new EdgeIndex(streets);
   namePavements(edgeIndex);
-  const networks = mapTransports(transport => {
-    const network = buildNetwork(
-      streets,
-      transport,
-      findPrivateZones(streets, transport),
-    );
-    return {network, components: findComponents(network, () => true)};
-  });
+  const networks = mapTransports(transport =>
+    prepareNetwork(streets, transport),
+  );
   const noSites = findFacilitySites(edgeIndex, []);
   const baseTables = mapTravellers(traveller =>
     computeCostTables(
       createDefaultRules(streets, traveller, noSites),
-      networks[getTransport(traveller)].network,
+      networks[getTransport(traveller)],
     ),
   );
   const sites = findFacilitySites(edgeIndex, await facilities);
   const landmarks = mapTravellers(traveller => {
-    const {network, components} = networks[getTransport(traveller)];
-    const {linkCosts} = applyFacilities(
-      baseTables[traveller],
-      createDefaultRules(streets, traveller, sites),
+    const rules = createDefaultRules(streets, traveller, sites);
+    return buildLandmarks(
+      streets,
+      applyFacilities(baseTables[traveller], rules),
     );
-    return buildLandmarks({streets, network, components, linkCosts});
   });
   return {edgeIndex, networks, baseTables, landmarks};
 }

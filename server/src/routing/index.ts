@@ -1,4 +1,5 @@
 export {createGraphBuilder} from './graphBuilder';
 export {createRouter, type Router} from './router';
 export {RoutingError} from './RoutingError';
+export {serializeRoutes} from './serializing/serializeRoutes';
 export {type Graph, loadGraph} from './storedGraph';

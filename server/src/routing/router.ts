@@ -38,13 +38,13 @@ function getLimits({limits}: RouteRequest): WheelchairLimits {
 }
 
 function createWorkspace({edgeIndex, networks}: Graph): Workspace {
-  const searchSpace = new SearchSpace([
-    networks.foot.network,
-    networks.car.network,
-  ]);
+  const vertexCount = Math.max(
+    ...Object.values(networks).map(({graph}) => graph.stateVertices.length),
+  );
+  const searchSpace = new SearchSpace(vertexCount);
   const alternativeFinder = new AlternativeFinder(
     edgeIndex.streets,
-    searchSpace.stateCount,
+    searchSpace,
   );
   return {searchSpace, alternativeFinder};
 }

@@ -2,25 +2,24 @@ import {isArrayBuffer} from 'node:util/types';
 import {Deserializer, Serializer} from 'node:v8';
 
 import {OperatorError} from '../errors';
+import type {CostTables} from './costs/costTables';
 import type {Traveller} from './costs/tripRules';
-import type {CostTables} from './costs/TripWeights';
 import {EdgeIndex} from './graph/EdgeIndex';
-import type {Components} from './network/components';
-import type {Network} from './network/network';
+import type {PreparedNetwork} from './network/prepareNetwork';
 import type {Landmarks} from './search/landmarks';
 import type {Transport} from './tags/access';
 
 /** The routing data of one city import. */
 export interface Graph {
   edgeIndex: EdgeIndex;
-  networks: Record<Transport, {network: Network; components: Components}>;
+  networks: Record<Transport, PreparedNetwork>;
   /** Computed without facilities, which a survey can change. */
   baseTables: Record<Traveller, CostTables>;
   landmarks: Record<Traveller, Landmarks>;
 }
 
 /** Increase it whenever the layout of `Graph`, or a rule for tags, costs or hazards, changes. */
-const FORMAT_VERSION = 4;
+const FORMAT_VERSION = 5;
 
 type StoredGraph = Omit<Graph, 'edgeIndex'> &
   Pick<EdgeIndex, 'streets' | 'treeData'> & {version: number};

@@ -5,10 +5,12 @@ import {
 } from '@evenway/contract';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 
+import {serializeRoutes} from '../../routing';
 import {ERROR_REPLIES, HttpError} from '../httpError';
 import {getLanguage} from '../language';
+import {JSON_CONTENT_TYPE} from '../listSerializer';
 import type {RouteContext} from '../routeContext';
-import {createResponseSchemas} from './schemas';
+import {createListResponseSchemas} from './schemas';
 
 export const routingRoutes: FastifyPluginAsyncZod<RouteContext> = async (
   app,
@@ -20,10 +22,10 @@ export const routingRoutes: FastifyPluginAsyncZod<RouteContext> = async (
       schema: {
         summary: 'Find a route and its alternatives',
         body: routeRequestSchema,
-        response: createResponseSchemas(routeSchema.array()),
+        response: createListResponseSchemas(routeSchema),
       },
     },
-    request => {
+    async (request, reply) => {
       const {storedCity, router} = requireSnapshot();
       const {bounds} = storedCity.city;
       if (!isInsideBounds(request.body.origin, bounds)) {
@@ -32,7 +34,12 @@ export const routingRoutes: FastifyPluginAsyncZod<RouteContext> = async (
       if (!isInsideBounds(request.body.destination, bounds)) {
         throw new HttpError(ERROR_REPLIES.destination_outside_city);
       }
-      return router.findRoutesAsync(request.body, getLanguage(request));
+      const routes = await router.findRoutesAsync(
+        request.body,
+        getLanguage(request),
+      );
+      reply.type(JSON_CONTENT_TYPE);
+      return serializeRoutes(routes);
     },
   );
 };

@@ -5,20 +5,15 @@ import {
   orientOffsetM,
   type Span,
 } from '../graph/streetGraph';
-import {type Network, PUBLIC_ZONE} from '../network/network';
-import type {LinkWeights} from '../search/searchProblem';
+import {PUBLIC_ZONE} from '../network/network';
+import type {ShortcutWeights} from '../search/searchProblem';
 import type {Cuts} from '../snapping/cuts';
 import {isRoad} from '../tags/wayAttributes';
-import {getLinkTurnCost, getSpanCost} from './linkCosts';
-import {getMinCheckedFlag, getSpanSeverity} from './linkFlags';
+import {getMinCheckedLevel} from './checkLevels';
+import {type CostTables, sumShortcutCost} from './costTables';
+import {getSpanSeverity} from './severity';
+import {getEdgeCost} from './spanCosts';
 import type {TripRules} from './tripRules';
-
-/** What is computed once for each traveller, and shared by all requests. */
-export interface CostTables {
-  network: Network;
-  linkCosts: Float32Array;
-  linkFlags: Uint8Array;
-}
 
 /** The private zones in which a trip may start and end. */
 interface TripZones {
@@ -27,49 +22,63 @@ interface TripZones {
 }
 
 /** Applies one request's limits, closures and cuts on top of the precomputed costs. */
-export class TripWeights implements LinkWeights {
-  readonly linkCosts: Float32Array;
-  private readonly network: Network;
-  private readonly linkFlags: Uint8Array;
-  private readonly minCheckedFlag: number;
+export class TripWeights implements ShortcutWeights {
+  readonly shortcutCosts: Float32Array;
+  private readonly shortcutLevels: Uint8Array;
+  private readonly minCheckedLevel: number;
   private readonly hasClosures: boolean;
   private readonly changedEdges: ReadonlySet<number> | null;
 
   constructor(
-    tables: CostTables,
+    private readonly tables: CostTables,
     private readonly rules: TripRules,
     private readonly cuts: Cuts,
     private readonly zones: TripZones,
   ) {
-    this.network = tables.network;
-    this.linkCosts = tables.linkCosts;
-    this.linkFlags = tables.linkFlags;
-    this.minCheckedFlag = getMinCheckedFlag(rules.limits);
-    const edges = [...rules.facilities.getChangedEdges(), ...cuts.changedEdges];
+    this.shortcutCosts = tables.shortcutCosts;
+    this.shortcutLevels = tables.shortcutLevels;
+    this.minCheckedLevel = getMinCheckedLevel(rules.limits);
+    const edges = rules.facilities.getChangedEdges().concat(cuts.changedEdges);
     this.changedEdges = edges.length > 0 ? new Set(edges) : null;
     this.hasClosures =
       edges.length > 0 || rules.facilities.sites.closedEdges.length > 0;
   }
 
-  needsCheck(link: number): boolean {
+  needsCheck(shortcut: number): boolean {
     return (
-      this.linkFlags[link] >= this.minCheckedFlag ||
-      (this.changedEdges !== null &&
-        this.changedEdges.has(getEdge(this.network.linkArcs[link])))
+      this.shortcutLevels[shortcut] >= this.minCheckedLevel ||
+      (this.changedEdges !== null && this.hasChangedEdge(shortcut))
     );
   }
 
-  getLinkSeverity(link: number): number {
-    return this.canEnterLink(link)
-      ? this.getSpanSeverity(this.getLinkSpan(link))
-      : Infinity;
+  getShortcutSeverity(shortcut: number): number {
+    const {graph, edgeLevels} = this.tables;
+    const {shortcutArcOffsets: offsets, shortcutArcs} = graph;
+    let previousArc = graph.arrivalArcs[shortcut];
+    let severity = 0;
+    for (let i = offsets[shortcut]; i < offsets[shortcut + 1]; i++) {
+      const arc = shortcutArcs[i];
+      if (!this.canPassNode(previousArc, arc)) {
+        return Infinity;
+      }
+      if (
+        edgeLevels[getEdge(arc)] >= this.minCheckedLevel ||
+        this.changedEdges?.has(getEdge(arc))
+      ) {
+        severity += this.getSpanSeverity(getFullSpan(this.rules.streets, arc));
+      }
+      previousArc = arc;
+    }
+    return severity;
   }
 
-  getLinkCost(link: number): number {
+  getShortcutCost(shortcut: number): number {
+    const {rules} = this;
     return this.changedEdges === null
-      ? this.linkCosts[link]
-      : getSpanCost(this.rules, this.getLinkSpan(link)) +
-          getLinkTurnCost(this.rules, this.network, link);
+      ? this.shortcutCosts[shortcut]
+      : sumShortcutCost(rules, this.tables.graph, shortcut, edge =>
+          getEdgeCost(rules, edge),
+        );
   }
 
   /** Returns Infinity for a span that is closed or cut. */
@@ -81,23 +90,29 @@ export class TripWeights implements LinkWeights {
       : getSpanSeverity(this.rules, span);
   }
 
-  /** Returns whether the trip may pass the node at which `link` starts. */
-  canEnterLink(link: number): boolean {
-    const {edgeZones, stateArcs, linkSources, linkArcs} = this.network;
-    const fromZone = edgeZones[getEdge(stateArcs[linkSources[link]])];
-    const toZone = edgeZones[getEdge(linkArcs[link])];
+  /** Returns whether the trip may pass the node between `fromArc` and `toArc`. */
+  canPassNode(fromArc: number, toArc: number): boolean {
+    const {edgeZones} = this.tables.network;
+    const fromZone = edgeZones[getEdge(fromArc)];
+    const toZone = edgeZones[getEdge(toArc)];
     const mayLeave =
       fromZone === PUBLIC_ZONE || this.zones.originZones.includes(fromZone);
     const mayEnter =
       toZone === PUBLIC_ZONE || this.zones.destinationZones.includes(toZone);
     return (
       (fromZone === toZone || (mayLeave && mayEnter)) &&
-      !(this.hasClosures && this.isStartNodeBlocked(linkArcs[link]))
+      !(this.hasClosures && this.isStartNodeBlocked(toArc))
     );
   }
 
-  private getLinkSpan(link: number): Span {
-    return getFullSpan(this.rules.streets, this.network.linkArcs[link]);
+  private hasChangedEdge(shortcut: number): boolean {
+    const {shortcutArcOffsets: offsets, shortcutArcs} = this.tables.graph;
+    for (let i = offsets[shortcut]; i < offsets[shortcut + 1]; i++) {
+      if (this.changedEdges?.has(getEdge(shortcutArcs[i]))) {
+        return true;
+      }
+    }
+    return false;
   }
 
   private isStartNodeBlocked(arc: number): boolean {

@@ -32,7 +32,7 @@ export const DRIVING_COSTS: CostModel = {
   },
 };
 
-export function getTurnCost(
+export function getDrivingTurnCost(
   streets: StreetGraph,
   fromArc: number,
   toArc: number,

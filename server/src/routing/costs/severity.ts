@@ -1,6 +1,8 @@
 import type {WheelchairLimits} from '@evenway/contract';
 
-import type {Hazard} from './hazards';
+import type {Span} from '../graph/streetGraph';
+import {findHazards, type Hazard} from './hazards';
+import type {TripRules} from './tripRules';
 
 /**
  * One unit of each rank outweighs any realistic amount of the rank below. All
@@ -74,4 +76,10 @@ export function getTotalSeverity(
     total += getSeverity(hazard, limits);
   }
   return total;
+}
+
+export function getSpanSeverity(rules: TripRules, span: Span): number {
+  return rules.traveller === 'wheelchair'
+    ? getTotalSeverity(findHazards(rules, span), rules.limits)
+    : 0;
 }

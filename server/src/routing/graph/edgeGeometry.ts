@@ -52,14 +52,20 @@ export function getCoordinate(
   ];
 }
 
+/** Returns the index of the point at which `arc` starts. */
+export function getStartPointIndex(
+  {edgePointOffsets}: StreetGraph,
+  arc: number,
+): number {
+  const edge = getEdge(arc);
+  return isForwardArc(arc)
+    ? edgePointOffsets[edge]
+    : edgePointOffsets[edge + 1] - 1;
+}
+
 export function getNodePosition(streets: StreetGraph, node: number): LatLon {
   const arc = streets.nodeArcs[streets.nodeArcOffsets[node]];
-  const edge = getEdge(arc);
-  const offsets = streets.edgePointOffsets;
-  return getPoint(
-    streets,
-    isForwardArc(arc) ? offsets[edge] : offsets[edge + 1] - 1,
-  );
+  return getPoint(streets, getStartPointIndex(streets, arc));
 }
 
 /** Each edge is measured on a plane through its first point. */

@@ -2,16 +2,13 @@ import type {OsmGeometry} from '../../importing/osm/elements';
 import {joinRings} from '../../importing/osm/shapes';
 import {findAreaChords} from './areaChords';
 import type {ElementCollector, WayRecord} from './ElementCollector';
-import {groupIndexes} from './groupIndexes';
+import {getSpatialOrder} from './spatialOrder';
 
 /** An unbroken run of a way's nodes, or a chord across an area. */
 export interface Line {
   way: WayRecord;
   nodeIndexes: Int32Array;
 }
-
-const CELL_DEGREES = 0.004;
-const GRID_SIZE = 256;
 
 /** Adds the runs of `wayId` between the nodes that the extract lacks. */
 function addWayLines(
@@ -47,20 +44,12 @@ export function countNodeVisits(
   return counts;
 }
 
-/** Orders lines by the grid cell in which they start, so that a search reads nearby memory. */
 function sortByLocation(lines: Line[], {lats, lons}: OsmGeometry): Line[] {
-  const cells = new Uint32Array(lines.length);
-  lines.forEach(({nodeIndexes}, index) => {
-    const row =
-      Math.floor(lats[nodeIndexes[0]] / CELL_DEGREES) & (GRID_SIZE - 1);
-    const column =
-      Math.floor(lons[nodeIndexes[0]] / CELL_DEGREES) & (GRID_SIZE - 1);
-    cells[index] = row * GRID_SIZE + column;
+  const order = getSpatialOrder(lines.length, index => {
+    const nodeIndex = lines[index].nodeIndexes[0];
+    return {lat: lats[nodeIndex], lon: lons[nodeIndex]};
   });
-  return Array.from(
-    groupIndexes(cells, GRID_SIZE ** 2).indexes,
-    index => lines[index],
-  );
+  return Array.from(order, index => lines[index]);
 }
 
 /** Returns the lines of every way, and the outline and the chords of every area. */

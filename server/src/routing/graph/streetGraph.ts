@@ -156,6 +156,11 @@ export function getNodeAttributes(
   return streets.nodeAttributes[streets.nodeAttributeIndexes[node]];
 }
 
+/** Returns whether `node` is tagged as a crossing. */
+export function isCrossingNode(streets: StreetGraph, node: number): boolean {
+  return getNodeAttributes(streets, node).kind === 'crossing';
+}
+
 /** Equal names are the same object. */
 export function getArcName(
   streets: StreetGraph,

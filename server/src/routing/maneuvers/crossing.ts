@@ -18,13 +18,19 @@ export interface Crossing {
   nodes: number[];
 }
 
+/** Returns the legs from `startIndex` up to, but without, `endIndex` that are drawn as a crossing. */
 export function getCrossingLegs(
-  {legIndex, endLegIndex}: Crossing,
   legs: Leg[],
+  startIndex: number,
+  endIndex: number,
 ): Leg[] {
-  return legs
-    .slice(legIndex, endLegIndex)
-    .filter(leg => leg.way.kind === 'crossing');
+  const crossingLegs: Leg[] = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    if (legs[index].way.kind === 'crossing') {
+      crossingLegs.push(legs[index]);
+    }
+  }
+  return crossingLegs;
 }
 
 /** Returns whether both kerbs are mapped, on their own nodes or on the crossing itself. */
@@ -42,6 +48,8 @@ export function hasKnownKerbs(
   return (
     kerbCount >= 2 ||
     (crossing.obstacle !== 'junction' &&
-      getCrossingLegs(crossing, legs).some(leg => leg.way.kerbCm !== null))
+      getCrossingLegs(legs, crossing.legIndex, crossing.endLegIndex).some(
+        leg => leg.way.kerbCm !== null,
+      ))
   );
 }

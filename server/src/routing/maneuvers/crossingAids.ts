@@ -58,7 +58,7 @@ function addElement(
 /** Combines the tags and facilities of a crossing's node, kerbs and ways. */
 export function readCrossingAids(
   {streets, facilities}: TripRules,
-  crossing: Crossing,
+  {nodes, legIndex, endLegIndex}: Crossing,
   legs: Leg[],
 ): CrossingAids {
   const aids: CrossingAids = {
@@ -67,7 +67,7 @@ export function readCrossingAids(
     tactilePaving: null,
     hasUnpavedPart: false,
   };
-  for (const node of crossing.nodes) {
+  for (const node of nodes) {
     addElement(
       aids,
       getNodeAttributes(streets, node),
@@ -75,7 +75,7 @@ export function readCrossingAids(
       facilities.getNodeState(node, 'tactile_paving'),
     );
   }
-  for (const {arc, way} of getCrossingLegs(crossing, legs)) {
+  for (const {arc, way} of getCrossingLegs(legs, legIndex, endLegIndex)) {
     addElement(
       aids,
       way,

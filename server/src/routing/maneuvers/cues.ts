@@ -28,7 +28,7 @@ const MAX_UNNAMED_LINK_M = 20;
 const MIN_NAMED_RUN_M = 40;
 
 /** Returns the first named leg just ahead of leg `index`, or else that leg itself. */
-function findNamingLeg({streets}: TripRules, legs: Leg[], index: number): Leg {
+function findNamingLeg(legs: Leg[], index: number): Leg {
   const first = legs[Math.min(index, legs.length - 1)];
   for (
     let next = index + 1;
@@ -38,8 +38,7 @@ function findNamingLeg({streets}: TripRules, legs: Leg[], index: number): Leg {
     const leg = legs[next];
     if (
       leg.startM - first.startM > MAX_UNNAMED_LINK_M ||
-      Math.abs(getArcTurnAngle(streets, legs[next - 1].arc, leg.arc)) >=
-        MIN_TURN_ANGLE
+      Math.abs(leg.turnAngle) >= MIN_TURN_ANGLE
     ) {
       break;
     }
@@ -121,7 +120,7 @@ class CueBuilder {
     feature: Feature | null,
     ontoIndex = legIndex,
   ): void {
-    const onto = findNamingLeg(this.rules, this.legs, ontoIndex);
+    const onto = findNamingLeg(this.legs, ontoIndex);
     this.cues.push({
       legIndex,
       turns,
@@ -175,7 +174,7 @@ class CueBuilder {
       // A visually impaired user needs the whole instruction for the crossing itself.
       if (isShortCrossing && rules.traveller === 'wheelchair') {
         cue.exitTurn = turn;
-        cue.onto = findNamingLeg(rules, legs, index);
+        cue.onto = findNamingLeg(legs, index);
         return;
       }
       // The turn names the way ahead, so the feature must not.

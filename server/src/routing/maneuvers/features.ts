@@ -1,12 +1,6 @@
 import {getStepCount, isArcUphill, takesRamp} from '../costs/hazards';
 import type {TripRules} from '../costs/tripRules';
-import {
-  canTravel,
-  getArcWay,
-  getNodeAttributes,
-  getNodeDegree,
-  type StreetGraph,
-} from '../graph/streetGraph';
+import {canTravel, getArcWay, type StreetGraph} from '../graph/streetGraph';
 import {isRoad} from '../tags/wayAttributes';
 import {getBranches} from './branches';
 import type {Crossing} from './crossing';
@@ -76,7 +70,7 @@ function findClimb(
     leg =>
       getClimbType(rules, leg) === type &&
       isArcUphill(streets, leg.arc) === isUphill &&
-      getNodeDegree(streets, leg.node) === 2,
+      leg.nodeDegree === 2,
   );
   return {
     type,
@@ -88,12 +82,8 @@ function findClimb(
   };
 }
 
-function findLift(
-  streets: StreetGraph,
-  legs: Leg[],
-  legIndex: number,
-): Lift | null {
-  const {node, way} = legs[legIndex];
+function findLift(legs: Leg[], legIndex: number): Lift | null {
+  const {nodeAttributes, way} = legs[legIndex];
   if (way.kind === 'lift') {
     const endLegIndex = findRunEnd(
       legs,
@@ -107,7 +97,7 @@ function findLift(
       level: legs.at(endLegIndex)?.way.level ?? null,
     };
   }
-  if (legIndex === 0 || getNodeAttributes(streets, node).kind !== 'lift') {
+  if (legIndex === 0 || nodeAttributes.kind !== 'lift') {
     return null;
   }
   const previousWay = legs[legIndex - 1].way;
@@ -120,12 +110,8 @@ function findLift(
     : {type: 'lift', legIndex, endLegIndex: legIndex, level: way.level};
 }
 
-function findStepsAtNode(
-  streets: StreetGraph,
-  legs: Leg[],
-  legIndex: number,
-): Climb | null {
-  const {obstacle, stepCount} = getNodeAttributes(streets, legs[legIndex].node);
+function findStepsAtNode(legs: Leg[], legIndex: number): Climb | null {
+  const {obstacle, stepCount} = legs[legIndex].nodeAttributes;
   return legIndex > 0 && obstacle === 'steps'
     ? {
         type: 'steps',
@@ -141,10 +127,8 @@ function findStepsAtNode(
 function findLevelChanges(rules: TripRules, legs: Leg[]): Feature[] {
   const features: Feature[] = [];
   for (let index = 0; index < legs.length;) {
-    const lift = findLift(rules.streets, legs, index);
-    const climb =
-      findClimb(rules, legs, index) ??
-      findStepsAtNode(rules.streets, legs, index);
+    const lift = findLift(legs, index);
+    const climb = findClimb(rules, legs, index) ?? findStepsAtNode(legs, index);
     if (lift) {
       features.push(lift);
     }

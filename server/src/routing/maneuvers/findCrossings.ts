@@ -1,60 +1,47 @@
 import type {LocalizedText} from '../../catalogue/records';
 import {
   getArcLengthM,
-  getArcTurnAngle,
   getEndNode,
   getNodeAttributes,
   getNodeDegree,
+  isCrossingNode,
   reverseArc,
   type StreetGraph,
 } from '../graph/streetGraph';
 import {isRoad} from '../tags/wayAttributes';
-import {getBranches, getCommonSide, getFirstName, type Side} from './branches';
-import type {Crossing} from './crossing';
+import {findSideStreets, type Side} from './branches';
+import {type Crossing, getCrossingLegs} from './crossing';
 import {findRunEnd, type Leg} from './routeLine';
 
 /** How far a kerb may lie from the road's centre line. */
 const MAX_KERB_DISTANCE_M = 12;
-/** How far a side street's crossing may lie from the junction. */
-const MAX_JUNCTION_DISTANCE_M = 20;
 
-function isCrossingNode(streets: StreetGraph, node: number): boolean {
-  return getNodeAttributes(streets, node).kind === 'crossing';
-}
-
-function findSideStreet(
+function findJunctionCrossing(
   streets: StreetGraph,
   legs: Leg[],
   index: number,
 ): Crossing | null {
-  const previous = legs[index - 1];
   const leg = legs[index];
-  const branches = getBranches(streets, previous, leg, 'street');
-  if (branches.length === 0) {
+  const {count, name, side, crossingNodes} = findSideStreets(
+    streets,
+    legs[index - 1],
+    leg,
+  );
+  if (count === 0) {
     return null;
-  }
-  const nodes = [leg.node];
-  for (const arc of branches) {
-    const node = getEndNode(streets, arc);
-    if (
-      getArcLengthM(streets, arc) <= MAX_JUNCTION_DISTANCE_M &&
-      isCrossingNode(streets, node)
-    ) {
-      nodes.unshift(node);
-    }
   }
   // The walker may be on either pavement, so every branch needs its crossing.
   const isMapped =
-    isCrossingNode(streets, leg.node) || nodes.length > branches.length;
+    leg.nodeAttributes.kind === 'crossing' || crossingNodes.length === count;
   return {
     type: 'crossing',
     legIndex: index,
     endLegIndex: index,
     obstacle: 'junction',
-    name: getFirstName(streets, branches),
-    side: getCommonSide(streets, previous, leg, branches),
+    name,
+    side,
     isMapped,
-    nodes: isMapped ? nodes : [leg.node],
+    nodes: isMapped ? [...crossingNodes.reverse(), leg.node] : [leg.node],
   };
 }
 
@@ -98,7 +85,7 @@ function createPathCrossing(
       break;
     }
   }
-  const {kind} = getNodeAttributes(streets, node);
+  const {kind} = legs[index].nodeAttributes;
   return {
     type: 'crossing',
     legIndex,
@@ -107,10 +94,7 @@ function createPathCrossing(
     name,
     side: null,
     isMapped:
-      kind !== null ||
-      legs
-        .slice(legIndex, endLegIndex)
-        .some(leg => leg.way.kind === 'crossing'),
+      kind !== null || getCrossingLegs(legs, legIndex, endLegIndex).length > 0,
     // The node on a second carriageway belongs to the next crossing.
     nodes: nodes.filter(
       other => other === node || streets.nodeStreetCounts[other] === 0,
@@ -138,16 +122,16 @@ function findPathCrossing(
 ): Crossing | null {
   const previous = legs[index - 1];
   const leg = legs[index];
-  const isTagged = isCrossingNode(streets, leg.node);
+  const isTagged = leg.nodeAttributes.kind === 'crossing';
   if (
     streets.nodeStreetCounts[leg.node] === 0 &&
     (!isTagged || isBesideStreet(streets, previous, leg))
   ) {
     return null;
   }
-  const branches = getBranches(streets, previous, leg, 'street');
-  return isTagged || getCommonSide(streets, previous, leg, branches) === null
-    ? createPathCrossing(streets, legs, index, getFirstName(streets, branches))
+  const {side, name} = findSideStreets(streets, previous, leg);
+  return isTagged || side === null
+    ? createPathCrossing(streets, legs, index, name)
     : null;
 }
 
@@ -175,8 +159,8 @@ function findIsolatedCrossing(
     : createPathCrossing(streets, legs, index, null);
 }
 
-function getTurnSide(streets: StreetGraph, previous: Leg, leg: Leg): Side {
-  return getArcTurnAngle(streets, previous.arc, leg.arc) < 0 ? 'left' : 'right';
+function getTurnSide({turnAngle}: Leg): Side {
+  return turnAngle < 0 ? 'left' : 'right';
 }
 
 /** Returns whether the route leaves the road at leg `index` on the other side from where it joined. */
@@ -192,8 +176,7 @@ function changesSides(
   return (
     entryIndex > 0 &&
     streets.nodeStreetCounts[legs[entryIndex].node] >= 2 &&
-    getTurnSide(streets, legs[entryIndex - 1], legs[entryIndex]) !==
-      getTurnSide(streets, legs[index - 1], legs[index])
+    getTurnSide(legs[entryIndex]) !== getTurnSide(legs[index])
   );
 }
 
@@ -205,7 +188,7 @@ function findCrossingAt(
   const previous = legs[index - 1];
   const leg = legs[index];
   const streetCount = streets.nodeStreetCounts[leg.node];
-  if (getNodeAttributes(streets, leg.node).kind === 'rail_crossing') {
+  if (leg.nodeAttributes.kind === 'rail_crossing') {
     return createPathCrossing(streets, legs, index, null);
   }
   if (previous.way.kind !== 'street' && leg.way.kind !== 'street') {
@@ -225,7 +208,7 @@ function findCrossingAt(
   ) {
     return createPathCrossing(streets, legs, index, previous.name);
   }
-  return streetCount > 2 ? findSideStreet(streets, legs, index) : null;
+  return streetCount > 2 ? findJunctionCrossing(streets, legs, index) : null;
 }
 
 /** Returns every place where a walker crosses traffic, or may have to, in order. */

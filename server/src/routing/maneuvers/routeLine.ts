@@ -4,23 +4,33 @@ import type {LocalizedText} from '../../catalogue/records';
 import {
   getCoordinate,
   getPositionOnArc,
+  getStartPointIndex,
   locateOnArc,
 } from '../graph/edgeGeometry';
 import {
   getArcName,
+  getArcTurnAngle,
   getArcWay,
+  getNodeAttributes,
+  getNodeDegree,
   getSpanLengthM,
+  reverseArc,
   type Span,
   type StreetGraph,
 } from '../graph/streetGraph';
+import type {NodeAttributes} from '../tags/nodeAttributes';
 import type {WayAttributes} from '../tags/wayAttributes';
 
-/** A span of a route, with its place in the whole. */
+/** A span of a route, with its position along the whole. */
 export interface Leg {
   span: Span;
   arc: number;
   /** The node at which the arc starts. The first leg may start after it. */
   node: number;
+  nodeAttributes: NodeAttributes;
+  nodeDegree: number;
+  /** The turn from the previous leg: negative is left, positive is right. */
+  turnAngle: number;
   way: WayAttributes;
   name: LocalizedText | null;
   /** The distance from the start of the route. */
@@ -35,8 +45,22 @@ export interface RouteLine {
   lengthM: number;
 }
 
-/** Appends the points of `span` after its start. */
-function appendPoints(
+/** Appends the points of `arc` after its start. */
+function appendArcPoints(
+  geometry: Coordinate[],
+  streets: StreetGraph,
+  arc: number,
+): void {
+  const start = getStartPointIndex(streets, arc);
+  const end = getStartPointIndex(streets, reverseArc(arc));
+  const step = start < end ? 1 : -1;
+  for (let index = start; index !== end; index += step) {
+    geometry.push(getCoordinate(streets, index + step));
+  }
+}
+
+/** Appends the points of `span` after its start. Either end may lie between two points. */
+function appendSpanPoints(
   geometry: Coordinate[],
   streets: StreetGraph,
   {arc, startM, endM}: Span,
@@ -65,20 +89,31 @@ export function createRouteLine(
   ];
   const legs: Leg[] = [];
   let startM = 0;
-  for (const span of spans) {
+  for (let index = 0; index < spans.length; index++) {
+    const span = spans[index];
     const {arc} = span;
+    const node = streets.arcStartNodes[arc];
     const lengthM = getSpanLengthM(span);
     legs.push({
       span,
       arc,
-      node: streets.arcStartNodes[arc],
+      node,
+      nodeAttributes: getNodeAttributes(streets, node),
+      nodeDegree: getNodeDegree(streets, node),
+      turnAngle:
+        index > 0 ? getArcTurnAngle(streets, spans[index - 1].arc, arc) : 0,
       way: getArcWay(streets, arc),
       name: getArcName(streets, arc),
       startM,
       lengthM,
       geometryIndex: geometry.length - 1,
     });
-    appendPoints(geometry, streets, span);
+    // Only the first and the last span can be partial.
+    if (index === 0 || index === spans.length - 1) {
+      appendSpanPoints(geometry, streets, span);
+    } else {
+      appendArcPoints(geometry, streets, arc);
+    }
     startM += lengthM;
   }
   return {legs, geometry, lengthM: startM};

@@ -6,7 +6,6 @@ import {
   getArcName,
   getArcTurnAngle,
   getArcWay,
-  getNodeDegree,
   reverseArc,
 } from '../graph/streetGraph';
 import {canBeArea, isRoad} from '../tags/wayAttributes';
@@ -103,9 +102,9 @@ export function findTurn(
   leg: Leg,
 ): Turn | null {
   const {streets} = rules;
-  const angle = getArcTurnAngle(streets, previous.arc, leg.arc);
+  const angle = leg.turnAngle;
   const size = Math.abs(angle);
-  const hasBranches = getNodeDegree(streets, leg.node) > 2;
+  const hasBranches = leg.nodeDegree > 2;
   const keepsName = leg.name !== null && leg.name === previous.name;
   // The far carriageway of the same road.
   if (

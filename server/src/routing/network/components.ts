@@ -18,7 +18,7 @@ const UNASSIGNED = 0xffffffff;
 
 /** Runs Tarjan's algorithm over the accepted links, with an explicit stack. */
 export function findComponents(
-  {outgoing: {offsets, links, neighbours}}: Network,
+  {stateLinkOffsets: offsets, linkTargets}: Network,
   acceptLink: (link: number) => boolean,
 ): Components {
   const stateCount = offsets.length - 1;
@@ -47,8 +47,8 @@ export function findComponents(
         }
         continue;
       }
-      const next = neighbours[cursor];
-      if (stateComponents[next] === UNASSIGNED && acceptLink(links[cursor])) {
+      const next = linkTargets[cursor];
+      if (stateComponents[next] === UNASSIGNED && acceptLink(cursor)) {
         if (visitOrders[next] === 0) {
           // The cursor stays, so the link is read again once `next` is finished.
           callStack.push(next);

@@ -3,7 +3,6 @@ import {
   canTravel,
   getArcWay,
   getEdge,
-  getEdgeArcs,
   getEndNode,
   getForwardArc,
   getNodeAttributes,
@@ -14,16 +13,8 @@ import {
 import type {Transport} from '../tags/access';
 import {BANNED, TurnBanAutomaton} from './TurnBanAutomaton';
 
-/** The links at each state, in one direction of search. */
-export interface Adjacency {
-  offsets: Uint32Array;
-  links: Uint32Array;
-  /** The state at the other end of each link. */
-  neighbours: Uint32Array;
-}
-
 /**
- * The directed graph that the search runs on. A state is a node together with
+ * The directed graph of all legal moves. A state is a node together with
  * what matters about the arrival there: for a car, the last arcs, which decide
  * the turns; on foot, only the private zone. A link follows one arc.
  */
@@ -36,12 +27,10 @@ export interface Network {
   stateArcs: Uint32Array;
   /** The state that each arc leads to, or -1 if it cannot be travelled. */
   arcStates: Int32Array;
-  /** Links are numbered in the order of their sources, so `outgoing.offsets` indexes them. */
+  /** Where the links that leave each state start in `linkArcs` and `linkTargets`. */
+  stateLinkOffsets: Uint32Array;
   linkArcs: Uint32Array;
-  linkSources: Uint32Array;
   linkTargets: Uint32Array;
-  outgoing: Adjacency;
-  incoming: Adjacency;
 }
 
 export const PUBLIC_ZONE = 0;
@@ -51,23 +40,18 @@ export function hasEdge({arcStates}: Network, edge: number): boolean {
   return arcStates[arc] >= 0 || arcStates[reverseArc(arc)] >= 0;
 }
 
-/** Returns the links that follow `edge`, in either direction. */
-export function getEdgeLinks(
-  streets: StreetGraph,
-  {nodeStateOffsets, linkArcs, outgoing: {offsets}}: Network,
-  edge: number,
-): number[] {
-  const links: number[] = [];
-  for (const arc of getEdgeArcs(edge)) {
-    const node = streets.arcStartNodes[arc];
-    const endLink = offsets[nodeStateOffsets[node + 1]];
-    for (let link = offsets[nodeStateOffsets[node]]; link < endLink; link++) {
-      if (linkArcs[link] === arc) {
-        links.push(link);
-      }
+export function hasLink(
+  {stateLinkOffsets, linkArcs}: Network,
+  state: number,
+  arc: number,
+): boolean {
+  const endLink = stateLinkOffsets[state + 1];
+  for (let link = stateLinkOffsets[state]; link < endLink; link++) {
+    if (linkArcs[link] === arc) {
+      return true;
     }
   }
-  return links;
+  return false;
 }
 
 type States = Pick<Network, 'nodeStateOffsets' | 'stateArcs'> & {
@@ -165,8 +149,8 @@ function createLinks(
     const node = getEndNode(streets, stateArcs[state]);
     capacity += nodeArcOffsets[node + 1] - nodeArcOffsets[node];
   }
+  const stateLinkOffsets = new Uint32Array(stateArcs.length + 1);
   const arcs = new Uint32Array(capacity);
-  const sources = new Uint32Array(capacity);
   const targets = new Uint32Array(capacity);
   let linkCount = 0;
   for (let state = 0; state < stateArcs.length; state++) {
@@ -180,29 +164,16 @@ function createLinks(
           : BANNED;
       if (history !== BANNED) {
         arcs[linkCount] = arc;
-        sources[linkCount] = state;
         targets[linkCount++] = historyStates[history];
       }
     }
+    stateLinkOffsets[state + 1] = linkCount;
   }
   return {
+    stateLinkOffsets,
     linkArcs: arcs.slice(0, linkCount),
-    linkSources: sources.slice(0, linkCount),
     linkTargets: targets.slice(0, linkCount),
   };
-}
-
-function createAdjacency(
-  linkStates: Uint32Array,
-  linkNeighbours: Uint32Array,
-  stateCount: number,
-): Adjacency {
-  const {offsets, indexes: links} = groupIndexes(linkStates, stateCount);
-  const neighbours = new Uint32Array(links.length);
-  for (let index = 0; index < links.length; index++) {
-    neighbours[index] = linkNeighbours[links[index]];
-  }
-  return {offsets, links, neighbours};
 }
 
 export function buildNetwork(
@@ -214,24 +185,12 @@ export function buildNetwork(
   const bans = transport === 'car' ? streets.turnBans : [];
   const automaton = new TurnBanAutomaton(bans, arcCount);
   const states = createStates(streets, transport, edgeZones, automaton);
-  const stateCount = states.stateArcs.length;
-  const {linkArcs, linkSources, linkTargets} = createLinks(
-    streets,
-    transport,
-    states,
-    automaton,
-  );
-  const outgoing = createAdjacency(linkSources, linkTargets, stateCount);
   return {
     transport,
     edgeZones,
     nodeStateOffsets: states.nodeStateOffsets,
     stateArcs: states.stateArcs,
     arcStates: states.historyStates.subarray(0, arcCount),
-    linkArcs,
-    linkSources,
-    linkTargets: outgoing.neighbours,
-    outgoing,
-    incoming: createAdjacency(linkTargets, linkSources, stateCount),
+    ...createLinks(streets, transport, states, automaton),
   };
 }

@@ -1,9 +1,10 @@
+import {CHECK_NEVER} from '../costs/checkLevels';
 import {getTrafficHazard} from '../costs/hazards';
-import type {TripRules} from '../costs/tripRules';
 import {TripWeights} from '../costs/TripWeights';
-import {getArcWay, getSpanLengthM} from '../graph/streetGraph';
+import {getArcWay, getEdge, getSpanLengthM} from '../graph/streetGraph';
 import {BidirectionalSearch} from '../search/BidirectionalSearch';
 import {isLighter, type Path} from '../search/searchProblem';
+import {tracePath} from '../search/tracePath';
 import type {Task} from '../TaskScheduler';
 import {
   createSources,
@@ -17,11 +18,11 @@ import type {Plan, Trip, TripEnds} from './trip';
 /** Covers the rounding of the precomputed costs. */
 const COST_TOLERANCE = 0.01;
 /** A few milliseconds of searching. */
-const STATES_PER_SLICE = 10_000;
+const VERTICES_PER_SLICE = 10_000;
 
 /** Returns how far `path` takes a walker through road tunnels and along main roads without a pavement. */
 function getTrafficHazardM(
-  {streets, traveller}: TripRules,
+  {rules: {streets, traveller}, profile: {edgeLevels}}: Trip,
   {spans}: Path,
 ): number {
   if (traveller === 'driving') {
@@ -29,7 +30,10 @@ function getTrafficHazardM(
   }
   let lengthM = 0;
   for (const span of spans) {
-    if (getTrafficHazard(getArcWay(streets, span.arc))) {
+    if (
+      edgeLevels[getEdge(span.arc)] !== CHECK_NEVER &&
+      getTrafficHazard(getArcWay(streets, span.arc))
+    ) {
       lengthM += getSpanLengthM(span);
     }
   }
@@ -38,7 +42,7 @@ function getTrafficHazardM(
 
 function* findPaths(trip: Trip, ends: TripEnds): Task<Path[]> {
   const {rules, profile, cuts} = trip;
-  const {network, landmarks} = profile;
+  const {network, graph, landmarks} = profile;
   const {origins, destinations} = ends;
   const weights = new TripWeights(profile, rules, cuts, {
     originZones: origins.map(snap => network.edgeZones[snap.edge]),
@@ -49,11 +53,10 @@ function* findPaths(trip: Trip, ends: TripEnds): Task<Path[]> {
   const sources = createSources(trip, weights, origins);
   const targets = createTargets(trip, weights, destinations);
   const search = new BidirectionalSearch(
-    rules.streets,
-    {network, landmarks, weights, sources, targets},
+    {graph, landmarks, weights, sources, targets},
     trip.workspace.searchSpace,
   );
-  while (!search.run(0, search.settledCount + STATES_PER_SLICE)) {
+  while (!search.run(0, search.settledCount + VERTICES_PER_SLICE)) {
     yield;
   }
 
@@ -69,16 +72,16 @@ function* findPaths(trip: Trip, ends: TripEnds): Task<Path[]> {
   ) {
     return [direct];
   }
-  const best = search.getPath(search.best);
+  const best = tracePath(rules.streets, search, search.best);
   const travelCost =
     best.cost -
     getOriginCost(origins[best.originIndex]) -
     getDestinationWeight(trip, destinations[best.destinationIndex]).cost;
-  const maxTrafficM = getTrafficHazardM(rules, best);
+  const maxTrafficM = getTrafficHazardM(trip, best);
   return trip.workspace.alternativeFinder
     .findPaths(search, best, travelCost)
     .filter(
-      path => path === best || getTrafficHazardM(rules, path) <= maxTrafficM,
+      path => path === best || getTrafficHazardM(trip, path) <= maxTrafficM,
     );
 }
 

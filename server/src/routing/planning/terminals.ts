@@ -1,8 +1,8 @@
 import {getTurnAngle} from '@evenway/contract';
 
 import {U_TURN_COST} from '../costs/drivingCosts';
-import {getLinkTurnCost, getSpanCost} from '../costs/linkCosts';
 import {getTotalSeverity} from '../costs/severity';
+import {getSpanCost, getTurnCost} from '../costs/spanCosts';
 import type {TripWeights} from '../costs/TripWeights';
 import {getBearingOnArc, type Projection} from '../graph/edgeGeometry';
 import {
@@ -11,6 +11,7 @@ import {
   orientOffsetM,
   type Span,
 } from '../graph/streetGraph';
+import {hasLink} from '../network/network';
 import type {Path, Terminal, Weight} from '../search/searchProblem';
 import type {TargetSnap, Trip, TripEnds} from './trip';
 
@@ -90,14 +91,11 @@ function getEntryCost(
   if (span.endM === 0) {
     return 0;
   }
-  const {offsets, links} = network.outgoing;
-  for (let index = offsets[state]; index < offsets[state + 1]; index++) {
-    const link = links[index];
-    if (network.linkArcs[link] === span.arc && weights.canEnterLink(link)) {
-      return getLinkTurnCost(rules, network, link);
-    }
-  }
-  return Infinity;
+  const arrivalArc = network.stateArcs[state];
+  return hasLink(network, state, span.arc) &&
+    weights.canPassNode(arrivalArc, span.arc)
+    ? getTurnCost(rules, arrivalArc, span.arc)
+    : Infinity;
 }
 
 /** Returns the states from which a destination is reached without passing another node. */

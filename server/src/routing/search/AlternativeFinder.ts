@@ -1,15 +1,20 @@
 import {
-  getEdge,
   getEndNode,
   getSpanLengthM,
   reverseArc,
-  type Span,
   type StreetGraph,
 } from '../graph/streetGraph';
-import type {BidirectionalSearch, Meeting} from './BidirectionalSearch';
+import {
+  type BidirectionalSearch,
+  type Meeting,
+  NO_SHORTCUT,
+} from './BidirectionalSearch';
 import {Corridor} from './Corridor';
 import {IndexSet} from './IndexSet';
 import type {Path} from './searchProblem';
+import type {SearchSpace} from './SearchSpace';
+import {tracePath} from './tracePath';
+import {TreeLengths} from './TreeLengths';
 
 const MAX_PATH_COUNT = 3;
 /** How much more than the best path an alternative may cost. */
@@ -24,11 +29,11 @@ const MIN_DISTINCT_SHARE = 0.25;
 const MAX_DETOUR_RATIO = 0.5;
 /** The corridor widens with the trip, up to the width of a broad street or more. */
 const CELLS_PER_TRIP = 60;
-/** Alternatives may settle as many states as the best path did, within these bounds. */
-const MIN_SETTLED_BUDGET = 480;
+/** Alternatives may settle as many vertices as the best path did, within these bounds. */
+const MIN_SETTLED_BUDGET = 510;
 const MAX_SETTLED_BUDGET = 5000;
-/** The new meetings are examined after this many states, so that the search can stop early. */
-const STATES_PER_ROUND = 60;
+/** The new meetings are examined after this many vertices, so that the search can stop early. */
+const VERTICES_PER_ROUND = 30;
 
 interface Selection {
   search: BidirectionalSearch;
@@ -46,17 +51,6 @@ function getSettledBudget({settledCount}: BidirectionalSearch): number {
   );
 }
 
-/** Caches, for each state of one search tree, the length outside the corridor back to its root. */
-class TreeLengths {
-  readonly known: IndexSet;
-  readonly lengthsM: Float32Array;
-
-  constructor(stateCount: number) {
-    this.known = new IndexSet(stateCount);
-    this.lengthsM = new Float32Array(stateCount);
-  }
-}
-
 /**
  * Finds alternatives among the other meetings of the search that found the
  * best path. Each is the cheapest so far that differs enough from the paths
@@ -70,11 +64,11 @@ export class AlternativeFinder {
 
   constructor(
     private readonly streets: StreetGraph,
-    stateCount: number,
+    space: SearchSpace,
   ) {
     this.corridor = new Corridor(streets);
-    this.forwardLengths = new TreeLengths(stateCount);
-    this.backwardLengths = new TreeLengths(stateCount);
+    this.forwardLengths = new TreeLengths(this.corridor, space.forward);
+    this.backwardLengths = new TreeLengths(this.corridor, space.backward);
     this.visitedNodes = new IndexSet(streets.nodeOsmIds.length);
   }
 
@@ -105,16 +99,12 @@ export class AlternativeFinder {
     let isFinished = false;
     while (!isFinished && paths.length < MAX_PATH_COUNT) {
       isFinished =
-        search.run(maxExtraCost, search.settledCount + STATES_PER_ROUND) ||
+        search.run(maxExtraCost, search.settledCount + VERTICES_PER_ROUND) ||
         search.settledCount >= maxSettledCount;
       const cheapMeetings: Meeting[] = [];
       for (const meeting of search.takeMeetings()) {
         const extraCost = meeting.cost - best.cost;
-        if (
-          meeting.severity === best.severity &&
-          extraCost < maxExtraCost &&
-          !search.isReversal(meeting)
-        ) {
+        if (meeting.severity === best.severity && extraCost < maxExtraCost) {
           const isCheap = extraCost < travelCost * EARLY_COST_SLACK;
           (isCheap ? cheapMeetings : costlyMeetings).push(meeting);
         }
@@ -160,10 +150,10 @@ export class AlternativeFinder {
   ): Path | null {
     candidates.sort((first, second) => second.cost - first.cost);
     for (let meeting = candidates.pop(); meeting; meeting = candidates.pop()) {
-      const path = search.getPath(meeting);
+      const path = tracePath(this.streets, search, meeting);
       if (
         !this.hasLoop(path) &&
-        this.measureDistinctM(path.spans) >= minDistinctM
+        this.corridor.measureSpansOutsideM(path.spans) >= minDistinctM
       ) {
         return path;
       }
@@ -172,13 +162,9 @@ export class AlternativeFinder {
   }
 
   private addToCorridor({spans}: Path): void {
-    this.forwardLengths.known.clear();
-    this.backwardLengths.known.clear();
-    for (const span of spans) {
-      if (getSpanLengthM(span) > 0) {
-        this.corridor.addEdge(getEdge(span.arc));
-      }
-    }
+    this.forwardLengths.clear();
+    this.backwardLengths.clear();
+    this.corridor.addSpans(spans);
   }
 
   private hasLoop({spans}: Path): boolean {
@@ -201,63 +187,15 @@ export class AlternativeFinder {
   }
 
   private getDistinctLengthM(
-    search: BidirectionalSearch,
-    {forwardState, link, backwardState}: Meeting,
+    {problem: {graph, sources, targets}}: BidirectionalSearch,
+    {forwardLabel, shortcut, backwardLabel}: Meeting,
   ): number {
-    const {linkArcs} = search.problem.network;
     return (
-      this.getTreeLengthM(search, forwardState, true) +
-      (link < 0 ? 0 : this.getArcDistinctLengthM(linkArcs[link])) +
-      this.getTreeLengthM(search, backwardState, false)
+      this.forwardLengths.getLengthM(graph, sources, forwardLabel) +
+      (shortcut === NO_SHORTCUT
+        ? 0
+        : this.corridor.measureShortcutOutsideM(graph, shortcut)) +
+      this.backwardLengths.getLengthM(graph, targets, backwardLabel)
     );
-  }
-
-  private measureDistinctM(spans: Span[]): number {
-    return spans.reduce(
-      (sum, span) =>
-        sum +
-        Math.min(getSpanLengthM(span), this.getArcDistinctLengthM(span.arc)),
-      0,
-    );
-  }
-
-  private getArcDistinctLengthM(arc: number): number {
-    const edge = getEdge(arc);
-    return this.corridor.containsEdge(edge)
-      ? 0
-      : this.streets.edgeLengthsM[edge];
-  }
-
-  private getTreeLengthM(
-    {problem, space}: BidirectionalSearch,
-    leafState: number,
-    isForward: boolean,
-  ): number {
-    const {linkArcs, linkSources, linkTargets} = problem.network;
-    const {parentLinks} = isForward ? space.forward : space.backward;
-    const {known, lengthsM} = isForward
-      ? this.forwardLengths
-      : this.backwardLengths;
-    const linkParents = isForward ? linkSources : linkTargets;
-    let depth = 0;
-    let state = leafState;
-    while (!known.has(state) && parentLinks[state] >= 0) {
-      space.stack[depth++] = state;
-      state = linkParents[parentLinks[state]];
-    }
-    let lengthM = lengthsM[state];
-    if (!known.has(state)) {
-      const {span} = (isForward ? problem.sources : problem.targets)[
-        ~parentLinks[state]
-      ];
-      lengthM = this.measureDistinctM([span]);
-    }
-    while (depth > 0) {
-      state = space.stack[--depth];
-      lengthM += this.getArcDistinctLengthM(linkArcs[parentLinks[state]]);
-      lengthsM[state] = lengthM;
-      known.add(state);
-    }
-    return lengthM;
   }
 }

@@ -1,34 +1,31 @@
-import {
-  getFullSpan,
-  reverseArc,
-  type Span,
-  type StreetGraph,
-} from '../graph/streetGraph';
-import type {Adjacency} from '../network/network';
+import type {Adjacency} from '../network/contraction';
 import type {Frontier} from './Frontier';
+import type {CoreEntry} from './Potential';
 import {
   isLighter,
-  type Path,
   type SearchProblem,
+  type Terminal,
   type Weight,
 } from './searchProblem';
 import type {SearchSpace} from './SearchSpace';
 
-/** A complete path: the forward tree to one state, a link, and the backward tree from another. */
+export const NO_SHORTCUT = -1;
+
+/** A complete path: the forward tree to one label, a shortcut, and the backward tree from another. */
 export interface Meeting extends Weight {
-  forwardState: number;
-  /** -1 where the two states are the same. */
-  link: number;
-  backwardState: number;
+  forwardLabel: number;
+  /** `NO_SHORTCUT` where the two labels are the same. */
+  shortcut: number;
+  backwardLabel: number;
 }
 
-/** A link that makes up this share of a path can be an alternative by itself. */
-const MIN_PARALLEL_LINK_SHARE = 0.2;
+/** A shortcut that makes up this share of a path can be an alternative by itself. */
+const MIN_PARALLEL_SHARE = 0.1;
 
 /**
  * Bidirectional A* with landmarks, for every mode. The direction with the
- * shorter queue goes next, so an end that is cut off, or enclosed by hazards, is found out after
- * searching only its own surroundings.
+ * shorter queue goes next, so an end that is cut off, or enclosed by hazards, is
+ * found out after searching only its own surroundings.
  */
 export class BidirectionalSearch {
   best: Meeting | null = null;
@@ -36,25 +33,22 @@ export class BidirectionalSearch {
   private meetings: Meeting[] = [];
 
   constructor(
-    readonly streets: StreetGraph,
     readonly problem: SearchProblem,
     readonly space: SearchSpace,
   ) {
-    const {potential, forward, backward} = space;
-    potential.reset(problem);
-    forward.reset(problem.sources);
-    backward.reset(problem.targets);
-    for (const {state, severity, cost} of problem.targets) {
-      if (forward.severities[state] < Infinity) {
-        this.addMeeting({
-          severity: severity + forward.severities[state],
-          cost: cost + forward.costs[state],
-          forwardState: state,
-          link: -1,
-          backwardState: state,
-        });
-      }
-    }
+    const {graph, landmarks, sources, targets} = problem;
+    const {labels, potential, forward, backward} = space;
+    labels.clear();
+    this.labelTerminals(forward, sources);
+    this.labelTerminals(backward, targets);
+    this.addTerminalMeetings();
+    potential.reset(
+      landmarks,
+      this.enterCore(forward, backward, graph.outgoing),
+      this.enterCore(backward, forward, graph.incoming),
+    );
+    forward.updateMinimum();
+    backward.updateMinimum();
   }
 
   /**
@@ -63,8 +57,7 @@ export class BidirectionalSearch {
    */
   run(slack = 0, maxSettledCount = Infinity): boolean {
     const {forward, backward} = this.space;
-
-    const {outgoing, incoming} = this.problem.network;
+    const {outgoing, incoming} = this.problem.graph;
     for (; this.settledCount < maxSettledCount; this.settledCount++) {
       const minCost = forward.minKey + backward.minKey;
       const minSeverity = forward.severity + backward.severity;
@@ -78,11 +71,18 @@ export class BidirectionalSearch {
       ) {
         return true;
       }
-      if (forward.size <= backward.size) {
-        this.settleNext(forward, backward, outgoing);
-      } else {
-        this.settleNext(backward, forward, incoming);
+      const isForward = forward.size <= backward.size;
+      const frontier = isForward ? forward : backward;
+      const label = frontier.dequeueLabel();
+      if (label >= 0) {
+        this.expandLabel(
+          frontier,
+          isForward ? backward : forward,
+          isForward ? outgoing : incoming,
+          label,
+        );
       }
+      frontier.updateMinimum();
     }
     return false;
   }
@@ -94,132 +94,112 @@ export class BidirectionalSearch {
     return meetings;
   }
 
-  /** Returns whether the path of a meeting turns back along its link. */
-  isReversal({forwardState, link, backwardState}: Meeting): boolean {
-    const {forward, backward} = this.space;
-    return (
-      this.areOpposite(forward.parentLinks[forwardState], link) ||
-      this.areOpposite(link, backward.parentLinks[backwardState])
-    );
+  private labelTerminals(frontier: Frontier, terminals: Terminal[]): void {
+    const {stateVertices, coreVertexCount} = this.problem.graph;
+    frontier.reset(coreVertexCount);
+    terminals.forEach(({state, severity, cost}, index) => {
+      const label = this.space.getOrCreateLabel(stateVertices[state]);
+      if (frontier.isImprovement(label, severity, cost)) {
+        frontier.setPath(label, severity, cost, ~index, NO_SHORTCUT);
+      }
+    });
   }
 
-  getPath({forwardState, link, backwardState, severity, cost}: Meeting): Path {
-    const {network, sources, targets} = this.problem;
-    const {forward, backward} = this.space;
-    const spans: Span[] = [];
-    const source =
-      sources[
-        this.traceSpans(forward, forwardState, network.linkSources, spans)
-      ];
-    spans.push(source.span);
-    spans.reverse();
-    if (link >= 0) {
-      spans.push(getFullSpan(this.streets, network.linkArcs[link]));
+  /** Adds a meeting for each vertex that is both a source and a target. */
+  private addTerminalMeetings(): void {
+    const {labels, forward, backward} = this.space;
+    for (let label = 0; label < labels.count; label++) {
+      const severity = forward.severities[label] + backward.severities[label];
+      if (severity < Infinity) {
+        this.addMeeting({
+          severity,
+          cost: forward.costs[label] + backward.costs[label],
+          forwardLabel: label,
+          shortcut: NO_SHORTCUT,
+          backwardLabel: label,
+        });
+      }
     }
-    const target =
-      targets[
-        this.traceSpans(backward, backwardState, network.linkTargets, spans)
-      ];
-    spans.push(target.span);
-    return {
-      severity,
-      cost,
-      spans,
-      originIndex: source.endIndex,
-      destinationIndex: target.endIndex,
-    };
-  }
-
-  private areOpposite(firstLink: number, secondLink: number): boolean {
-    const {linkArcs} = this.problem.network;
-    return (
-      firstLink >= 0 &&
-      secondLink >= 0 &&
-      linkArcs[firstLink] === reverseArc(linkArcs[secondLink])
-    );
-  }
-
-  /** Appends the spans from `state` to the root of its tree, and returns that terminal's index. */
-  private traceSpans(
-    {parentLinks}: Frontier,
-    state: number,
-    linkParents: Uint32Array,
-    spans: Span[],
-  ): number {
-    const {linkArcs} = this.problem.network;
-    let link = parentLinks[state];
-    for (; link >= 0; link = parentLinks[linkParents[link]]) {
-      spans.push(getFullSpan(this.streets, linkArcs[link]));
-    }
-    return ~link;
   }
 
   /**
-   * Expands the next state. A state beyond it that offers no choice of way is
-   * expanded at once, not queued. This is the hot loop, so it works on the
-   * frontier's arrays directly.
+   * Expands every vertex between the terminals and the core. The other direction
+   * never leaves the core, so it could not complete a path through them.
    */
-  private settleNext(
+  private enterCore(
     frontier: Frontier,
     opposite: Frontier,
-    {offsets, links, neighbours}: Adjacency,
-  ): void {
-    const {weights, network} = this.problem;
-    const {costs, severities, parentLinks} = frontier;
-    const oppositeSeverities = opposite.severities;
-    const {linkCosts} = weights;
-    const {stack} = this.space;
-    // On foot, one of a state's links leads back.
-    const maxChainLinkCount = network.transport === 'foot' ? 2 : 1;
-    stack[0] = frontier.dequeue();
-    for (let depth = stack[0] < 0 ? 0 : 1; depth > 0;) {
-      const state = stack[--depth];
-      const stateSeverity = severities[state];
-      const stateCost = costs[state];
-      for (let i = offsets[state], end = offsets[state + 1]; i < end; i++) {
-        const link = links[i];
-        const next = neighbours[i];
-        const oldSeverity = severities[next];
-        const linkCost = linkCosts[link];
-        let severity = stateSeverity;
-        let cost = stateCost + linkCost;
-        const isShort = linkCost < cost * MIN_PARALLEL_LINK_SHARE;
-        // A check can only make the link worse.
-        if (isShort && severity >= oldSeverity && cost >= costs[next]) {
-          continue;
-        }
-        if (weights.needsCheck(link)) {
-          severity += weights.getLinkSeverity(link);
-          cost = stateCost + weights.getLinkCost(link);
-          if (severity > (this.best?.severity ?? Number.MAX_VALUE)) {
-            continue;
-          }
-        }
-        if (
-          severity === oldSeverity ? cost < costs[next] : severity < oldSeverity
-        ) {
-          frontier.registerLabel(next);
-          severities[next] = severity;
-          costs[next] = cost;
-          parentLinks[next] = link;
-          if (offsets[next + 1] - offsets[next] <= maxChainLinkCount) {
-            stack[depth++] = next;
-          } else {
-            frontier.enqueue(next);
-          }
-        }
-        if (oppositeSeverities[next] < Infinity) {
-          this.addMeeting({
-            severity: severity + oppositeSeverities[next],
-            cost: cost + opposite.costs[next],
-            forwardState: network.linkSources[link],
-            link,
-            backwardState: network.linkTargets[link],
-          });
-        }
+    adjacency: Adjacency,
+  ): CoreEntry[] {
+    for (const label of frontier.outerLabels) {
+      this.expandLabel(frontier, opposite, adjacency, label);
+    }
+    frontier.outerLabels.length = 0;
+    const {vertices, count} = this.space.labels;
+    const entries: CoreEntry[] = [];
+    for (let label = 0; label < count; label++) {
+      const vertex = vertices[label];
+      if (
+        vertex < this.problem.graph.coreVertexCount &&
+        frontier.severities[label] < Infinity
+      ) {
+        entries.push({vertex, cost: frontier.costs[label]});
       }
     }
-    frontier.updateMinimum();
+    return entries;
+  }
+
+  private expandLabel(
+    frontier: Frontier,
+    opposite: Frontier,
+    {offsets, shortcuts, neighbours}: Adjacency,
+    label: number,
+  ): void {
+    const {space} = this;
+    const {weights} = this.problem;
+    const {costs, severities} = frontier;
+    const vertex = space.labels.vertices[label];
+    const labelSeverity = severities[label];
+    const labelCost = costs[label];
+    for (let i = offsets[vertex], end = offsets[vertex + 1]; i < end; i++) {
+      const shortcut = shortcuts[i];
+      const shortcutCost = weights.shortcutCosts[shortcut];
+      const next = space.getOrCreateLabel(neighbours[i]);
+      let severity = labelSeverity;
+      let cost = labelCost + shortcutCost;
+      // A check can only make the shortcut worse.
+      if (
+        severity >= severities[next] &&
+        cost >= costs[next] &&
+        (shortcutCost < cost * MIN_PARALLEL_SHARE ||
+          next === frontier.parentLabels[label])
+      ) {
+        continue;
+      }
+      if (weights.needsCheck(shortcut)) {
+        severity += weights.getShortcutSeverity(shortcut);
+        if (severity > (this.best?.severity ?? Number.MAX_VALUE)) {
+          continue;
+        }
+        cost = labelCost + weights.getShortcutCost(shortcut);
+      }
+      if (frontier.isImprovement(next, severity, cost)) {
+        frontier.setPath(next, severity, cost, label, shortcut);
+      }
+      if (
+        opposite.severities[next] < Infinity &&
+        opposite.parentLabels[next] !== label
+      ) {
+        const isForward = frontier === space.forward;
+        this.addMeeting({
+          severity: severity + opposite.severities[next],
+          cost: cost + opposite.costs[next],
+          forwardLabel: isForward ? label : next,
+          shortcut,
+          backwardLabel: isForward ? next : label,
+        });
+      }
+    }
   }
 
   private addMeeting(meeting: Meeting): void {

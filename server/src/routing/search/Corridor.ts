@@ -1,7 +1,13 @@
 import {getMetresPerDegreeLon, METRES_PER_DEGREE_LAT} from '@evenway/contract';
 
 import {getPoint, UNITS_PER_DEGREE} from '../graph/edgeGeometry';
-import type {StreetGraph} from '../graph/streetGraph';
+import {
+  getEdge,
+  getSpanLengthM,
+  type Span,
+  type StreetGraph,
+} from '../graph/streetGraph';
+import type {ContractedGraph} from '../network/contraction';
 import {IndexSet} from './IndexSet';
 
 /** The grid wraps around after this many cells, which is several times the length of a trip. */
@@ -27,45 +33,80 @@ export class Corridor {
     this.rowsPerUnit = METRES_PER_DEGREE_LAT / UNITS_PER_DEGREE / cellSizeM;
   }
 
-  addEdge(edge: number): void {
+  addSpans(spans: Span[]): void {
+    for (const span of spans) {
+      if (getSpanLengthM(span) > 0) {
+        this.addEdge(getEdge(span.arc));
+      }
+    }
+  }
+
+  measureSpansOutsideM(spans: Span[]): number {
+    let lengthM = 0;
+    for (const span of spans) {
+      if (!this.containsEdge(getEdge(span.arc))) {
+        lengthM += getSpanLengthM(span);
+      }
+    }
+    return lengthM;
+  }
+
+  measureShortcutOutsideM(
+    {shortcutArcOffsets: offsets, shortcutArcs}: ContractedGraph,
+    shortcut: number,
+  ): number {
+    let lengthM = 0;
+    for (let i = offsets[shortcut], end = offsets[shortcut + 1]; i < end; i++) {
+      const edge = getEdge(shortcutArcs[i]);
+      if (!this.containsEdge(edge)) {
+        lengthM += this.streets.edgeLengthsM[edge];
+      }
+    }
+    return lengthM;
+  }
+
+  private addEdge(edge: number): void {
     const {pointLats, pointLons, edgePointOffsets} = this.streets;
-    for (
-      let i = edgePointOffsets[edge];
-      i < edgePointOffsets[edge + 1] - 1;
-      i++
-    ) {
+    const lastIndex = edgePointOffsets[edge + 1] - 1;
+    for (let i = edgePointOffsets[edge]; i < lastIndex; i++) {
       const x = pointLons[i] * this.columnsPerUnit;
       const y = pointLats[i] * this.rowsPerUnit;
       const deltaX = pointLons[i + 1] * this.columnsPerUnit - x;
       const deltaY = pointLats[i + 1] * this.rowsPerUnit - y;
       const step = 1 / Math.ceil(Math.abs(deltaX) + Math.abs(deltaY));
       for (let fraction = step / 2; fraction < 1; fraction += step) {
-        this.addNearestCells(x + deltaX * fraction, y + deltaY * fraction);
+        this.addBlock(
+          Math.floor(x + deltaX * fraction - 0.5) | 0,
+          Math.floor(y + deltaY * fraction - 0.5) | 0,
+        );
       }
     }
   }
 
   /** Tests the middle of the edge's middle segment. */
-  containsEdge(edge: number): boolean {
+  private containsEdge(edge: number): boolean {
     const {pointLats, pointLons, edgePointOffsets} = this.streets;
     const index = (edgePointOffsets[edge] + edgePointOffsets[edge + 1]) >> 1;
+    const lon = pointLons[index - 1] * 0.5 + pointLons[index] * 0.5;
+    const lat = pointLats[index - 1] * 0.5 + pointLats[index] * 0.5;
     return this.cells.has(
       getCell(
-        (pointLons[index - 1] / 2 + pointLons[index] / 2) * this.columnsPerUnit,
-        (pointLats[index - 1] / 2 + pointLats[index] / 2) * this.rowsPerUnit,
+        Math.floor(lon * this.columnsPerUnit),
+        Math.floor(lat * this.rowsPerUnit),
       ),
     );
   }
 
-  private addNearestCells(x: number, y: number): void {
-    this.cells.add(getCell(x - 0.5, y - 0.5));
-    this.cells.add(getCell(x + 0.5, y - 0.5));
-    this.cells.add(getCell(x - 0.5, y + 0.5));
-    this.cells.add(getCell(x + 0.5, y + 0.5));
+  /** Adds the two by two cells whose south-western one is given. */
+  private addBlock(column: number, row: number): void {
+    this.cells.add(getCell(column, row));
+    this.cells.add(getCell(column + 1, row));
+    this.cells.add(getCell(column, row + 1));
+    this.cells.add(getCell(column + 1, row + 1));
   }
 }
 
-function getCell(x: number, y: number): number {
+function getCell(column: number, row: number): number {
   const mask = GRID_SIZE - 1;
-  return (Math.floor(y) & mask) * GRID_SIZE + (Math.floor(x) & mask);
+  return (row & mask) * GRID_SIZE + (column & mask);
 }

@@ -1,8 +1,13 @@
-import {COLUMN_COUNT, hasUndirectedTable} from './landmarks';
-import type {SearchProblem} from './searchProblem';
+import {COLUMN_COUNT, type Landmarks} from './landmarks';
 
-/** The other columns would cost more to read than they save in settled states. */
-const ACTIVE_COLUMN_COUNT = 4;
+/** The other columns would cost more to read than they save in settled vertices. */
+const ACTIVE_COLUMN_COUNT = 6;
+
+/** A vertex at which one direction of a search enters the core, and the cost of getting there. */
+export interface CoreEntry {
+  vertex: number;
+  cost: number;
+}
 
 /** A column of the landmark table, with its signed entries at the two ends of a trip. */
 interface ActiveColumn {
@@ -12,26 +17,38 @@ interface ActiveColumn {
   targetEntry: number;
 }
 
-function createActiveColumn(
-  {landmarks, sources, targets}: SearchProblem,
+/** Returns the lowest sum of an entry's cost and its signed value in `column`. */
+function getMinEntry(
+  table: Uint16Array,
+  entries: CoreEntry[],
   column: number,
   sign: number,
-): ActiveColumn {
-  let maxSource = -Infinity;
-  for (const {state, cost} of sources) {
-    const entry = sign * landmarks[state * COLUMN_COUNT + column];
-    maxSource = Math.max(maxSource, entry - cost);
+): number {
+  let minEntry = Infinity;
+  for (const {vertex, cost} of entries) {
+    const entry = sign * table[vertex * COLUMN_COUNT + column];
+    minEntry = Math.min(minEntry, entry + cost);
   }
-  let minTarget = Infinity;
-  for (const {state, cost} of targets) {
-    const entry = sign * landmarks[state * COLUMN_COUNT + column];
-    minTarget = Math.min(minTarget, entry + cost);
-  }
-  return {column, sign, sourceEntry: maxSource | 0, targetEntry: minTarget | 0};
+  return minEntry | 0;
 }
 
 function getTripBound({sourceEntry, targetEntry}: ActiveColumn): number {
   return targetEntry - sourceEntry;
+}
+
+/** Inserts `candidate` into `columns`, which holds the highest bounds in descending order. */
+function insertColumn(columns: ActiveColumn[], candidate: ActiveColumn): void {
+  let index = columns.push(candidate) - 1;
+  while (
+    index > 0 &&
+    getTripBound(columns[index - 1]) < getTripBound(candidate)
+  ) {
+    columns[index] = columns[--index];
+  }
+  columns[index] = candidate;
+  if (columns.length > ACTIVE_COLUMN_COUNT) {
+    columns.pop();
+  }
 }
 
 /** Has no branch, unlike `Math.max`, whose outcome the processor cannot predict here. */
@@ -43,29 +60,35 @@ function getIntegerMax(first: number, second: number): number {
 /**
  * Steers both directions of a search: the lower bound to the targets, less the
  * lower bound from the sources. The forward search adds half of it and the
- * backward search subtracts half, so the two agree on every link's reduced cost.
+ * backward search subtracts half, so the two agree on every reduced cost.
  */
 export class Potential {
   private table: Uint16Array = new Uint16Array();
   private columns: ActiveColumn[] = [];
 
   /** Chooses the columns that give the highest lower bounds on the trip's cost. */
-  reset(problem: SearchProblem): void {
-    const columns: ActiveColumn[] = [];
-    for (const sign of hasUndirectedTable(problem.network) ? [1, -1] : [1]) {
+  reset(
+    {table, isUndirected}: Landmarks,
+    sources: CoreEntry[],
+    targets: CoreEntry[],
+  ): void {
+    this.table = table;
+    this.columns = [];
+    for (const sign of isUndirected ? [1, -1] : [1]) {
       for (let column = 0; column < COLUMN_COUNT; column++) {
-        columns.push(createActiveColumn(problem, column, sign));
+        insertColumn(this.columns, {
+          column,
+          sign,
+          sourceEntry: 0 - getMinEntry(table, sources, column, -sign),
+          targetEntry: getMinEntry(table, targets, column, sign),
+        });
       }
     }
-    this.table = problem.landmarks;
-    this.columns = columns
-      .sort((first, second) => getTripBound(second) - getTripBound(first))
-      .slice(0, ACTIVE_COLUMN_COUNT);
   }
 
-  evaluate(state: number): number {
+  evaluate(vertex: number): number {
     const {table, columns} = this;
-    const row = state * COLUMN_COUNT;
+    const row = vertex * COLUMN_COUNT;
     let toTarget = 0;
     let fromSource = 0;
     for (let i = 0; i < columns.length; i++) {

@@ -1,23 +1,29 @@
-import type {Network} from '../network/network';
 import {Frontier} from './Frontier';
+import {LabelTable} from './LabelTable';
 import {Potential} from './Potential';
 
 /** The arrays of a search, which are allocated once and reused by every request. */
 export class SearchSpace {
-  readonly stateCount: number;
+  readonly labels: LabelTable;
   readonly potential = new Potential();
   readonly forward: Frontier;
   readonly backward: Frontier;
-  /** A scratch stack of states. */
-  readonly stack: Int32Array;
 
-  /** Makes room for a search on any one of `networks`. */
-  constructor(networks: Network[]) {
-    this.stateCount = Math.max(
-      ...networks.map(({stateArcs}) => stateArcs.length),
-    );
-    this.forward = new Frontier(this.stateCount, this.potential, 1);
-    this.backward = new Frontier(this.stateCount, this.potential, -1);
-    this.stack = new Int32Array(this.stateCount);
+  /** Makes room for a search on any graph with up to `vertexCount` vertices. */
+  constructor(vertexCount: number) {
+    this.labels = new LabelTable(vertexCount);
+    this.forward = new Frontier(this.labels, this.potential, 1);
+    this.backward = new Frontier(this.labels, this.potential, -1);
+  }
+
+  /** A new label is unreached in both directions. */
+  getOrCreateLabel(vertex: number): number {
+    let label = this.labels.findLabel(vertex);
+    if (label < 0) {
+      label = this.labels.addLabel(vertex);
+      this.forward.clearLabel(label);
+      this.backward.clearLabel(label);
+    }
+    return label;
   }
 }

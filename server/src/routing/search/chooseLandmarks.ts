@@ -4,14 +4,18 @@ import {appendToGroup} from '../appendToGroup';
 import {getNodePosition} from '../graph/edgeGeometry';
 import {sortByDistance} from '../graph/EdgeIndex';
 import {getEndNode, type StreetGraph} from '../graph/streetGraph';
-import {type Components, isMainComponent} from '../network/components';
-import type {Network} from '../network/network';
+import {isMainComponent} from '../network/components';
+import type {PreparedNetwork} from '../network/prepareNetwork';
 
-const MAX_SAMPLE_SIZE = 1000;
+const MAX_SAMPLE_SIZE = 2000;
 /** The very outskirts hold the stubs of clipped roads, which make poor landmarks. */
 const DISTANCE_QUANTILE = 0.97;
 
-function sampleMainComponents(components: Components): number[][] {
+/** Returns a sample of the core states of each main component. */
+function sampleMainComponents({
+  components,
+  graph,
+}: PreparedNetwork): number[][] {
   const {stateComponents, sizes} = components;
   const samples = new Map<number, number[]>();
   const counts = new Uint32Array(sizes.length);
@@ -19,6 +23,7 @@ function sampleMainComponents(components: Components): number[][] {
     const component = stateComponents[state];
     const stride = Math.ceil(sizes[component] / MAX_SAMPLE_SIZE);
     if (
+      graph.stateVertices[state] < graph.coreVertexCount &&
       counts[component]++ % stride === 0 &&
       isMainComponent(components, component)
     ) {
@@ -40,16 +45,16 @@ function getMedian(values: number[]): number {
 }
 
 /**
- * Returns `count` states for each main component. The component is cut into
+ * Returns `count` core vertices for each main component. The component is cut into
  * sectors with equal numbers of states, and each gives one near its outer edge.
  */
 export function chooseLandmarks(
   streets: StreetGraph,
-  {stateArcs}: Network,
-  components: Components,
+  prepared: PreparedNetwork,
   count: number,
 ): number[][] {
-  return sampleMainComponents(components).map(states => {
+  const {stateArcs} = prepared.network;
+  return sampleMainComponents(prepared).map(states => {
     const points = states.map(state =>
       getNodePosition(streets, getEndNode(streets, stateArcs[state])),
     );
@@ -59,7 +64,7 @@ export function chooseLandmarks(
     };
     const candidates = points
       .map((point, index) => ({
-        state: states[index],
+        vertex: prepared.graph.stateVertices[states[index]],
         bearing: getBearing(centre, point),
         distanceM: getDistanceM(centre, point),
       }))
@@ -70,7 +75,7 @@ export function chooseLandmarks(
         Math.floor(sector * sectorSize),
         Math.ceil((sector + 1) * sectorSize),
       );
-      return getQuantile(sortByDistance(members), DISTANCE_QUANTILE).state;
+      return getQuantile(sortByDistance(members), DISTANCE_QUANTILE).vertex;
     });
   });
 }

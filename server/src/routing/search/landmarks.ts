@@ -1,171 +1,131 @@
 import {crc32} from 'node:zlib';
 
-import {getEndNode, reverseArc, type StreetGraph} from '../graph/streetGraph';
-import type {Components} from '../network/components';
-import type {Adjacency, Network} from '../network/network';
+import type {CostTables} from '../costs/costTables';
+import type {StreetGraph} from '../graph/streetGraph';
+import type {Adjacency} from '../network/contraction';
+import {BucketQueue} from './BucketQueue';
 import {chooseLandmarks} from './chooseLandmarks';
 
 export interface Landmarks {
   /**
-   * A row of `COLUMN_COUNT` entries for each state: the cost from a landmark, or
-   * `MAX_DISTANCE` less the cost to one. By the triangle inequality, the
-   * difference between two states' entries is a lower bound on the cost between
-   * them. Link costs are rounded down and sums saturate, which keeps that true.
+   * A row of `COLUMN_COUNT` entries for each core vertex: the cost from a
+   * landmark, or `MAX_DISTANCE` less the cost to one. By the triangle
+   * inequality, the difference between two vertices' entries is a lower bound on
+   * the cost between them. Costs are rounded down and sums saturate, which keeps
+   * that true.
    */
   table: Uint16Array;
-  /** Identifies the link costs and the column count with which the table was built. */
+  /** Whether every shortcut counted in both directions, so that a column also gives bounds when negated. */
+  isUndirected: boolean;
+  /** Identifies the costs and the column count with which the table was built. */
   checksum: number;
 }
 
-interface CostedNetwork {
-  streets: StreetGraph;
-  network: Network;
-  components: Components;
-  linkCosts: Float32Array;
-}
-
-export const COLUMN_COUNT = 10;
+export const COLUMN_COUNT = 16;
 const MAX_DISTANCE = 0xffff;
-/** Distances in one bucket differ by less than `2 ** BUCKET_SHIFT`. */
-const BUCKET_SHIFT = 5;
 
-/** Lowers `distances` to those from `source`. Small integer costs let buckets replace a heap. */
+/** Lowers `distances` to those from `source`. */
 function spreadDistances(
-  {offsets, links, neighbours}: Adjacency,
-  linkCosts: Int32Array,
+  adjacencies: Adjacency[],
+  costs: Float32Array,
   source: number,
   distances: Uint16Array,
+  queue: BucketQueue,
 ): void {
-  const buckets: number[][] = [[source]];
   distances[source] = 0;
-  for (let bucket = 0; bucket < buckets.length; bucket++) {
-    for (const state of buckets[bucket]) {
-      const stateDistance = distances[state];
-      if (stateDistance >> BUCKET_SHIFT !== bucket) {
-        continue;
-      }
-      for (let i = offsets[state], end = offsets[state + 1]; i < end; i++) {
-        const distance = stateDistance + linkCosts[links[i]];
+  queue.reset(0);
+  queue.pushItem(source, 0);
+  while (queue.size > 0) {
+    const vertexDistance = queue.findMinKey();
+    const vertex = queue.popItem();
+    if (distances[vertex] < vertexDistance) {
+      continue;
+    }
+    for (const {offsets, shortcuts, neighbours} of adjacencies) {
+      for (let i = offsets[vertex], end = offsets[vertex + 1]; i < end; i++) {
+        const distance = vertexDistance + (costs[shortcuts[i]] | 0);
         const next = neighbours[i];
         if (distance < distances[next]) {
           distances[next] = distance;
-          while (buckets.length <= distance >> BUCKET_SHIFT) {
-            buckets.push([]);
-          }
-          buckets[distance >> BUCKET_SHIFT].push(next);
+          queue.pushItem(next, distance);
         }
       }
     }
   }
 }
 
-/** On foot, an edge costs the same in both directions, so a column also gives bounds when negated. */
-export function hasUndirectedTable({transport}: Network): boolean {
-  return transport === 'foot';
+function getChecksum(shortcutCosts: Float32Array): number {
+  return crc32(shortcutCosts, COLUMN_COUNT);
 }
 
-/** Each island has its own landmark in `sources`. */
-function findDistances(
-  adjacency: Adjacency,
-  costs: Int32Array,
-  sources: number[],
-): Uint16Array {
-  const distances = new Uint16Array(adjacency.offsets.length - 1);
-  distances.fill(MAX_DISTANCE);
-  for (const source of sources) {
-    spreadDistances(adjacency, costs, source, distances);
-  }
-  return distances;
-}
-
-/** Gives each landmark two columns: the costs from it and the costs to it. */
-function fillDirectedTable(
-  table: Uint16Array,
-  {streets, network, components, linkCosts}: CostedNetwork,
-): void {
+/**
+ * On foot, where an edge costs the same in both directions, each landmark has
+ * one column. By car it has two: the costs from it and the costs to it.
+ */
+export function buildLandmarks(
+  streets: StreetGraph,
+  tables: CostTables,
+): Landmarks {
+  const {network, graph, shortcutCosts} = tables;
+  const {coreVertexCount, outgoing, incoming} = graph;
+  const isUndirected = network.transport === 'foot';
+  const searches = isUndirected
+    ? [[outgoing, incoming]]
+    : [[outgoing], [incoming]];
   const islands = chooseLandmarks(
     streets,
-    network,
-    components,
-    COLUMN_COUNT / 2,
+    tables,
+    COLUMN_COUNT / searches.length,
   );
-  const costs = new Int32Array(linkCosts);
-  for (let column = 0; column < COLUMN_COUNT; column += 2) {
-    const sources = islands.map(states => states[column / 2]);
-    const costsFrom = findDistances(network.outgoing, costs, sources);
-    const costsTo = findDistances(network.incoming, costs, sources);
-    for (let state = 0; state < costsFrom.length; state++) {
-      table[state * COLUMN_COUNT + column] = costsFrom[state];
-      table[state * COLUMN_COUNT + column + 1] = MAX_DISTANCE - costsTo[state];
-    }
-  }
-}
-
-/** Gives each landmark one column, measured between nodes with every edge open in both directions. */
-function fillUndirectedTable(
-  table: Uint16Array,
-  {streets, network, components, linkCosts}: CostedNetwork,
-): void {
-  const islands = chooseLandmarks(streets, network, components, COLUMN_COUNT);
-  const arcCosts = new Int32Array(streets.nodeArcs.length).fill(MAX_DISTANCE);
-  network.linkArcs.forEach((arc, link) => {
-    arcCosts[arc] = arcCosts[reverseArc(arc)] = linkCosts[link];
-  });
-  const adjacency = {
-    offsets: streets.nodeArcOffsets,
-    links: streets.nodeArcs,
-    neighbours: streets.nodeArcs.map(arc => getEndNode(streets, arc)),
-  };
-  const stateNodes = network.stateArcs.map(arc => getEndNode(streets, arc));
+  const table = new Uint16Array(coreVertexCount * COLUMN_COUNT);
+  const distances = new Uint16Array(coreVertexCount);
+  const queue = new BucketQueue(0);
   for (let column = 0; column < COLUMN_COUNT; column++) {
-    const sources = islands.map(states => stateNodes[states[column]]);
-    const distances = findDistances(adjacency, arcCosts, sources);
-    for (let state = 0; state < stateNodes.length; state++) {
-      table[state * COLUMN_COUNT + column] = distances[stateNodes[state]];
+    const adjacencies = searches[column % searches.length];
+    distances.fill(MAX_DISTANCE);
+    for (const vertices of islands) {
+      const landmark = vertices[Math.floor(column / searches.length)];
+      spreadDistances(adjacencies, shortcutCosts, landmark, distances, queue);
+    }
+    const isToLandmark = adjacencies[0] === incoming;
+    for (let vertex = 0; vertex < coreVertexCount; vertex++) {
+      table[vertex * COLUMN_COUNT + column] = isToLandmark
+        ? MAX_DISTANCE - distances[vertex]
+        : distances[vertex];
     }
   }
-}
-
-function getChecksum(linkCosts: Float32Array): number {
-  return crc32(linkCosts, COLUMN_COUNT);
-}
-
-export function buildLandmarks(costed: CostedNetwork): Landmarks {
-  const {network, linkCosts} = costed;
-  const table = new Uint16Array(network.stateArcs.length * COLUMN_COUNT);
-  if (hasUndirectedTable(network)) {
-    fillUndirectedTable(table, costed);
-  } else {
-    fillDirectedTable(table, costed);
-  }
-  return {table, checksum: getChecksum(linkCosts)};
+  return {table, isUndirected, checksum: getChecksum(shortcutCosts)};
 }
 
 function givesLowerBounds(
-  table: Uint16Array,
-  {network, linkCosts}: CostedNetwork,
+  {table, isUndirected}: Landmarks,
+  {graph, shortcutCosts}: CostTables,
 ): boolean {
-  const isUndirected = hasUndirectedTable(network);
-  for (let link = 0; link < linkCosts.length; link++) {
-    const sourceRow = network.linkSources[link] * COLUMN_COUNT;
-    const targetRow = network.linkTargets[link] * COLUMN_COUNT;
-    for (let column = 0; column < COLUMN_COUNT; column++) {
-      const bound = table[targetRow + column] - table[sourceRow + column];
-      if ((isUndirected ? Math.abs(bound) : bound) > linkCosts[link]) {
-        return false;
+  const {offsets, shortcuts, neighbours} = graph.outgoing;
+  for (let vertex = 0; vertex < graph.coreVertexCount; vertex++) {
+    const sourceRow = vertex * COLUMN_COUNT;
+    for (let i = offsets[vertex]; i < offsets[vertex + 1]; i++) {
+      const targetRow = neighbours[i] * COLUMN_COUNT;
+      const cost = shortcutCosts[shortcuts[i]];
+      for (let column = 0; column < COLUMN_COUNT; column++) {
+        const bound = table[targetRow + column] - table[sourceRow + column];
+        if ((isUndirected ? Math.abs(bound) : bound) > cost) {
+          return false;
+        }
       }
     }
   }
   return true;
 }
 
-/** Returns the stored table if it gives lower bounds under the present costs, and otherwise a new one. */
-export function getValidTable(
-  {table, checksum}: Landmarks,
-  costed: CostedNetwork,
-): Uint16Array {
-  return checksum === getChecksum(costed.linkCosts) ||
-    givesLowerBounds(table, costed)
-    ? table
-    : buildLandmarks(costed).table;
+/** Returns `stored` if it gives lower bounds under the costs of `tables`, and otherwise new landmarks. */
+export function getValidLandmarks(
+  stored: Landmarks,
+  streets: StreetGraph,
+  tables: CostTables,
+): Landmarks {
+  return stored.checksum === getChecksum(tables.shortcutCosts) ||
+    givesLowerBounds(stored, tables)
+    ? stored
+    : buildLandmarks(streets, tables);
 }

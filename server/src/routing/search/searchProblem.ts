@@ -1,5 +1,6 @@
 import type {Span} from '../graph/streetGraph';
-import type {Network} from '../network/network';
+import type {ContractedGraph} from '../network/contraction';
+import type {Landmarks} from './landmarks';
 
 /** Paths are ordered by the severity of their hazards first, and by cost second. */
 export interface Weight {
@@ -7,14 +8,14 @@ export interface Weight {
   cost: number;
 }
 
-export interface LinkWeights {
-  /** The cost of each link that needs no check. Such a link has severity 0. */
-  readonly linkCosts: Float32Array;
-  needsCheck(link: number): boolean;
-  /** Returns Infinity for a link that must not be used. */
-  getLinkSeverity(link: number): number;
-  /** Never below `linkCosts[link]`, on which the landmarks rest. */
-  getLinkCost(link: number): number;
+export interface ShortcutWeights {
+  /** The cost of each shortcut that needs no check. Such a shortcut has severity 0. */
+  readonly shortcutCosts: Float32Array;
+  needsCheck(shortcut: number): boolean;
+  /** Returns Infinity for a shortcut that must not be used. */
+  getShortcutSeverity(shortcut: number): number;
+  /** Never below `shortcutCosts[shortcut]`, on which the landmarks rest. */
+  getShortcutCost(shortcut: number): number;
 }
 
 /** A state at which a path may start or end, with the weight of the span that joins it to that end. */
@@ -26,9 +27,9 @@ export interface Terminal extends Weight {
 }
 
 export interface SearchProblem {
-  network: Network;
-  landmarks: Uint16Array;
-  weights: LinkWeights;
+  graph: ContractedGraph;
+  landmarks: Landmarks;
+  weights: ShortcutWeights;
   sources: Terminal[];
   targets: Terminal[];
 }

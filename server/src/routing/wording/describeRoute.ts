@@ -20,7 +20,7 @@ import {ENGLISH} from './english';
 import type {Narration} from './instructions';
 import type {Phrasebook} from './phrasebook';
 import {createSteps} from './steps';
-import {countUnknowns, getDurationS} from './totals';
+import {sumTotals} from './totals';
 import {createWarning, findStretches, type Stretch} from './warnings';
 
 const PHRASEBOOKS: Record<Language, Phrasebook> = {zh: CHINESE, en: ENGLISH};
@@ -47,9 +47,9 @@ function createLineEnd(
 function getRouteId({mode}: RouteRequest, {spans}: Plan): string {
   let hash = 0;
   for (const {arc, startM, endM} of spans) {
-    hash = (hash * 31 + arc + Math.round(endM - startM)) >>> 0;
+    hash = (Math.imul(hash, 31) + arc + Math.floor(endM - startM + 0.5)) | 0;
   }
-  return `${mode}-${hash.toString(36)}`;
+  return `${mode}-${(hash >>> 0).toString(36)}`;
 }
 
 function getEndStretches(
@@ -67,6 +67,7 @@ function getEndStretches(
 }
 
 function createWarnings(
+  trip: Trip,
   {rules, legs, phrasebook}: Narration,
   plan: Plan,
   start: LineEnd,
@@ -75,7 +76,7 @@ function createWarnings(
   if (rules.traveller === 'driving') {
     return [];
   }
-  const stretches = findStretches(rules, legs);
+  const stretches = findStretches(trip, legs);
   // A door on the path has been reported already, as the last node.
   const isDoorReported = stretches.some(
     ({startM}) => startM === end.distanceAlongM,
@@ -103,11 +104,12 @@ function getParkingNotice(
 }
 
 export function describeRoute(
-  {request, rules}: Trip,
+  trip: Trip,
   plan: Plan,
   language: Language,
   context: RoutingContext,
 ): Route {
+  const {request, rules} = trip;
   const {target} = plan;
   const line = createRouteLine(rules.streets, plan.spans);
   const {legs, geometry, lengthM} = line;
@@ -121,22 +123,22 @@ export function describeRoute(
     lengthM,
     target.position,
   );
-  const unknowns = countUnknowns(rules, legs, features);
+  const totals = sumTotals(rules, legs, features);
   return {
     id: getRouteId(request, plan),
     mode: request.mode,
     geometry,
     distanceM: Math.round(lengthM),
-    durationS: Math.round(getDurationS(rules, legs, features)),
+    durationS: Math.round(totals.durationS),
     steps: createSteps(narration, line, cues, {
       target,
       heading: request.origin.heading,
       context,
     }),
-    warnings: createWarnings(narration, plan, start, end),
-    unknownSlopeM: unknowns.unknownSlopeM,
-    unknownSurfaceM: unknowns.unknownSurfaceM,
-    unknownKerbCount: unknowns.unknownKerbCount,
+    warnings: createWarnings(trip, narration, plan, start, end),
+    unknownSlopeM: Math.round(totals.unknownSlopeM),
+    unknownSurfaceM: Math.round(totals.unknownSurfaceM),
+    unknownKerbCount: totals.unknownKerbCount,
     endsAt: target.kind,
     originGapM: start.gapM,
     destinationGapM: end.gapM,

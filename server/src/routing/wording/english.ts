@@ -3,15 +3,15 @@ import type {Turn} from '../maneuvers/turns';
 import type {HazardDetails, Phrasebook} from './phrasebook';
 
 const TURNS: Record<Turn, string> = {
-  keep_left: 'keep left',
-  keep_right: 'keep right',
-  slight_left: 'bear left',
-  slight_right: 'bear right',
-  left: 'turn left',
-  right: 'turn right',
-  sharp_left: 'turn sharp left',
-  sharp_right: 'turn sharp right',
-  u_turn: 'make a U-turn',
+  keep_left: 'Keep left',
+  keep_right: 'Keep right',
+  slight_left: 'Bear left',
+  slight_right: 'Bear right',
+  left: 'Turn left',
+  right: 'Turn right',
+  sharp_left: 'Turn sharp left',
+  sharp_right: 'Turn sharp right',
+  u_turn: 'Make a U-turn',
 };
 
 const ORDINALS = [
@@ -45,10 +45,10 @@ const TACTILE_PAVINGS = {
 };
 
 const TARGETS = {
-  destination: 'your destination',
-  entrance: 'the entrance',
-  accessible_entrance: 'the accessible entrance',
-  parking: 'the accessible parking',
+  destination: 'Your destination',
+  entrance: 'The entrance',
+  accessible_entrance: 'The accessible entrance',
+  parking: 'The accessible parking',
 };
 
 const TARGET_DIRECTIONS = {
@@ -57,6 +57,10 @@ const TARGET_DIRECTIONS = {
   ahead: 'straight ahead',
   behind: 'behind you',
 };
+
+function lowerInitial(clause: string): string {
+  return String.fromCharCode(clause.charCodeAt(0) | 32) + clause.slice(1);
+}
 
 function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -93,6 +97,9 @@ function isNegative(phrase: string): boolean {
 function listAids(aids: CrossingAids): string[] {
   const {control, sound} = aids;
   const tactilePaving = getPavingSummary(aids);
+  if (!control && !sound && !tactilePaving) {
+    return [];
+  }
   const phrases = [
     control && CONTROLS[control],
     sound && SOUNDS[sound],
@@ -165,11 +172,11 @@ export const ENGLISH: Phrasebook = {
       `The map shows no open path for the ${size} metres at this end of the route`,
   },
   describeDeparture: (compassPoint, way, mustTurnRound) =>
-    `${mustTurnRound ? 'turn around and ' : ''}head ${compassPoint} along ${way}`,
+    `${mustTurnRound ? 'Turn around and head' : 'Head'} ${compassPoint} along ${way}`,
   describeTurns([first, second], way, isSameWay) {
     let clause = TURNS[first];
     if (second) {
-      clause += `, then ${TURNS[second]}${second === first ? ' again' : ''}`;
+      clause += `, then ${lowerInitial(TURNS[second])}${second === first ? ' again' : ''}`;
     }
     return way
       ? `${clause} ${isSameWay ? 'to stay on' : 'onto'} ${way}`
@@ -179,33 +186,33 @@ export const ENGLISH: Phrasebook = {
     way
       ? `${TURNS[turn]} ${isCrossedStreet ? 'along it' : `onto ${way}`}`
       : TURNS[turn],
-  describeContinuation: way => `continue along ${way}`,
+  describeContinuation: way => `Continue along ${way}`,
   describeRoundabout(exitNumber, way) {
     if (exitNumber === null) {
-      return 'enter the roundabout';
+      return 'Enter the roundabout';
     }
     const ordinal = ORDINALS.at(exitNumber - 1);
     const exit = ordinal ? `the ${ordinal} exit` : `exit ${exitNumber}`;
-    return `at the roundabout, take ${exit}${way ? ` onto ${way}` : ''}`;
+    return `At the roundabout, take ${exit}${way ? ` onto ${way}` : ''}`;
   },
   describeClimb({type, isUphill, stepCount, isBesideSteps}) {
     const direction = formatDirection(isUphill);
     if (type === 'steps' && stepCount !== null) {
-      return `${direction ? `go${direction}` : 'take the'} ${formatCount(stepCount, 'step')}`;
+      return `${direction ? `Go${direction}` : 'Take the'} ${formatCount(stepCount, 'step')}`;
     }
-    return `take the ${type}${direction}${type === 'ramp' && isBesideSteps ? ' beside the steps' : ''}`;
+    return `Take the ${type}${direction}${type === 'ramp' && isBesideSteps ? ' beside the steps' : ''}`;
   },
   describeLift(level, exit) {
     const floor = level === 0 ? 'ground level' : `level ${level}`;
-    return `take the lift${level === null ? '' : ` to ${floor}`}${exit ? `, then ${exit}` : ''}`;
+    return `Take the lift${level === null ? '' : ` to ${floor}`}${exit ? `, then ${lowerInitial(exit)}` : ''}`;
   },
   describeCrossing({obstacle, side}, street) {
     if (side) {
-      return `pass ${street ?? 'a side street'} on your ${side}`;
+      return `Pass ${street ?? 'a side street'} on your ${side}`;
     }
     return obstacle === 'railway'
-      ? 'cross the tracks'
-      : `cross ${street ?? 'the road'}`;
+      ? 'Cross the tracks'
+      : `Cross ${street ?? 'the road'}`;
   },
   describeCrossingAids({isMapped}, aids) {
     const knownAids = listAids(aids);
@@ -225,7 +232,7 @@ export const ENGLISH: Phrasebook = {
   },
   describeArrival: (target, direction) =>
     direction === 'here'
-      ? `arrive at ${TARGETS[target]}`
+      ? `Arrive at ${lowerInitial(TARGETS[target])}`
       : `${TARGETS[target]} is ${TARGET_DIRECTIONS[direction]}`,
   describeParking: distanceM =>
     distanceM === 0
@@ -233,8 +240,12 @@ export const ENGLISH: Phrasebook = {
       : `This route ends at accessible parking, ${formatCount(distanceM, 'metre')} from your destination.`,
   describeMissingParking: radiusM =>
     `No usable accessible parking is known within ${radiusM} metres of your destination.`,
-  joinActions(clauses) {
-    const sentence = formatList(clauses);
-    return sentence[0].toUpperCase() + sentence.slice(1);
-  },
+  joinActions: clauses =>
+    clauses.length === 1
+      ? clauses[0]
+      : formatList(
+          clauses.map((clause, index) =>
+            index === 0 ? clause : lowerInitial(clause),
+          ),
+        ),
 };

@@ -30,8 +30,8 @@ export interface HazardDetails {
 }
 
 /**
- * The wording of one language. Most functions return a clause that starts in
- * lower case; `way` is a name or a noun, or null where it need not be said.
+ * The wording of one language. Most functions return a clause that can start a
+ * sentence; `way` is a name or a noun, or null where it need not be said.
  */
 export interface Phrasebook {
   wayNouns: Record<WayNoun, string>;

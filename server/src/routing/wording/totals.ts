@@ -1,7 +1,7 @@
 import type {Route} from '@evenway/contract';
 
-import {DRIVING_COST_PER_SECOND, getTurnCost} from '../costs/drivingCosts';
-import {getSpanCost} from '../costs/linkCosts';
+import {DRIVING_COST_PER_SECOND} from '../costs/drivingCosts';
+import {getSpanCost, getTurnCost} from '../costs/spanCosts';
 import type {TripRules} from '../costs/tripRules';
 import {getSlopeSections} from '../graph/slopeEstimates';
 import type {StreetGraph} from '../graph/streetGraph';
@@ -18,12 +18,11 @@ const LIFT_WAIT_S = 60;
 const CROSSING_WAIT_S = 20;
 const JUNCTION_WAIT_S = 5;
 
-function sumBy<Item>(
-  items: Item[],
-  getValue: (item: Item, index: number) => number,
-): number {
-  return items.reduce((sum, item, index) => sum + getValue(item, index), 0);
-}
+/** Unrounded. */
+type Totals = Pick<
+  Route,
+  'durationS' | 'unknownSlopeM' | 'unknownSurfaceM' | 'unknownKerbCount'
+>;
 
 function getWalkingSpeed(way: WayAttributes): number {
   if (isStairway(way)) {
@@ -43,26 +42,6 @@ function getWaitS(feature: Feature): number {
   return feature.type === 'lift' ? LIFT_WAIT_S : 0;
 }
 
-export function getDurationS(
-  rules: TripRules,
-  legs: Leg[],
-  features: Feature[],
-): number {
-  if (rules.traveller !== 'driving') {
-    return (
-      sumBy(legs, leg => leg.lengthM / getWalkingSpeed(leg.way)) +
-      sumBy(features, getWaitS)
-    );
-  }
-  const cost = sumBy(
-    legs,
-    ({span, arc}, index) =>
-      getSpanCost(rules, span) +
-      (index > 0 ? getTurnCost(rules.streets, legs[index - 1].arc, arc) : 0),
-  );
-  return cost / DRIVING_COST_PER_SECOND;
-}
-
 function getUnknownSlopeM(
   streets: StreetGraph,
   {way, span, lengthM}: Leg,
@@ -74,36 +53,66 @@ function getUnknownSlopeM(
   if (!estimates || estimates.isCoarse) {
     return lengthM;
   }
-  const sections = getSlopeSections(streets, estimates, span);
-  return Math.max(
-    0,
-    lengthM - sumBy(sections, ({startM, endM}) => endM - startM),
-  );
+  let unknownM = lengthM;
+  for (const {startM, endM} of getSlopeSections(streets, estimates, span)) {
+    unknownM -= endM - startM;
+  }
+  return Math.max(0, unknownM);
 }
 
-/** Counts what the data is silent about. None of it concerns a car. */
-export function countUnknowns(
-  {streets, traveller}: TripRules,
+function sumWalkingTotals(
+  streets: StreetGraph,
   legs: Leg[],
   features: Feature[],
-): Pick<Route, 'unknownSlopeM' | 'unknownSurfaceM' | 'unknownKerbCount'> {
-  if (traveller === 'driving') {
-    return {unknownSlopeM: 0, unknownSurfaceM: 0, unknownKerbCount: 0};
+): Totals {
+  let durationS = 0;
+  let unknownSlopeM = 0;
+  let unknownSurfaceM = 0;
+  for (const leg of legs) {
+    const {way, lengthM} = leg;
+    durationS += lengthM / getWalkingSpeed(way);
+    unknownSlopeM += getUnknownSlopeM(streets, leg);
+    if (way.surface === 'unknown' && way.kind !== 'lift') {
+      unknownSurfaceM += lengthM;
+    }
+  }
+  let unknownKerbCount = 0;
+  for (const feature of features) {
+    durationS += getWaitS(feature);
+    if (
+      feature.type === 'crossing' &&
+      feature.obstacle !== 'railway' &&
+      !hasKnownKerbs(streets, feature, legs)
+    ) {
+      unknownKerbCount++;
+    }
+  }
+  return {durationS, unknownSlopeM, unknownSurfaceM, unknownKerbCount};
+}
+
+/** Unknown slopes, surfaces and kerbs do not concern a car. */
+function sumDrivingTotals(rules: TripRules, legs: Leg[]): Totals {
+  let cost = getSpanCost(rules, legs[0].span);
+  for (let index = 1; index < legs.length; index++) {
+    const {span, arc} = legs[index];
+    cost +=
+      getSpanCost(rules, span) + getTurnCost(rules, legs[index - 1].arc, arc);
   }
   return {
-    unknownSlopeM: Math.round(
-      sumBy(legs, leg => getUnknownSlopeM(streets, leg)),
-    ),
-    unknownSurfaceM: Math.round(
-      sumBy(legs, ({way, lengthM}) =>
-        way.surface === 'unknown' && way.kind !== 'lift' ? lengthM : 0,
-      ),
-    ),
-    unknownKerbCount: features.filter(
-      feature =>
-        feature.type === 'crossing' &&
-        feature.obstacle !== 'railway' &&
-        !hasKnownKerbs(streets, feature, legs),
-    ).length,
+    durationS: cost / DRIVING_COST_PER_SECOND,
+    unknownSlopeM: 0,
+    unknownSurfaceM: 0,
+    unknownKerbCount: 0,
   };
+}
+
+/** Sums the duration of a route, and what the data is silent about. */
+export function sumTotals(
+  rules: TripRules,
+  legs: Leg[],
+  features: Feature[],
+): Totals {
+  return rules.traveller === 'driving'
+    ? sumDrivingTotals(rules, legs)
+    : sumWalkingTotals(rules.streets, legs, features);
 }

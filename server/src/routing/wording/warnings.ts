@@ -1,9 +1,11 @@
 import type {LatLon, Warning, WarningType} from '@evenway/contract';
 
+import {CHECK_NEVER} from '../costs/checkLevels';
 import {findHazards, type Hazard, type HazardKind} from '../costs/hazards';
-import type {TripRules} from '../costs/tripRules';
 import {getPositionOnArc} from '../graph/edgeGeometry';
+import {getEdge} from '../graph/streetGraph';
 import type {Leg} from '../maneuvers/routeLine';
+import type {Trip} from '../planning/trip';
 import type {Phrasebook} from './phrasebook';
 
 /** A hazard whose extent is measured along the whole route. */
@@ -74,24 +76,35 @@ function addStretch(stretches: Stretch[], next: Stretch): void {
   }
 }
 
+function addLegStretches(
+  stretches: Stretch[],
+  {rules}: Trip,
+  {span, startM}: Leg,
+): void {
+  for (const hazard of findHazards(rules, span)) {
+    if (
+      rules.traveller === 'wheelchair' ||
+      VISUALLY_IMPAIRED_HAZARDS.has(hazard.kind)
+    ) {
+      addStretch(stretches, {
+        kind: hazard.kind,
+        startM: startM + (hazard.startM - span.startM),
+        endM: startM + (hazard.endM - span.startM),
+        size: hazard.size,
+        isUphill: hazard.isUphill,
+        position: getPositionOnArc(rules.streets, span.arc, hazard.startM),
+      });
+    }
+  }
+}
+
 /** Returns the hazards along `legs` that concern the traveller, one for each unbroken stretch. */
-export function findStretches(rules: TripRules, legs: Leg[]): Stretch[] {
+export function findStretches(trip: Trip, legs: Leg[]): Stretch[] {
+  const {edgeLevels} = trip.profile;
   const stretches: Stretch[] = [];
-  for (const {span, startM} of legs) {
-    for (const hazard of findHazards(rules, span)) {
-      if (
-        rules.traveller === 'wheelchair' ||
-        VISUALLY_IMPAIRED_HAZARDS.has(hazard.kind)
-      ) {
-        addStretch(stretches, {
-          kind: hazard.kind,
-          startM: startM + (hazard.startM - span.startM),
-          endM: startM + (hazard.endM - span.startM),
-          size: hazard.size,
-          isUphill: hazard.isUphill,
-          position: getPositionOnArc(rules.streets, span.arc, hazard.startM),
-        });
-      }
+  for (const leg of legs) {
+    if (edgeLevels[getEdge(leg.arc)] !== CHECK_NEVER) {
+      addLegStretches(stretches, trip, leg);
     }
   }
   return stretches;
