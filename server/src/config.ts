@@ -1,12 +1,11 @@
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {fileURLToPath} from 'node:url';
 import {parseEnv} from 'node:util';
 import {z} from 'zod';
 
 import {OperatorError} from './errors';
+import {SERVER_DIRECTORY} from './serverDirectory';
 
-const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const ENV_FILE_PATH = path.join(SERVER_DIRECTORY, '.env');
 
 const proxyAddressSchema = z.union([

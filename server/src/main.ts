@@ -3,7 +3,7 @@ import {waitForShutdownSignal} from './cli/waitForShutdownSignal';
 import {loadConfig} from './config';
 import {startServer} from './http/startServer';
 
-await runCommand(async () => {
+runCommand(async () => {
   const server = await startServer(loadConfig());
   await waitForShutdownSignal();
   await server.close();

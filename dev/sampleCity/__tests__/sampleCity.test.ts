@@ -6,6 +6,7 @@ import {
 import {mkdtemp, readdir, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {serialize} from 'node:v8';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {syncSampleCity} from '..';
@@ -192,6 +193,21 @@ describe('syncSampleCity', () => {
     await syncSampleCity(database, mediaDirectory);
 
     expect(await loadRevisions(database)).toEqual(revisions);
+  });
+
+  it('loads a sample in another format again', async () => {
+    const {database} = testDatabase;
+    const revisions = await loadRevisions(database);
+    await database
+      .updateTable('buffer_chunks')
+      .set({bytes: serialize({version: 0})})
+      .where('content', '=', 'graph')
+      .where('buffer_index', '=', 0)
+      .execute();
+
+    await syncSampleCity(database, mediaDirectory);
+
+    expect((await loadRevisions(database)).city).not.toBe(revisions.city);
   });
 
   describe('after another city is imported', () => {

@@ -1,12 +1,12 @@
+import {PANORAMA_VIEWER_PATH} from '@evenway/contract';
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {request} from 'node:http';
-import path from 'node:path';
 import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
 
+import rootPackage from '../../../package.json';
 import {createTestCity, type TestCity} from './testCity';
 
-const MAIN_PATH = path.join(import.meta.dirname, '../main.ts');
 const WAIT_OPTIONS = {timeout: 40_000};
 
 let city: TestCity;
@@ -17,7 +17,8 @@ beforeAll(async () => {
 afterAll(() => city.remove());
 
 async function spawnServer() {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
+  const child = spawn(rootPackage.scripts.server, {
+    shell: true,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
@@ -83,4 +84,18 @@ test('the log names the route, but no position, id or search text', async () => 
   const {log} = await stopServer();
   expect(log).toContain('"route":"/places/:id"');
   expect(log).not.toMatch(/willow|31\.20123456|121\.40123456/);
+});
+
+test('the bundle serves the files and the document that it does not contain', async () => {
+  const {url} = await spawnServer();
+
+  const responses = await Promise.all(
+    [
+      PANORAMA_VIEWER_PATH,
+      `${PANORAMA_VIEWER_PATH}pannellum.js`,
+      '/openapi.json',
+    ].map(urlPath => fetch(url + urlPath)),
+  );
+
+  expect(responses.map(response => response.status)).toEqual([200, 200, 200]);
 });

@@ -1,9 +1,10 @@
 import {getBoundsOfPoints} from '@evenway/contract';
-import {sql} from 'kysely';
+import {setImmediate} from 'node:timers/promises';
 
 import type {Database} from '../db';
-import {readPages} from '../db/overlap';
+import type {ConsistentReader} from '../db/readConsistently';
 import {createRadiusSearch, type RadiusSearch} from './matches';
+import {countPlaces, parsePlacePage} from './placePages';
 import type {
   CityRecord,
   FacilityRecord,
@@ -11,14 +12,12 @@ import type {
   PlaceRecord,
   StoredPlace,
 } from './records';
-import {toFacilityRecord, toPlaceRecord} from './rows';
+import {toFacilityRecord} from './rows';
 import {TextIndex} from './search/TextIndex';
 import {createSpatialIndex, type SpatialIndex} from './spatialIndex';
 import type {BuildingRow} from './tables';
 
 const ATTRIBUTION = '© OpenStreetMap contributors, ODbL 1.0';
-/** Small enough that indexing one page does not delay requests. */
-const PAGE_ROW_COUNT = 1000;
 
 interface PlaceIndexes {
   placesById: Map<string, StoredPlace>;
@@ -64,27 +63,17 @@ export async function loadFacilities(
   return (await loadFacilityRows(database)).map(toFacilityRecord);
 }
 
-async function loadPlaces(database: Database): Promise<PlaceIndexes> {
-  const table = database.selectFrom('places');
-  const {placeCount} = await table
-    .select(sql<number>`coalesce(max(sort_index) + 1, 0)`.as('placeCount'))
-    .executeTakeFirstOrThrow();
+async function indexPlaces(pages: ArrayBuffer[]): Promise<PlaceIndexes> {
   const placesById = new Map<string, StoredPlace>();
-  const placeTextIndex = new TextIndex<PlaceRecord>(placeCount);
-  await readPages(
-    pageIndex =>
-      table
-        .selectAll()
-        .where('sort_index', '>=', pageIndex * PAGE_ROW_COUNT)
-        .where('sort_index', '<', (pageIndex + 1) * PAGE_ROW_COUNT)
-        .orderBy('sort_index')
-        .execute(),
-    row => {
-      const place = toPlaceRecord(row);
+  const placeTextIndex = new TextIndex<PlaceRecord>(countPlaces(pages));
+  for (const page of pages) {
+    for (const {place, searchText} of parsePlacePage(page)) {
       placesById.set(place.id, place);
-      placeTextIndex.addRecord(place, row.search_text);
-    },
-  );
+      placeTextIndex.addRecord(place, searchText);
+    }
+    // Requests, and the download of the graph, go on between pages.
+    await setImmediate();
+  }
   const places = [...placesById.values()];
   return {
     placesById,
@@ -96,20 +85,20 @@ async function loadPlaces(database: Database): Promise<PlaceIndexes> {
   };
 }
 
-/** Runs several queries, so `database` should be a REPEATABLE READ transaction. */
-export async function loadStoredCity(
-  database: Database,
-): Promise<StoredCity | null> {
-  const city = await loadCityRecord(database);
+export async function loadStoredCity({
+  transaction,
+  loadBuffers,
+}: ConsistentReader): Promise<StoredCity | null> {
+  const city = await loadCityRecord(transaction);
   if (!city) {
     return null;
   }
-  const facilityRows = await loadFacilityRows(database);
+  const [placeIndexes, facilityRows, buildings] = await Promise.all([
+    loadBuffers('places').then(indexPlaces),
+    loadFacilityRows(transaction),
+    transaction.selectFrom('buildings').selectAll().execute(),
+  ]);
   const facilities = facilityRows.map(toFacilityRecord);
-  const buildings = await database
-    .selectFrom('buildings')
-    .selectAll()
-    .execute();
   return {
     city,
     facilities,
@@ -122,6 +111,6 @@ export async function loadStoredCity(
     findBuildings: createSpatialIndex(buildings, ({rings}) =>
       getBoundsOfPoints(rings.flat()),
     ),
-    ...(await loadPlaces(database)),
+    ...placeIndexes,
   };
 }

@@ -1,12 +1,10 @@
 import type {
-  AccessValue,
   Bounds,
   FacilityAttributes,
   FacilityCategory,
   FacilityStatus,
   LatLon,
   MapDatum,
-  PlaceType,
 } from '@evenway/contract';
 
 import type {Ring} from './polygons';
@@ -21,31 +19,17 @@ interface CityRow {
   data_date: string | null;
 }
 
-/** The columns that places and facilities share. */
-interface EntryRow extends LatLon {
+export interface FacilityRow extends LatLon {
   id: string;
   name_zh: string;
   name_en: string;
   address_zh: string;
   address_en: string;
   last_verified: string | null;
-  /** Space-separated keys of the OSM elements merged into this entry. */
+  /** Space-separated keys of the OSM elements merged into this facility. */
   element_keys: string;
   /** The result of `buildSearchText`. */
   search_text: string;
-}
-
-export interface PlaceRow extends EntryRow {
-  /** Numbers the places from 0, in `compareSpatially` order. */
-  sort_index: number;
-  service_type: PlaceType;
-  entrance_access: AccessValue;
-  toilet_access: AccessValue;
-  parking_access: AccessValue;
-  entrances: Entrance[] | null;
-}
-
-export interface FacilityRow extends EntryRow {
   category: FacilityCategory;
   status: FacilityStatus;
   attributes: FacilityAttributes;
@@ -69,10 +53,7 @@ export interface OutlineRow {
 
 export interface CityTables {
   city: CityRow;
-  places: PlaceRow;
   facilities: FacilityRow;
   buildings: BuildingRow;
   outlines: OutlineRow;
-  /** Exists only inside a city import. */
-  staged_outlines: OutlineRow;
 }

@@ -36,7 +36,7 @@ function parseBounds(text: string): Bounds {
   return result.data;
 }
 
-await new Command('npm run import:city --')
+new Command('npm run import:city --')
   .description('Replace the stored city with an OpenStreetMap extract.')
   .argument('<file>', 'an .osm.pbf, .osm or .osm.gz file', resolveInputPath)
   .option('--name <name>', 'the name of the city', parseName)

@@ -30,7 +30,7 @@ function formatSummary(summary: SurveyImportSummary): string {
   ].join('\n');
 }
 
-await new Command('npm run import:facilities --')
+new Command('npm run import:facilities --')
   .description('Add and update facilities from a survey (see docs/surveys.md).')
   .argument('<file>', 'a CSV or GeoJSON file', resolveInputPath)
   .option('--encoding <name>', 'the text encoding', parseEncoding, 'utf-8')

@@ -6,7 +6,7 @@ import {
 } from '../importing/panoramas/importPanoramas';
 import {resolveInputPath, runImportCommand} from './importCommand';
 
-await new Command('npm run import:panoramas --')
+new Command('npm run import:panoramas --')
   .description('Add geotagged 360° photos (see docs/surveys.md).')
   .argument('<directory>', 'searched recursively', resolveInputPath)
   .option('--replace', 'discard all previously imported panoramas')

@@ -1,14 +1,18 @@
 import {Kysely, PostgresDialect} from 'kysely';
+import assert from 'node:assert';
 import {userInfo} from 'node:os';
 import pg from 'pg';
 import {parseIntoClientConfig} from 'pg-connection-string';
 
 import {getErrorMessage, OperatorError} from '../errors';
+import {ignoreErrorEvents} from './ignoreErrorEvents';
 import type {Database} from './schema';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const MAINTENANCE_DATABASE_NAME = 'postgres';
+
+const configsByDatabase = new WeakMap<Database, pg.ClientConfig>();
 
 export function parseDatabaseUrl(databaseUrl: string): pg.ClientConfig {
   let config;
@@ -30,20 +34,30 @@ export function connectDatabase(config: pg.PoolConfig): Database {
   // The default parser returns local midnight, which shifts the date in UTC.
   types.setTypeParser(pg.types.builtins.DATE, isoDate => isoDate);
 
-  const pool = new pg.Pool({
+  const fullConfig = {
     application_name: 'evenway',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    types,
     ...config,
-  });
-  // A lost connection rejects its query and leaves the pool. It also emits
-  // 'error', which would terminate the process without a listener.
-  pool.on('error', () => {});
-  pool.on('connect', client => client.on('error', () => {}));
+  };
+  const pool = new pg.Pool({...fullConfig, types});
+  ignoreErrorEvents(pool);
+  pool.on('connect', ignoreErrorEvents);
 
-  return new Kysely({dialect: new PostgresDialect({pool})});
+  const database: Database = new Kysely({dialect: new PostgresDialect({pool})});
+  configsByDatabase.set(database, fullConfig);
+  return database;
+}
+
+/** Returns the settings for a connection outside the pool, such as COPY needs. */
+export function getClientConfig(database: Database): pg.ClientConfig {
+  const config = configsByDatabase.get(database);
+  assert(
+    config,
+    'database must be a result of connectDatabase, not a transaction',
+  );
+  return config;
 }
 
 /** Runs `callback` on the maintenance database of the server in `config`. */

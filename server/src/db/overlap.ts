@@ -1,4 +1,7 @@
+import type {RawBuilder} from 'kysely';
 import {setImmediate} from 'node:timers/promises';
+
+import type {Database} from './schema';
 
 /** Calls `compute` once the pending `query` is sent, so that it runs while PostgreSQL works. */
 export function computeDuringQuery<QueryResult, Result>(
@@ -8,16 +11,16 @@ export function computeDuringQuery<QueryResult, Result>(
   return Promise.all([query, setImmediate().then(compute)]);
 }
 
-/** Passes each row of pages 0, 1, 2… to `handleRow`, until a page is empty. */
-export async function readPages<Row>(
-  loadPage: (pageIndex: number) => Promise<Row[]>,
-  handleRow: (row: Row) => void,
+/** Runs `statements` in order, and generates the next while PostgreSQL works. */
+export async function executeStatements(
+  database: Database,
+  statements: Iterator<RawBuilder<unknown>>,
 ): Promise<void> {
-  let nextRows = await loadPage(0);
-  for (let pageIndex = 1; nextRows.length > 0; pageIndex++) {
-    const rows = nextRows;
-    [nextRows] = await computeDuringQuery(loadPage(pageIndex), () =>
-      rows.forEach(handleRow),
+  let statement = statements.next();
+  while (!statement.done) {
+    [, statement] = await computeDuringQuery(
+      statement.value.execute(database),
+      () => statements.next(),
     );
   }
 }

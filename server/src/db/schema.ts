@@ -3,12 +3,12 @@ import type {Kysely} from 'kysely';
 import type {CityTables} from '../catalogue/tables';
 import type {PanoramaRow} from '../panorama/panoramaIndex';
 import type {SurveyEntry} from '../survey/surveyEntries';
-import type {GraphChunkRow} from './graphChunks';
+import type {BufferChunkRow} from './bufferChunks';
 
 export type Dataset = 'city' | 'survey' | 'panoramas';
 
 export interface Schema extends CityTables {
-  graph_chunks: GraphChunkRow;
+  buffer_chunks: BufferChunkRow;
   revisions: {dataset: Dataset; revision: string};
   survey_entries: SurveyEntry;
   panoramas: PanoramaRow;

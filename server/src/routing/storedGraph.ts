@@ -18,8 +18,10 @@ export interface Graph {
   landmarks: Record<Traveller, Landmarks>;
 }
 
-/** Increase it whenever the layout of `Graph`, or a rule for tags, costs or hazards, changes. */
+/** Increase it whenever the layout of `Graph` or of a place page, or a rule for tags, costs or hazards, changes. */
 const FORMAT_VERSION = 5;
+
+export class GraphFormatError extends OperatorError {}
 
 type StoredGraph = Omit<Graph, 'edgeIndex'> &
   Pick<EdgeIndex, 'streets' | 'treeData'> & {version: number};
@@ -70,7 +72,7 @@ export function loadGraph([header, ...buffers]: ArrayBuffer[]): Graph {
   const {version, streets, treeData, ...tables}: StoredGraph =
     deserializer.readValue();
   if (version !== FORMAT_VERSION) {
-    throw new OperatorError(
+    throw new GraphFormatError(
       `The stored routing graph has format ${version}, but this server reads format ${FORMAT_VERSION}. Import the city again with "npm run import:city".`,
     );
   }

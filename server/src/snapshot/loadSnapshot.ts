@@ -8,8 +8,8 @@ import {
   type StoredCity,
 } from '../catalogue';
 import type {Database} from '../db';
-import {loadGraphBuffers} from '../db/graphChunks';
 import {loadRevisions, type Revisions} from '../db/imports';
+import {type ConsistentReader, readConsistently} from '../db/readConsistently';
 import {
   createPanoramaIndex,
   loadPanoramaRows,
@@ -36,34 +36,31 @@ export interface Snapshot extends MapData {
   router: Router;
 }
 
-async function loadMapData(database: Database): Promise<MapData | null> {
-  // Allocating the buffers triggers full garbage collections, which are cheap
-  // while the heap does not yet hold the places.
-  const buffers = await loadGraphBuffers(database);
-  const storedCity = await loadStoredCity(database);
+async function loadMapData(reader: ConsistentReader): Promise<MapData | null> {
+  const [buffers, storedCity] = await Promise.all([
+    reader.loadBuffers('graph'),
+    loadStoredCity(reader),
+  ]);
   return storedCity && {storedCity, graph: loadGraph(buffers)};
 }
 
-/** Reads in one transaction, so that a concurrent import is seen whole or not at all. */
 function loadDatasets(database: Database, previous: Snapshot | null) {
-  return database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async transaction => {
-      const revisions = await loadRevisions(transaction);
-      const isSameMap = revisions.city === previous?.revisions.city;
-      const surveyEntries = await loadSurveyEntries(transaction);
-      return {
-        revisions,
-        mapData: isSameMap ? previous : await loadMapData(transaction),
+  return readConsistently(database, async reader => {
+    const {transaction} = reader;
+    const revisions = await loadRevisions(transaction);
+    const isSameMap = revisions.city === previous?.revisions.city;
+    const surveyEntries = await loadSurveyEntries(transaction);
+    return {
+      revisions,
+      mapData: isSameMap ? previous : await loadMapData(reader),
+      surveyEntries,
+      surveyedEntrances: await loadSurveyedEntrances(
+        transaction,
         surveyEntries,
-        surveyedEntrances: await loadSurveyedEntrances(
-          transaction,
-          surveyEntries,
-        ),
-        panoramaRows: await loadPanoramaRows(transaction),
-      };
-    });
+      ),
+      panoramaRows: await loadPanoramaRows(transaction),
+    };
+  });
 }
 
 /**

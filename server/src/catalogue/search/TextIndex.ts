@@ -22,6 +22,8 @@ import {compareClauses, type TextQuery} from './textQueries';
 export const MAX_RESULT_COUNT = 50;
 
 const BLOCK_SIZE = 32;
+/** The bits of this many blocks in one bucket fill a cache line. */
+const BLOCKS_PER_FLUSH = 16;
 const BAND_HEIGHT_DEGREES = 0.003;
 const MAX_PLANAR_DISTANCE_M = 100_000;
 const PLANAR_ERROR_FACTOR = 1.05;
@@ -57,8 +59,10 @@ export class TextIndex<Item extends Entry> {
   private readonly blockBounds: Float64Array;
   private readonly bits: Int32Array;
   private readonly allCandidates: Candidates;
-  /** The bits of the block being filled, which fit in the CPU's cache. */
-  private readonly pendingBits = new Int32Array(BUCKET_COUNT);
+  /** The bits of the latest blocks, block by block, which fit in the CPU's cache. */
+  private readonly pendingBits = new Int32Array(
+    BLOCKS_PER_FLUSH * BUCKET_COUNT,
+  );
 
   constructor(private readonly recordCount: number) {
     this.blockCount = Math.ceil(recordCount / BLOCK_SIZE);
@@ -78,12 +82,13 @@ export class TextIndex<Item extends Entry> {
     const block = Math.floor(index / BLOCK_SIZE);
     const mask = 1 << (index % BLOCK_SIZE);
     this.allCandidates.masks[block] |= mask;
+    const offset = (block % BLOCKS_PER_FLUSH) * BUCKET_COUNT;
     const names = getNamesAndRomanizations(searchText);
     visitBuckets(names, bucket => {
-      pendingBits[bucket] |= mask;
+      pendingBits[offset + bucket] |= mask;
     });
     visitBuckets(searchText.slice(names.length), bucket => {
-      pendingBits[getAddressBucket(bucket)] |= mask;
+      pendingBits[offset + getAddressBucket(bucket)] |= mask;
     });
     if (index + 1 === Math.min((block + 1) * BLOCK_SIZE, this.recordCount)) {
       this.finishBlock(block);
@@ -121,12 +126,23 @@ export class TextIndex<Item extends Entry> {
     return matches.sort(compareMatches);
   }
 
-  private finishBlock(block: number): void {
+  /** Moves the pending bits of the blocks up to `lastBlock` into the index. */
+  private flushBits(lastBlock: number): void {
     const {bits, pendingBits, blockCount} = this;
+    const pendingCount = (lastBlock % BLOCKS_PER_FLUSH) + 1;
     for (let bucket = 0; bucket < BUCKET_COUNT; bucket++) {
-      bits[bucket * blockCount + block] = pendingBits[bucket];
+      const start = bucket * blockCount + lastBlock + 1 - pendingCount;
+      for (let i = 0; i < pendingCount; i++) {
+        bits[start + i] = pendingBits[i * BUCKET_COUNT + bucket];
+      }
     }
     pendingBits.fill(0);
+  }
+
+  private finishBlock(block: number): void {
+    if ((block + 1) % BLOCKS_PER_FLUSH === 0 || block + 1 === this.blockCount) {
+      this.flushBits(block);
+    }
     const {west, south, east, north} = getBoundsOfPoints(
       this.records.slice(block * BLOCK_SIZE),
     );

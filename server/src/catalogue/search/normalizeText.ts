@@ -44,11 +44,7 @@ function foldCharacters(text: string): string {
  * contains only letters, digits and single spaces.
  */
 export function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[^a-z\d ]+/g, foldCharacters)
-    .replace(/ {2,}/g, ' ')
-    .trim();
+  return foldCharacters(text.toLowerCase()).replace(/ {2,}/g, ' ').trim();
 }
 
 export function removeSpaces(text: string): string {

@@ -1,9 +1,15 @@
 import {spawnSync} from 'node:child_process';
-import {writeFile} from 'node:fs/promises';
+import {readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 
-import {createTestCity, type TestCity} from '../../__tests__/testCity';
+import {getBundlePath} from '../../../bundling/bundles.cjs';
+import {
+  createTestCity,
+  TEST_CITY_PATH,
+  type TestCity,
+} from '../../__tests__/testCity';
+import {MIN_THREADED_BYTE_COUNT} from '../../importing/city/graphJob';
 
 let city: TestCity;
 
@@ -12,18 +18,21 @@ beforeAll(async () => {
 });
 afterAll(() => city.remove());
 
-/** Runs a command as npm does when it is called from `city.directory`. */
+/** Runs an npm script from `city.directory`. */
 function runScript(scriptName: string, ...args: string[]) {
-  const scriptPath = path.join(import.meta.dirname, '..', scriptName);
-  return spawnSync(process.execPath, ['--import', 'tsx', scriptPath, ...args], {
-    encoding: 'utf8',
-    env: {
-      ...process.env,
-      INIT_CWD: city.directory,
-      DATABASE_URL: city.config.databaseUrl,
-      MEDIA_DIR: city.config.mediaDirectory,
+  return spawnSync(
+    'npm',
+    ['run', '--silent', '--prefix', process.cwd(), scriptName, '--', ...args],
+    {
+      cwd: city.directory,
+      encoding: 'utf8',
+      env: {
+        ...process.env,
+        DATABASE_URL: city.config.databaseUrl,
+        MEDIA_DIR: city.config.mediaDirectory,
+      },
     },
-  });
+  );
 }
 
 test("imports a path relative to npm's caller and prints counts", async () => {
@@ -32,14 +41,14 @@ test("imports a path relative to npm's caller and prints counts", async () => {
     'category,lat,lon\nramp,31.205,121.405\n',
   );
 
-  expect(runScript('importFacilities.ts', 'ramps.csv')).toMatchObject({
+  expect(runScript('import:facilities', 'ramps.csv')).toMatchObject({
     status: 0,
     stdout: 'Facilities: 1 added, 0 updated, 0 unchanged. Photos: 0.\n',
   });
 });
 
 test('reports a failure in one line, with exit code 1', () => {
-  expect(runScript('importPanoramas.ts', 'missing')).toMatchObject({
+  expect(runScript('import:panoramas', 'missing')).toMatchObject({
     status: 1,
     stderr: `Cannot read ${path.join(city.directory, 'missing')}: it does not exist.\n`,
   });
@@ -47,9 +56,28 @@ test('reports a failure in one line, with exit code 1', () => {
 
 test('rejects --bounds whose west is not less than east', () => {
   expect(
-    runScript('importCity.ts', 'a.osm', '--bounds', '2,0,1,1'),
+    runScript('import:city', 'a.osm', '--bounds', '2,0,1,1'),
   ).toMatchObject({
     status: 1,
     stderr: expect.stringContaining('Expected west,south,east,north'),
   });
+});
+
+test('imports a city large enough for the graph thread', async () => {
+  const xml = await readFile(TEST_CITY_PATH, 'utf8');
+  await writeFile(
+    path.join(city.directory, 'large.osm'),
+    xml.padEnd(MIN_THREADED_BYTE_COUNT),
+  );
+
+  expect(runScript('import:city', 'large.osm')).toMatchObject({
+    status: 0,
+    stdout: expect.stringMatching(/Streets and paths: [1-9]/),
+  });
+});
+
+test('builds a missing bundle before running it', async () => {
+  await rm(getBundlePath('importPanoramas'), {force: true});
+
+  expect(runScript('import:panoramas', '--help').stdout).toContain('Usage:');
 });

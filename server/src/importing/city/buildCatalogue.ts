@@ -9,7 +9,7 @@ import {clusterFacilities, type FacilityCluster} from './facilityClusters';
 import {FacilityNamer} from './facilityNames';
 import {createFacilityRow} from './facilityRows';
 import type {Feature} from './features';
-import type {PlaceDraft} from './placeRows';
+import type {PlaceDraft} from './placeDrafts';
 import {buildAddressPlaces, createSitePlace} from './places';
 import {ShapeIndex} from './shapeIndex';
 import {clusterSites, selectSites} from './sites';

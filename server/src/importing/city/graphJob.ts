@@ -19,7 +19,7 @@ export interface GraphJob {
 }
 
 function startThreadedJob(source: GraphSource): GraphJob {
-  const worker = new Worker(new URL('graphWorker.js', import.meta.url), {
+  const worker = new Worker(new URL('graphWorker.cjs', import.meta.url), {
     workerData: source,
     execArgv: [],
   });

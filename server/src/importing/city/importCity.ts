@@ -3,6 +3,7 @@ import {iso1A2Code} from '@rapideditor/country-coder';
 
 import {toFacilityRecord} from '../../catalogue/rows';
 import {type Database, runImport} from '../../db';
+import {computeDuringQuery} from '../../db/overlap';
 import {getLocalizedName} from '../osm/names';
 import {type OsmExtract, readOsmFile} from '../osm/readOsmFile';
 import {buildCatalogue} from './buildCatalogue';
@@ -12,8 +13,8 @@ import {countBy} from './collections';
 import {Collector} from './collector';
 import {resolveFeatures} from './features';
 import {type GraphJob, startGraphJob} from './graphJob';
-import {createOutlineRows} from './outlineRows';
 import {saveCity} from './saveCity';
+import {indexStagedOutlines, stageOutlines, swapOutlines} from './saveOutlines';
 import {type CityImportSummary, createSkippedCounts} from './summary';
 
 interface CityImportOptions {
@@ -85,35 +86,33 @@ async function importExtract(
     onProgress?.('reading', fraction),
   );
 
-  onProgress?.('building', 0);
-  const {city, catalogue, skippedCounts} = buildCity(
-    filePath,
-    collector,
-    extract,
-    options,
-  );
-  graphJob.setFacilities(catalogue.facilities.map(toFacilityRecord));
+  return runImport(database, 'city', async transaction => {
+    onProgress?.('building', 0);
+    await stageOutlines(transaction, collector.outlines, extract.geometry);
+    const [, {city, catalogue, skippedCounts}] = await computeDuringQuery(
+      indexStagedOutlines(transaction),
+      () => buildCity(filePath, collector, extract, options),
+    );
+    const {places, facilities} = catalogue;
+    graphJob.setFacilities(facilities.map(toFacilityRecord));
 
-  onProgress?.('saving', 0);
-  const outlines = createOutlineRows(collector.outlines, extract.geometry);
-  const {streetCount} = await runImport(database, 'city', transaction =>
-    saveCity(transaction, {...catalogue, city, outlines, graphJob}),
-  );
-  onProgress?.('saving', 1);
+    onProgress?.('saving', 0);
+    const {streetCount} = await saveCity(transaction, {
+      ...catalogue,
+      city,
+      graphJob,
+    });
+    await swapOutlines(transaction);
+    onProgress?.('saving', 1);
 
-  return {
-    city,
-    streetCount,
-    placeCounts: countBy(
-      catalogue.places,
-      place => place.kind?.serviceType ?? 'other',
-    ),
-    facilityCounts: countBy(
-      catalogue.facilities,
-      facility => facility.category,
-    ),
-    skippedCounts,
-  };
+    return {
+      city,
+      streetCount,
+      placeCounts: countBy(places, ({kind}) => kind?.serviceType ?? 'other'),
+      facilityCounts: countBy(facilities, ({category}) => category),
+      skippedCounts,
+    };
+  });
 }
 
 /** Replaces the stored city with the extract at `filePath`, in one transaction. */

@@ -11,7 +11,7 @@ import {clusterDuplicates, compareElementKeys} from './duplicates';
 import type {EntranceIndex} from './entrances';
 import type {Feature} from './features';
 import {getPlaceAccess, getStopAccess} from './placeAccess';
-import type {PlaceDraft} from './placeRows';
+import type {PlaceDraft} from './placeDrafts';
 import type {ShapeIndex} from './shapeIndex';
 import {hasOwnName, isStation, isStop, type Site} from './sites';
 import {getLastVerified} from './tags/lifecycle';

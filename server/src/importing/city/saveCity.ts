@@ -1,38 +1,23 @@
-import {sql} from 'kysely';
-
-import type {OutlineRow} from '../../catalogue/tables';
 import {type Database, insertRows} from '../../db';
-import {insertGraphBuffers} from '../../db/graphChunks';
+import {insertBuffers} from '../../db/bufferChunks';
 import type {CatalogueContent} from './buildCatalogue';
 import type {GraphJob} from './graphJob';
-import {createPlaceRows} from './placeRows';
+import {createPlacePages} from './placeDrafts';
 import type {CityImportSummary} from './summary';
 
 const SNAPSHOT_TABLE_NAMES = [
   'city',
-  'places',
   'facilities',
   'buildings',
-  'graph_chunks',
+  'buffer_chunks',
 ] as const;
-
-// A new table is indexed faster than the old one is updated, and readers wait
-// only for the swap.
-const CREATE_STAGED_OUTLINES = sql`CREATE TABLE staged_outlines (LIKE outlines)`;
-const INDEX_STAGED_OUTLINES = sql`CREATE INDEX staged_outlines_geometry ON staged_outlines USING gist (geometry)`;
-const SWAP_OUTLINES = sql`
-  DROP TABLE outlines;
-  ALTER TABLE staged_outlines RENAME TO outlines;
-  ALTER INDEX staged_outlines_geometry RENAME TO outlines_geometry
-`;
 
 interface CityContent extends CatalogueContent {
   city: CityImportSummary['city'];
-  outlines: Iterable<OutlineRow>;
   graphJob: GraphJob;
 }
 
-/** Replaces the stored city. `transaction` must be an import transaction. */
+/** Replaces what servers load of the stored city. `transaction` must be an import transaction. */
 export async function saveCity(
   transaction: Database,
   content: CityContent,
@@ -52,14 +37,10 @@ export async function saveCity(
       data_date: dataDate,
     },
   ]);
-  await CREATE_STAGED_OUTLINES.execute(transaction);
-  await insertRows(transaction, 'staged_outlines', content.outlines);
-  await INDEX_STAGED_OUTLINES.execute(transaction);
-  await insertRows(transaction, 'places', createPlaceRows(content.places));
+  await insertBuffers(transaction, 'places', createPlacePages(content.places));
   await insertRows(transaction, 'facilities', content.facilities);
   await insertRows(transaction, 'buildings', content.buildings);
   const {buffers, streetCount} = await content.graphJob.getGraph();
-  await insertGraphBuffers(transaction, buffers);
-  await SWAP_OUTLINES.execute(transaction);
+  await insertBuffers(transaction, 'graph', buffers);
   return {streetCount};
 }

@@ -11,7 +11,7 @@ import {createWayShape, getBoundsCentre, type Shape} from '../osm/shapes';
 import {findMinimum, groupBy} from './collections';
 import type {Outline, OutlineName} from './collector';
 import {clusterDuplicates, compareElementKeys} from './duplicates';
-import type {PlaceDraft} from './placeRows';
+import type {PlaceDraft} from './placeDrafts';
 import type {Site} from './sites';
 
 /** Ways of one name join across a gap this wide, such as a square or a junction. */

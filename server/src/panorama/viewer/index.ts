@@ -4,7 +4,9 @@ import type {FastifyPluginAsync} from 'fastify';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 
-const PAGE_DIRECTORY = path.join(import.meta.dirname, 'page');
+import {SERVER_DIRECTORY} from '../../serverDirectory';
+
+const PAGE_DIRECTORY = path.join(SERVER_DIRECTORY, 'src/panorama/viewer/page');
 const PANNELLUM_DIRECTORY = path.dirname(
   createRequire(import.meta.url).resolve('pannellum'),
 );

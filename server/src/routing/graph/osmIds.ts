@@ -6,8 +6,13 @@ export function findIndexesByOsmId(
   const indexesById = new Map<number, number[]>(
     requestedIds.map(id => [id, []]),
   );
+  let indexes: number[] | undefined;
   for (let index = 0; index < osmIds.length; index++) {
-    indexesById.get(osmIds[index])?.push(index);
+    // Most ids repeat the one before.
+    if (index === 0 || osmIds[index] !== osmIds[index - 1]) {
+      indexes = indexesById.get(osmIds[index]);
+    }
+    indexes?.push(index);
   }
   return indexesById;
 }

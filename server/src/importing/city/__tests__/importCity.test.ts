@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {gzipSync} from 'node:zlib';
 import {describe, expect, test} from 'vitest';
 
-import {loadGraphBuffers} from '../../../db/graphChunks';
+import {readConsistently} from '../../../db/readConsistently';
 import {OperatorError} from '../../../errors';
 import {loadGraph} from '../../../routing';
 import {MIN_THREADED_BYTE_COUNT} from '../graphJob';
@@ -221,7 +221,9 @@ describe('an extract large enough for the graph thread', () => {
 
   async function importGraph(xml) {
     const {database} = await importFile('city.osm', xml);
-    return loadGraph(await loadGraphBuffers(database));
+    return loadGraph(
+      await readConsistently(database, reader => reader.loadBuffers('graph')),
+    );
   }
 
   test('gives the same graph as a small one', async () => {

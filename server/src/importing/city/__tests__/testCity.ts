@@ -6,6 +6,7 @@ import {afterAll, beforeAll} from 'vitest';
 
 import {createCatalogue, loadStoredCity} from '../../../catalogue';
 import {createTestDatabase} from '../../../db/__tests__/testDatabase';
+import {readConsistently} from '../../../db/readConsistently';
 import {importCity} from '../importCity';
 
 /** In Macau. */
@@ -91,7 +92,10 @@ export function setUpCityImports() {
   });
 
   async function loadCity() {
-    const stored = await loadStoredCity(testDatabase.database);
+    const stored = await readConsistently(
+      testDatabase.database,
+      loadStoredCity,
+    );
     return {
       ...stored,
       places: [...stored.placesById.values()].sort((a, b) =>

@@ -2,11 +2,16 @@ import type {LatLon, PlaceAccess} from '@evenway/contract';
 import {pinyin} from 'pinyin-pro';
 
 import type {PlaceKind} from '../../catalogue/placeKinds';
+import {
+  PAGE_PLACE_COUNT,
+  type PageEntry,
+  serializePlacePage,
+} from '../../catalogue/placePages';
 import type {Entrance, LocalizedText} from '../../catalogue/records';
 import {normalizeText} from '../../catalogue/search/normalizeText';
 import {buildSearchText} from '../../catalogue/search/searchText';
 import {compareSpatially} from '../../catalogue/search/TextIndex';
-import type {PlaceRow} from '../../catalogue/tables';
+import {mapBatches} from '../../mapBatches';
 import {memoize} from '../osm/memoize';
 import {hasHanCharacter, splitNameValue} from '../osm/names';
 import {expandNumberRange, NO_ADDRESS} from './addresses';
@@ -25,15 +30,21 @@ export interface PlaceDraft {
   entrances?: Entrance[];
 }
 
+const UNKNOWN_ACCESS: PlaceAccess = {
+  entrance: 'unknown',
+  toilet: 'unknown',
+  parking: 'unknown',
+};
+
+/** Pinyin keyboards have `v` for `ü`. */
+const removeTone = memoize(syllable =>
+  normalizeText(syllable.replace(/[üǖǘǚǜ]/, 'v')),
+);
+
 /** Returns the pinyin of a normalised name, and its initials. */
 function getRomanizations(name: string): string[] {
-  const syllables = pinyin(name, {
-    type: 'array',
-    toneType: 'none',
-    nonZh: 'consecutive',
-    v: true,
-  })
-    .map(syllable => syllable.trim())
+  const syllables = pinyin(name, {type: 'array', nonZh: 'consecutive'})
+    .map(removeTone)
     .filter(syllable => syllable !== '');
   return [syllables.join(' '), syllables.map(([initial]) => initial).join('')];
 }
@@ -49,26 +60,23 @@ function getAddressTerms({zh, en}: LocalizedText): string[] {
     .concat(expandNumberRange(en));
 }
 
-function createPlaceRow(draft: PlaceDraft, sortIndex: number): PlaceRow {
+function createPageEntry(draft: PlaceDraft): PageEntry {
   const {elementKeys, name, position, kind, address = NO_ADDRESS} = draft;
   const names = [...new Set(draft.searchNames.flatMap(normalizeNameValue))];
   return {
-    id: elementKeys[0],
-    sort_index: sortIndex,
-    name_zh: name.zh,
-    name_en: name.en,
-    lat: position.lat,
-    lon: position.lon,
-    address_zh: address.zh,
-    address_en: address.en,
-    service_type: kind?.serviceType ?? 'other',
-    entrance_access: draft.access?.entrance ?? 'unknown',
-    toilet_access: draft.access?.toilet ?? 'unknown',
-    parking_access: draft.access?.parking ?? 'unknown',
-    last_verified: draft.lastVerified ?? null,
-    entrances: draft.entrances?.length ? draft.entrances : null,
-    element_keys: elementKeys.join(' '),
-    search_text: buildSearchText({
+    place: {
+      id: elementKeys[0],
+      name,
+      lat: position.lat,
+      lon: position.lon,
+      address,
+      serviceType: kind?.serviceType ?? 'other',
+      access: draft.access ?? UNKNOWN_ACCESS,
+      lastVerified: draft.lastVerified ?? null,
+      entrances: draft.entrances?.length ? draft.entrances : null,
+      elementKeys: elementKeys.join(' '),
+    },
+    searchText: buildSearchText({
       names,
       romanizations: names.filter(hasHanCharacter).flatMap(romanizeName),
       addresses: getAddressTerms(address),
@@ -77,13 +85,12 @@ function createPlaceRow(draft: PlaceDraft, sortIndex: number): PlaceRow {
   };
 }
 
-export function* createPlaceRows(
+export function createPlacePages(
   drafts: readonly PlaceDraft[],
-): Generator<PlaceRow> {
-  const sortedDrafts = drafts.toSorted((a, b) =>
-    compareSpatially(a.position, b.position),
+): Iterable<ArrayBuffer> {
+  return mapBatches(
+    drafts.toSorted((a, b) => compareSpatially(a.position, b.position)),
+    PAGE_PLACE_COUNT,
+    batch => serializePlacePage(batch.map(createPageEntry)),
   );
-  for (const [sortIndex, draft] of sortedDrafts.entries()) {
-    yield createPlaceRow(draft, sortIndex);
-  }
 }

@@ -1,0 +1,23 @@
+import {type BufferContent, loadBuffers} from './bufferChunks';
+import type {Database} from './schema';
+
+/** Reads one state of the database, so that a concurrent import is seen whole or not at all. */
+export interface ConsistentReader {
+  transaction: Database;
+  loadBuffers(content: BufferContent): Promise<ArrayBuffer[]>;
+}
+
+export function readConsistently<Result>(
+  database: Database,
+  readData: (reader: ConsistentReader) => Promise<Result>,
+): Promise<Result> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(transaction =>
+      readData({
+        transaction,
+        loadBuffers: content => loadBuffers(database, transaction, content),
+      }),
+    );
+}
