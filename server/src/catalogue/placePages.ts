@@ -1,11 +1,12 @@
 import type {PlaceAccess} from '@evenway/contract';
 import {deserialize, serialize} from 'node:v8';
 
-import type {StoredPlace} from './records';
+import {mapBatches} from '../mapBatches';
+import type {LocalizedText, StoredPlace} from './records';
 import {toLocalizedText} from './rows';
 
 /** Small enough that indexing one page does not delay requests. */
-export const PAGE_PLACE_COUNT = 1000;
+const PAGE_PLACE_COUNT = 1000;
 
 export interface PageEntry {
   place: StoredPlace;
@@ -24,17 +25,25 @@ type Traits = Pick<StoredPlace, 'serviceType' | 'access' | 'lastVerified'>;
 /** A change to this layout needs a new `FORMAT_VERSION` of the stored graph. */
 interface Page {
   ids: TextColumn;
-  zhNames: TextColumn;
-  enNames: TextColumn;
-  zhAddresses: TextColumn;
-  enAddresses: TextColumn;
+  /** Empty for a place whose only key is its id. */
   elementKeys: TextColumn;
+  /** The distinct names and addresses. A house is named by its address. */
+  zhTexts: TextColumn;
+  enTexts: TextColumn;
+  nameIndexes: number[];
+  addressIndexes: number[];
   searchTexts: TextColumn;
   lats: number[];
   lons: number[];
   /** Equal traits are one object, which V8 serialises once. */
   traits: Traits[];
   entrances: StoredPlace['entrances'][];
+}
+
+interface PlacePages {
+  placeCount: number;
+  /** The arguments of `parsePlacePage`. */
+  pages: Uint8Array[];
 }
 
 function createTextColumn(values: string[]): TextColumn {
@@ -61,53 +70,85 @@ function shareTraits(places: StoredPlace[]): Traits[] {
   });
 }
 
-export function serializePlacePage(entries: PageEntry[]): ArrayBuffer {
+function serializePage(entries: PageEntry[]): Uint8Array {
   const places = entries.map(entry => entry.place);
+  const textIndexes = new Map<LocalizedText, number>();
+
+  function getTextIndex(text: LocalizedText): number {
+    const index = textIndexes.get(text) ?? textIndexes.size;
+    textIndexes.set(text, index);
+    return index;
+  }
+
+  const nameIndexes = places.map(place => getTextIndex(place.name));
+  const addressIndexes = places.map(place => getTextIndex(place.address));
+  const texts = [...textIndexes.keys()];
   const page: Page = {
     ids: createTextColumn(places.map(place => place.id)),
-    zhNames: createTextColumn(places.map(place => place.name.zh)),
-    enNames: createTextColumn(places.map(place => place.name.en)),
-    zhAddresses: createTextColumn(places.map(place => place.address.zh)),
-    enAddresses: createTextColumn(places.map(place => place.address.en)),
-    elementKeys: createTextColumn(places.map(place => place.elementKeys)),
+    elementKeys: createTextColumn(
+      places.map(({id, elementKeys}) =>
+        elementKeys === id ? '' : elementKeys,
+      ),
+    ),
+    zhTexts: createTextColumn(texts.map(text => text.zh)),
+    enTexts: createTextColumn(texts.map(text => text.en)),
+    nameIndexes,
+    addressIndexes,
     searchTexts: createTextColumn(entries.map(entry => entry.searchText)),
     lats: places.map(place => place.lat),
     lons: places.map(place => place.lon),
     traits: shareTraits(places),
     entrances: places.map(place => place.entrances),
   };
-  return new Uint8Array(serialize(page)).buffer;
+  return serialize(page);
 }
 
-export function parsePlacePage(buffer: ArrayBuffer): PageEntry[] {
-  const page: Page = deserialize(new Uint8Array(buffer));
-  return page.traits.map(({serviceType, access, lastVerified}, index) => ({
-    place: {
-      id: readText(page.ids, index),
-      name: toLocalizedText(
-        readText(page.zhNames, index),
-        readText(page.enNames, index),
+/** Creates entries one page at a time, so that they are never all in memory. */
+export function serializePlacePages<Source>(
+  sources: readonly Source[],
+  createEntry: (source: Source) => PageEntry,
+): ArrayBuffer {
+  const pages = mapBatches(sources, PAGE_PLACE_COUNT, batch =>
+    serializePage(batch.map(createEntry)),
+  );
+  const placePages: PlacePages = {
+    placeCount: sources.length,
+    pages: [...pages],
+  };
+  return new Uint8Array(serialize(placePages)).buffer;
+}
+
+/** A city from before place pages has no `buffer`, and is then refused for the format of its graph. */
+export function splitPlacePages(buffer: ArrayBuffer | undefined): PlacePages {
+  return buffer
+    ? deserialize(new Uint8Array(buffer))
+    : {placeCount: 0, pages: []};
+}
+
+export function parsePlacePage(bytes: Uint8Array): PageEntry[] {
+  const page: Page = deserialize(bytes);
+  const texts = page.zhTexts.offsets
+    .slice(1)
+    .map((_, index) =>
+      toLocalizedText(
+        readText(page.zhTexts, index),
+        readText(page.enTexts, index),
       ),
+    );
+  return page.traits.map(({serviceType, access, lastVerified}, index) => {
+    const id = readText(page.ids, index);
+    const place = {
+      id,
+      name: texts[page.nameIndexes[index]],
       lat: page.lats[index],
       lon: page.lons[index],
-      address: toLocalizedText(
-        readText(page.zhAddresses, index),
-        readText(page.enAddresses, index),
-      ),
+      address: texts[page.addressIndexes[index]],
       serviceType,
       access,
       lastVerified,
       entrances: page.entrances[index],
-      elementKeys: readText(page.elementKeys, index),
-    },
-    searchText: readText(page.searchTexts, index),
-  }));
-}
-
-/** Every page but the last is full. */
-export function countPlaces(pages: ArrayBuffer[]): number {
-  const lastPage = pages.at(-1);
-  return lastPage
-    ? (pages.length - 1) * PAGE_PLACE_COUNT + parsePlacePage(lastPage).length
-    : 0;
+      elementKeys: readText(page.elementKeys, index) || id,
+    };
+    return {place, searchText: readText(page.searchTexts, index)};
+  });
 }

@@ -4,7 +4,7 @@ import {setImmediate} from 'node:timers/promises';
 import type {Database} from '../db';
 import type {ConsistentReader} from '../db/readConsistently';
 import {createRadiusSearch, type RadiusSearch} from './matches';
-import {countPlaces, parsePlacePage} from './placePages';
+import {parsePlacePage, splitPlacePages} from './placePages';
 import type {
   CityRecord,
   FacilityRecord,
@@ -63,9 +63,10 @@ export async function loadFacilities(
   return (await loadFacilityRows(database)).map(toFacilityRecord);
 }
 
-async function indexPlaces(pages: ArrayBuffer[]): Promise<PlaceIndexes> {
+async function indexPlaces([buffer]: ArrayBuffer[]): Promise<PlaceIndexes> {
+  const {placeCount, pages} = splitPlacePages(buffer);
   const placesById = new Map<string, StoredPlace>();
-  const placeTextIndex = new TextIndex<PlaceRecord>(countPlaces(pages));
+  const placeTextIndex = new TextIndex<PlaceRecord>(placeCount);
   for (const page of pages) {
     for (const {place, searchText} of parsePlacePage(page)) {
       placesById.set(place.id, place);

@@ -20,6 +20,8 @@ export async function downloadBuffers(
   const worker = new Worker(new URL('downloadWorker.cjs', import.meta.url), {
     workerData: download,
     execArgv: [],
+    // Frequent collections free the socket's buffers, whose peak the allocator would retain.
+    resourceLimits: {maxYoungGenerationSizeMb: 1},
   });
   const [buffers] = await once(worker, 'message');
   return buffers;

@@ -48,6 +48,15 @@ function createEntrances(
   );
 }
 
+function addEntrance(
+  entrances: Entrance[],
+  entrance: Entrance | undefined,
+): void {
+  if (entrance && !entrances.includes(entrance)) {
+    entrances.push(entrance);
+  }
+}
+
 /** Maps the key of each station entrance to its station: by stop area, or else the nearest. */
 export function assignStationEntrances(
   {entranceNodes, stopAreas}: Collector,
@@ -129,15 +138,19 @@ export class EntranceIndex {
 
   /** Returns the doors on the outlines of `features`, any that is itself a door, and a station's entrances. */
   findOwnEntrances(features: readonly Feature[]): Entrance[] {
-    const entrances: (Entrance | undefined)[] = [];
+    const entrances: Entrance[] = [];
     for (const {key, wayIds} of features) {
-      const keys = [key, ...(this.entranceKeysByStationKey.get(key) ?? [])];
-      entrances.push(
-        ...keys.map(entranceKey => this.entrancesByKey.get(entranceKey)),
-        ...this.findOnWays(wayIds),
-      );
+      addEntrance(entrances, this.entrancesByKey.get(key));
+      this.entranceKeysByStationKey
+        .get(key)
+        ?.forEach(entranceKey =>
+          addEntrance(entrances, this.entrancesByKey.get(entranceKey)),
+        );
+      for (const entrance of this.findOnWays(wayIds)) {
+        addEntrance(entrances, entrance);
+      }
     }
-    return [...new Set(entrances)].filter(entrance => entrance !== undefined);
+    return entrances;
   }
 
   /**
@@ -162,10 +175,7 @@ export class EntranceIndex {
     const entrances: Entrance[] = [];
     for (const wayId of wayIds) {
       for (const nodeIndex of this.geometry.getWayNodeIndexes(wayId) ?? []) {
-        const entrance = this.entrancesByNodeIndex.get(nodeIndex);
-        if (entrance && !entrances.includes(entrance)) {
-          entrances.push(entrance);
-        }
+        addEntrance(entrances, this.entrancesByNodeIndex.get(nodeIndex));
       }
     }
     return entrances;

@@ -2,16 +2,11 @@ import type {LatLon, PlaceAccess} from '@evenway/contract';
 import {pinyin} from 'pinyin-pro';
 
 import type {PlaceKind} from '../../catalogue/placeKinds';
-import {
-  PAGE_PLACE_COUNT,
-  type PageEntry,
-  serializePlacePage,
-} from '../../catalogue/placePages';
+import {type PageEntry, serializePlacePages} from '../../catalogue/placePages';
 import type {Entrance, LocalizedText} from '../../catalogue/records';
 import {normalizeText} from '../../catalogue/search/normalizeText';
 import {buildSearchText} from '../../catalogue/search/searchText';
 import {compareSpatially} from '../../catalogue/search/TextIndex';
-import {mapBatches} from '../../mapBatches';
 import {memoize} from '../osm/memoize';
 import {hasHanCharacter, splitNameValue} from '../osm/names';
 import {expandNumberRange, NO_ADDRESS} from './addresses';
@@ -49,9 +44,7 @@ function getRomanizations(name: string): string[] {
   return [syllables.join(' '), syllables.map(([initial]) => initial).join('')];
 }
 
-const normalizeNameValue = memoize(value =>
-  splitNameValue(value).map(normalizeText),
-);
+const normalizeName = memoize(normalizeText);
 const romanizeName = memoize(getRomanizations);
 
 function getAddressTerms({zh, en}: LocalizedText): string[] {
@@ -60,9 +53,33 @@ function getAddressTerms({zh, en}: LocalizedText): string[] {
     .concat(expandNumberRange(en));
 }
 
+function getSearchText({
+  searchNames,
+  address = NO_ADDRESS,
+  kind,
+}: PlaceDraft): string {
+  const names = new Set<string>();
+  for (const value of searchNames) {
+    for (const name of splitNameValue(value)) {
+      names.add(normalizeName(name));
+    }
+  }
+  const romanizations: string[] = [];
+  for (const name of names) {
+    if (hasHanCharacter(name)) {
+      romanizations.push(...romanizeName(name));
+    }
+  }
+  return buildSearchText({
+    names: [...names],
+    romanizations,
+    addresses: getAddressTerms(address),
+    kind: kind?.id,
+  });
+}
+
 function createPageEntry(draft: PlaceDraft): PageEntry {
   const {elementKeys, name, position, kind, address = NO_ADDRESS} = draft;
-  const names = [...new Set(draft.searchNames.flatMap(normalizeNameValue))];
   return {
     place: {
       id: elementKeys[0],
@@ -76,21 +93,13 @@ function createPageEntry(draft: PlaceDraft): PageEntry {
       entrances: draft.entrances?.length ? draft.entrances : null,
       elementKeys: elementKeys.join(' '),
     },
-    searchText: buildSearchText({
-      names,
-      romanizations: names.filter(hasHanCharacter).flatMap(romanizeName),
-      addresses: getAddressTerms(address),
-      kind: kind?.id,
-    }),
+    searchText: getSearchText(draft),
   };
 }
 
-export function createPlacePages(
-  drafts: readonly PlaceDraft[],
-): Iterable<ArrayBuffer> {
-  return mapBatches(
+export function serializePlaces(drafts: readonly PlaceDraft[]): ArrayBuffer {
+  return serializePlacePages(
     drafts.toSorted((a, b) => compareSpatially(a.position, b.position)),
-    PAGE_PLACE_COUNT,
-    batch => serializePlacePage(batch.map(createPageEntry)),
+    createPageEntry,
   );
 }

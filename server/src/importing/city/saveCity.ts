@@ -2,7 +2,7 @@ import {type Database, insertRows} from '../../db';
 import {insertBuffers} from '../../db/bufferChunks';
 import type {CatalogueContent} from './buildCatalogue';
 import type {GraphJob} from './graphJob';
-import {createPlacePages} from './placeDrafts';
+import {serializePlaces} from './placeDrafts';
 import type {CityImportSummary} from './summary';
 
 const SNAPSHOT_TABLE_NAMES = [
@@ -37,7 +37,7 @@ export async function saveCity(
       data_date: dataDate,
     },
   ]);
-  await insertBuffers(transaction, 'places', createPlacePages(content.places));
+  await insertBuffers(transaction, 'places', [serializePlaces(content.places)]);
   await insertRows(transaction, 'facilities', content.facilities);
   await insertRows(transaction, 'buildings', content.buildings);
   const {buffers, streetCount} = await content.graphJob.getGraph();

@@ -122,5 +122,7 @@ export function getNameValues(tags: OsmTags): string[] {
 
 /** Splits the value of a name tag into single names in one script each. */
 export function splitNameValue(value: string): string[] {
-  return value.split(';').flatMap(name => Object.values(splitName(name)));
+  return value.includes(';')
+    ? value.split(';').flatMap(splitNameValue)
+    : Object.values(splitName(value));
 }

@@ -8,6 +8,7 @@ import {TripWeights} from '../costs/TripWeights';
 import {findFacilitySites} from '../facilities/facilitySites';
 import {FacilityStates} from '../facilities/FacilityStates';
 import {getEdge, getFullSpan} from '../graph/streetGraph';
+import {buildNetwork} from '../network/network';
 import {createProfile} from '../profile';
 import {BidirectionalSearch} from '../search/BidirectionalSearch';
 import {isLighter} from '../search/searchProblem';
@@ -29,7 +30,7 @@ function getZones({edgeZones, stateArcs}, terminals) {
 }
 
 /** Plain Dijkstra, without shortcuts, landmarks, check levels or precomputed costs. */
-function runDijkstra({network, weights, sources, targets}, rules) {
+function runDijkstra(network, {weights, sources, targets}, rules) {
   const labels = new Map();
   const open = [...sources];
   while (open.length > 0) {
@@ -134,6 +135,8 @@ describe.each([
     'the %s search costs the same as plain Dijkstra',
     traveller => {
       const profile = createProfile(graph, traveller, sites);
+      const {transport, edgeZones} = profile.network;
+      const network = buildNetwork(streets, transport, edgeZones);
       const space = new SearchSpace(profile.graph.stateVertices.length);
       for (const {limits, closedIds, cutEdges, ...terminals} of sampleTrips(
         profile.network,
@@ -156,7 +159,7 @@ describe.each([
         const search = new BidirectionalSearch(problem, space);
         search.run();
 
-        const expected = runDijkstra(problem, rules);
+        const expected = runDijkstra(network, problem, rules);
         expect(search.best?.severity).toBe(expected?.severity);
         expect(search.best?.cost ?? 0).toBeCloseTo(expected?.cost ?? 0, 1);
       }

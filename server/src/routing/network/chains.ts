@@ -4,7 +4,7 @@ import {
   reverseArc,
   type StreetGraph,
 } from '../graph/streetGraph';
-import {hasEdge, type Network} from './network';
+import {type FullNetwork, hasEdge, type Network} from './network';
 
 /**
  * The core of a network is the states at which a through route has a choice. A
@@ -67,7 +67,7 @@ function createCarRules({stateLinkOffsets}: Network): ChainRules {
   };
 }
 
-export function findChains(streets: StreetGraph, network: Network): Chains {
+export function findChains(streets: StreetGraph, network: FullNetwork): Chains {
   const {transport, stateArcs, stateLinkOffsets, linkArcs, linkTargets} =
     network;
   const {isCore, canFollow} =

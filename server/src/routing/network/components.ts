@@ -1,5 +1,5 @@
 import {getForwardArc, reverseArc} from '../graph/streetGraph';
-import type {Network} from './network';
+import type {FullNetwork, Network} from './network';
 
 /** The strongly connected components of a network. */
 export interface Components {
@@ -18,7 +18,7 @@ const UNASSIGNED = 0xffffffff;
 
 /** Runs Tarjan's algorithm over the accepted links, with an explicit stack. */
 export function findComponents(
-  {stateLinkOffsets: offsets, linkTargets}: Network,
+  {stateLinkOffsets: offsets, linkTargets}: FullNetwork,
   acceptLink: (link: number) => boolean,
 ): Components {
   const stateCount = offsets.length - 1;

@@ -3,7 +3,7 @@ import {groupIndexes} from '../graph/groupIndexes';
 import {getSpatialOrder} from '../graph/spatialOrder';
 import {getEndNode, type StreetGraph} from '../graph/streetGraph';
 import {findChains} from './chains';
-import type {Network} from './network';
+import type {FullNetwork, Network} from './network';
 import {listShortcuts, type ShortcutArcs} from './shortcuts';
 
 /** The shortcuts at each vertex, in one direction of search. */
@@ -60,7 +60,7 @@ function numberVertices(
 
 export function contractNetwork(
   streets: StreetGraph,
-  network: Network,
+  network: FullNetwork,
 ): ContractedGraph {
   const chains = findChains(streets, network);
   const {coreFlags} = chains;

@@ -27,9 +27,14 @@ export interface Network {
   stateArcs: Uint32Array;
   /** The state that each arc leads to, or -1 if it cannot be travelled. */
   arcStates: Int32Array;
-  /** Where the links that leave each state start in `linkArcs` and `linkTargets`. */
+  /** Where the links that leave each state start in `linkArcs`. */
   stateLinkOffsets: Uint32Array;
   linkArcs: Uint32Array;
+}
+
+/** A network with what only the importer needs of it. */
+export interface FullNetwork extends Network {
+  /** The state that each link leads to. */
   linkTargets: Uint32Array;
 }
 
@@ -180,7 +185,7 @@ export function buildNetwork(
   streets: StreetGraph,
   transport: Transport,
   edgeZones: Uint32Array,
-): Network {
+): FullNetwork {
   const arcCount = streets.arcStartNodes.length;
   const bans = transport === 'car' ? streets.turnBans : [];
   const automaton = new TurnBanAutomaton(bans, arcCount);

@@ -18,8 +18,9 @@ export function prepareNetwork(
 ): PreparedNetwork {
   const edgeZones = findPrivateZones(streets, transport);
   const network = buildNetwork(streets, transport, edgeZones);
+  const {linkTargets, ...storedNetwork} = network;
   return {
-    network,
+    network: storedNetwork,
     components: findComponents(network, () => true),
     graph: contractNetwork(streets, network),
   };

@@ -1,5 +1,5 @@
 import {type Chains, NO_LINK} from './chains';
-import type {Network} from './network';
+import type {FullNetwork} from './network';
 
 /** A shortcut is a whole chain, or a single link with an end outside the core. */
 export interface ShortcutArcs {
@@ -25,7 +25,7 @@ class ShortcutList {
   private readonly lastChains: Int32Array;
 
   constructor(
-    private readonly network: Network,
+    private readonly network: FullNetwork,
     private readonly chains: Chains,
   ) {
     const linkCount = network.linkArcs.length;
@@ -99,7 +99,7 @@ class ShortcutList {
 
 /** Lists the chains first, in the order of `coreStates`, so that those of one district are adjacent in memory. */
 export function listShortcuts(
-  network: Network,
+  network: FullNetwork,
   chains: Chains,
   coreStates: Uint32Array,
 ): Shortcuts {
