@@ -1,5 +1,5 @@
 // @ts-check
-import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {mkdir, rename, utimes, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {build} from 'rolldown';
 
@@ -13,6 +13,7 @@ import {getBundlePath, ROOT_DIRECTORY} from './bundles.cjs';
  * @param {string} entryPath Relative to the repository.
  */
 export async function buildBundle(name, entryPath) {
+  const startTime = new Date();
   const {output} = await build({
     input: path.join(ROOT_DIRECTORY, entryPath),
     platform: 'node',
@@ -29,6 +30,8 @@ export async function buildBundle(name, entryPath) {
   const temporaryPath = `${bundlePath}.${process.pid}`;
   await mkdir(path.dirname(bundlePath), {recursive: true});
   await writeFile(temporaryPath, output[0].code);
+  // A source file that changed during the build must count as newer.
+  await utimes(temporaryPath, startTime, startTime);
   await rename(temporaryPath, bundlePath);
   return bundlePath;
 }

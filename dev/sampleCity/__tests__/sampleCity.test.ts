@@ -201,7 +201,7 @@ describe('syncSampleCity', () => {
     await database
       .updateTable('buffer_chunks')
       .set({bytes: serialize({version: 0})})
-      .where('content', '=', 'graph')
+      .where('kind', '=', 'graph')
       .where('buffer_index', '=', 0)
       .execute();
 

@@ -86,7 +86,7 @@ test('the log names the route, but no position, id or search text', async () => 
   expect(log).not.toMatch(/willow|31\.20123456|121\.40123456/);
 });
 
-test('the bundle serves the files and the document that it does not contain', async () => {
+test('the bundle serves the panorama viewer and the OpenAPI document', async () => {
   const {url} = await spawnServer();
 
   const responses = await Promise.all(

@@ -20,7 +20,10 @@ interface TextColumn {
   offsets: number[];
 }
 
-type Traits = Pick<StoredPlace, 'serviceType' | 'access' | 'lastVerified'>;
+type PlaceAttributes = Pick<
+  StoredPlace,
+  'serviceType' | 'access' | 'lastVerified'
+>;
 
 /** A change to this layout needs a new `FORMAT_VERSION` of the stored graph. */
 interface Page {
@@ -35,14 +38,14 @@ interface Page {
   searchTexts: TextColumn;
   lats: number[];
   lons: number[];
-  /** Equal traits are one object, which V8 serialises once. */
-  traits: Traits[];
+  /** Equal attributes are one object, which V8 serialises once. */
+  attributes: PlaceAttributes[];
   entrances: StoredPlace['entrances'][];
 }
 
 interface PlacePages {
   placeCount: number;
-  /** The arguments of `parsePlacePage`. */
+  /** The arguments of `deserializePage`. */
   pages: Uint8Array[];
 }
 
@@ -60,13 +63,17 @@ function formatAccess({entrance, toilet, parking}: PlaceAccess): string {
   return `${entrance} ${toilet} ${parking}`;
 }
 
-function shareTraits(places: StoredPlace[]): Traits[] {
-  const traitsByKey = new Map<string, Traits>();
+function deduplicateAttributes(places: StoredPlace[]): PlaceAttributes[] {
+  const attributesByKey = new Map<string, PlaceAttributes>();
   return places.map(({serviceType, access, lastVerified}) => {
     const key = `${serviceType} ${formatAccess(access)} ${lastVerified}`;
-    const traits = traitsByKey.get(key) ?? {serviceType, access, lastVerified};
-    traitsByKey.set(key, traits);
-    return traits;
+    const attributes = attributesByKey.get(key) ?? {
+      serviceType,
+      access,
+      lastVerified,
+    };
+    attributesByKey.set(key, attributes);
+    return attributes;
   });
 }
 
@@ -97,7 +104,7 @@ function serializePage(entries: PageEntry[]): Uint8Array {
     searchTexts: createTextColumn(entries.map(entry => entry.searchText)),
     lats: places.map(place => place.lat),
     lons: places.map(place => place.lon),
-    traits: shareTraits(places),
+    attributes: deduplicateAttributes(places),
     entrances: places.map(place => place.entrances),
   };
   return serialize(page);
@@ -119,13 +126,15 @@ export function serializePlacePages<Source>(
 }
 
 /** A city from before place pages has no `buffer`, and is then refused for the format of its graph. */
-export function splitPlacePages(buffer: ArrayBuffer | undefined): PlacePages {
+export function deserializePlacePages(
+  buffer: ArrayBuffer | undefined,
+): PlacePages {
   return buffer
     ? deserialize(new Uint8Array(buffer))
     : {placeCount: 0, pages: []};
 }
 
-export function parsePlacePage(bytes: Uint8Array): PageEntry[] {
+export function deserializePage(bytes: Uint8Array): PageEntry[] {
   const page: Page = deserialize(bytes);
   const texts = page.zhTexts.offsets
     .slice(1)
@@ -135,7 +144,7 @@ export function parsePlacePage(bytes: Uint8Array): PageEntry[] {
         readText(page.enTexts, index),
       ),
     );
-  return page.traits.map(({serviceType, access, lastVerified}, index) => {
+  return page.attributes.map(({serviceType, access, lastVerified}, index) => {
     const id = readText(page.ids, index);
     const place = {
       id,

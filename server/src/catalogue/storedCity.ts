@@ -4,7 +4,7 @@ import {setImmediate} from 'node:timers/promises';
 import type {Database} from '../db';
 import type {ConsistentReader} from '../db/readConsistently';
 import {createRadiusSearch, type RadiusSearch} from './matches';
-import {parsePlacePage, splitPlacePages} from './placePages';
+import {deserializePage, deserializePlacePages} from './placePages';
 import type {
   CityRecord,
   FacilityRecord,
@@ -64,11 +64,11 @@ export async function loadFacilities(
 }
 
 async function indexPlaces([buffer]: ArrayBuffer[]): Promise<PlaceIndexes> {
-  const {placeCount, pages} = splitPlacePages(buffer);
+  const {placeCount, pages} = deserializePlacePages(buffer);
   const placesById = new Map<string, StoredPlace>();
   const placeTextIndex = new TextIndex<PlaceRecord>(placeCount);
   for (const page of pages) {
-    for (const {place, searchText} of parsePlacePage(page)) {
+    for (const {place, searchText} of deserializePage(page)) {
       placesById.set(place.id, place);
       placeTextIndex.addRecord(place, searchText);
     }

@@ -9,17 +9,17 @@ import type {Database} from './schema';
 export const CHUNK_BYTE_COUNT = 2 ** 21;
 
 /** What a list of buffers holds. */
-export type BufferContent = 'graph' | 'places';
+export type BufferKind = 'graph' | 'places';
 
 export interface BufferChunkRow {
-  content: BufferContent;
+  kind: BufferKind;
   buffer_index: number;
   byte_offset: number;
   bytes: Uint8Array;
 }
 
 function* createInsertStatements(
-  content: BufferContent,
+  kind: BufferKind,
   buffers: Iterable<ArrayBuffer>,
 ) {
   let bufferIndex = 0;
@@ -29,8 +29,8 @@ function* createInsertStatements(
     for (let offset = 0; offset <= bytes.length; offset += CHUNK_BYTE_COUNT) {
       const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
       yield sql`
-        INSERT INTO buffer_chunks (content, buffer_index, byte_offset, bytes)
-        VALUES (${content}, ${bufferIndex}, ${offset}, ${chunk})
+        INSERT INTO buffer_chunks (kind, buffer_index, byte_offset, bytes)
+        VALUES (${kind}, ${bufferIndex}, ${offset}, ${chunk})
       `;
     }
     bufferIndex++;
@@ -39,17 +39,17 @@ function* createInsertStatements(
 
 export function insertBuffers(
   database: Database,
-  content: BufferContent,
+  kind: BufferKind,
   buffers: Iterable<ArrayBuffer>,
 ): Promise<void> {
-  return executeStatements(database, createInsertStatements(content, buffers));
+  return executeStatements(database, createInsertStatements(kind, buffers));
 }
 
 /** Reads the buffers that the REPEATABLE READ `transaction` sees, on other connections to `database`. */
 export async function loadBuffers(
   database: Database,
   transaction: Database,
-  content: BufferContent,
+  kind: BufferKind,
 ): Promise<ArrayBuffer[]> {
   const {snapshotId} = await transaction
     .selectNoFrom(sql<string>`pg_export_snapshot()`.as('snapshotId'))
@@ -58,12 +58,12 @@ export async function loadBuffers(
     .selectFrom('buffer_chunks')
     .select(['buffer_index as bufferIndex', 'byte_offset as byteOffset'])
     .select(sql<number>`length(bytes)`.as('byteCount'))
-    .where('content', '=', content)
+    .where('kind', '=', kind)
     .execute();
   const chunks = rows.map(row => ({
     ...row,
     // COPY takes no parameters. None of these values is user input.
-    query: `SELECT bytes FROM buffer_chunks WHERE (content, buffer_index, byte_offset) = ('${content}', ${row.bufferIndex}, ${row.byteOffset})`,
+    query: `SELECT bytes FROM buffer_chunks WHERE (kind, buffer_index, byte_offset) = ('${kind}', ${row.bufferIndex}, ${row.byteOffset})`,
   }));
   return downloadBuffers({
     config: getClientConfig(database),

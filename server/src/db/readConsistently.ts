@@ -1,10 +1,10 @@
-import {type BufferContent, loadBuffers} from './bufferChunks';
+import {type BufferKind, loadBuffers} from './bufferChunks';
 import type {Database} from './schema';
 
 /** Reads one state of the database, so that a concurrent import is seen whole or not at all. */
 export interface ConsistentReader {
   transaction: Database;
-  loadBuffers(content: BufferContent): Promise<ArrayBuffer[]>;
+  loadBuffers(kind: BufferKind): Promise<ArrayBuffer[]>;
 }
 
 export function readConsistently<Result>(
@@ -17,7 +17,7 @@ export function readConsistently<Result>(
     .execute(transaction =>
       readData({
         transaction,
-        loadBuffers: content => loadBuffers(database, transaction, content),
+        loadBuffers: kind => loadBuffers(database, transaction, kind),
       }),
     );
 }

@@ -3,7 +3,7 @@ import timers from 'node:timers/promises';
 
 const DRAIN_DELAY_MS = 250;
 const IDLE_CHECK_INTERVAL_MS = 500;
-const SHUTDOWN_TIMEOUT_MS = 10_000;
+export const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 /** Returns a function that closes `app` after its in-flight requests finish. */
 export function enableGracefulShutdown(

@@ -57,10 +57,14 @@ export function serializeGraph({
 }
 
 /** V8 compares deserialised strings by content, but interns property keys, which it compares by address. */
+function internString(value: string): string {
+  return Object.keys({[value]: true})[0];
+}
+
 function internStrings(attributes: object): void {
   for (const [key, value] of Object.entries(attributes)) {
     if (typeof value === 'string') {
-      Reflect.set(attributes, key, Object.keys({[value]: true})[0]);
+      Reflect.set(attributes, key, internString(value));
     }
   }
 }

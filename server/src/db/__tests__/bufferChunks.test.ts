@@ -29,9 +29,9 @@ async function storeGraph(byteCounts) {
   return hashBuffers(buffers);
 }
 
-async function loadHashes(content) {
+async function loadHashes(kind) {
   return hashBuffers(
-    await readConsistently(database, reader => reader.loadBuffers(content)),
+    await readConsistently(database, reader => reader.loadBuffers(kind)),
   );
 }
 
@@ -50,7 +50,7 @@ test('buffers large enough for the download thread load as they were stored', as
   expect(await loadHashes('graph')).toEqual(expected);
 });
 
-test('buffers of another content are not loaded', async () => {
+test('buffers of another kind are not loaded', async () => {
   await storeGraph([7]);
   expect(await loadHashes('places')).toEqual([]);
 });

@@ -25,6 +25,7 @@ async function createOldDatabase(url) {
     '0002_surveys_and_panoramas',
   );
   await sql`
+    CREATE TABLE buffer_chunks (left_by_restore boolean);
     INSERT INTO city VALUES ('Old', 'Old', '{}', '{}', 'wgs84', NULL);
     INSERT INTO revisions VALUES ('city', gen_random_uuid());
     INSERT INTO panoramas VALUES ('panoramas/old.jpg', 31.2, 121.4, 0, NULL, NULL)

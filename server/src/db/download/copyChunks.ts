@@ -19,8 +19,6 @@ export interface Download {
   chunks: Chunk[];
 }
 
-/** One PostgreSQL process cannot send as fast as Node.js receives. */
-const CONNECTION_COUNT = 2;
 /** Detects a peer that vanished without a reset. */
 const STATEMENT_TIMEOUT_MS = 30_000;
 /** The file header of binary COPY, a field count and a field length precede the value. */
@@ -63,9 +61,12 @@ async function drainQueue(
   queue: Chunk[],
   buffers: ArrayBuffer[],
 ): Promise<void> {
-  // pg never clears its query_timeout for a COPY stream. Ending the client fails its statement.
+  // pg never clears its query_timeout for a COPY stream.
   const client = new pg.Client({...config, query_timeout: undefined});
-  const timeout = setTimeout(() => client.end(), STATEMENT_TIMEOUT_MS);
+  const timeout = setTimeout(
+    () => client.connection.stream.destroy(),
+    STATEMENT_TIMEOUT_MS,
+  );
   ignoreErrorEvents(client);
   try {
     await client.connect();
@@ -79,17 +80,20 @@ async function drainQueue(
     }
     await client.query('COMMIT');
   } finally {
-    clearTimeout(timeout);
     await client.end();
+    clearTimeout(timeout);
   }
 }
 
 /** Assembles buffers from their chunks. A plain query would return each as text, which takes several times as long. */
-export async function copyChunks(download: Download): Promise<ArrayBuffer[]> {
+export async function copyChunks(
+  download: Download,
+  connectionCount = 1,
+): Promise<ArrayBuffer[]> {
   const queue = [...download.chunks];
   const buffers = allocateBuffers(queue);
   await Promise.all(
-    Array.from({length: CONNECTION_COUNT}, () =>
+    Array.from({length: connectionCount}, () =>
       drainQueue(download, queue, buffers),
     ),
   );

@@ -10,7 +10,7 @@ import {WkbWriter} from './WkbWriter';
 
 const BATCH_OUTLINE_COUNT = 2000;
 
-/** Sends the geometries of `outlines` as one binary parameter, which each row cuts its own from. */
+/** Sends the geometries of `outlines` as one binary parameter. Each row has the offset and length of its own. */
 function createInsertStatement(outlines: Outline[], geometry: OsmGeometry) {
   const writer = new WkbWriter();
   const rows = [];
@@ -18,24 +18,24 @@ function createInsertStatement(outlines: Outline[], geometry: OsmGeometry) {
     const shape = readLines(wayIds, canBeArea, geometry);
     // An area whose rings the extract cuts open cannot be drawn.
     if (shape.lines.length > 0 && (shape.type === 'area' || !canBeArea)) {
-      const start = writer.byteCount;
+      const byteOffset = writer.byteCount;
       writer.writeShape(shape);
-      const size = writer.byteCount - start;
+      const byteCount = writer.byteCount - byteOffset;
       rows.push({
         kind,
         subkind,
         zh: name?.display.zh,
         en: name?.display.en,
-        start,
-        size,
+        byteOffset,
+        byteCount,
       });
     }
   }
   return sql`
     INSERT INTO staged_outlines (kind, subkind, name_zh, name_en, geometry)
-    SELECT kind, subkind, zh, en, ST_GeomFromWKB(substr(${writer.getBytes()}::bytea, start + 1, size), 4326)
+    SELECT kind, subkind, zh, en, ST_GeomFromWKB(substr(${writer.getBytes()}::bytea, "byteOffset" + 1, "byteCount"), 4326)
     FROM json_to_recordset(${JSON.stringify(rows)})
-      AS (kind text, subkind text, zh text, en text, start integer, size integer)
+      AS (kind text, subkind text, zh text, en text, "byteOffset" integer, "byteCount" integer)
   `;
 }
 

@@ -203,7 +203,7 @@ function addNodeHazards(
 ): void {
   if (
     !hasNodeAttributes(streets, node) &&
-    !facilities.sites.facilitiesByNode.has(node)
+    !facilities.sites.facilitiesByNode.get(node)
   ) {
     return;
   }

@@ -2,17 +2,17 @@ import {isOutOfService} from '@evenway/contract';
 
 import {indexFacilitiesById} from '../../catalogue/facilityId';
 import type {FacilityRecord} from '../../catalogue/records';
-import {appendToGroup} from '../appendToGroup';
 import type {EdgeIndex} from '../graph/EdgeIndex';
 import {findIndexesByOsmId} from '../graph/osmIds';
 import {getNodeEdges, type StreetGraph} from '../graph/streetGraph';
 import {type Site, SITE_LOCATORS} from './locateSite';
+import {SparseGroups} from './SparseGroups';
 
 /** The facilities that affect routes, by the edges and nodes that they belong to. */
 export interface FacilitySites {
   facilitiesById: Map<string, FacilityRecord>;
-  facilitiesByEdge: Map<number, FacilityRecord[]>;
-  facilitiesByNode: Map<number, FacilityRecord[]>;
+  facilitiesByEdge: SparseGroups<FacilityRecord>;
+  facilitiesByNode: SparseGroups<FacilityRecord>;
   /** The edges whose cost changes if the facility closes. */
   edgesByFacilityId: Map<string, number[]>;
   /** Those edges, of the facilities that the catalogue has as out of service. */
@@ -62,8 +62,8 @@ export function findFacilitySites(
   const getElements = createElementLookup(streets, facilities);
   const sites: FacilitySites = {
     facilitiesById: indexFacilitiesById(allFacilities),
-    facilitiesByEdge: new Map(),
-    facilitiesByNode: new Map(),
+    facilitiesByEdge: new SparseGroups(streets.edgeOsmIds.length),
+    facilitiesByNode: new SparseGroups(streets.nodeOsmIds.length),
     edgesByFacilityId: new Map(),
     closedEdges: [],
   };
@@ -72,12 +72,8 @@ export function findFacilitySites(
     const {edges, nodes} =
       SITE_LOCATORS[facility.category]?.(edgeIndex, facility, elements) ??
       elements;
-    edges.forEach(edge =>
-      appendToGroup(sites.facilitiesByEdge, edge, facility),
-    );
-    nodes.forEach(node =>
-      appendToGroup(sites.facilitiesByNode, node, facility),
-    );
+    edges.forEach(edge => sites.facilitiesByEdge.add(edge, facility));
+    nodes.forEach(node => sites.facilitiesByNode.add(node, facility));
     const affectedEdges = [
       ...edges,
       ...nodes.flatMap(node => getNodeEdges(streets, node)),

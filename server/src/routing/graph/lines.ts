@@ -10,6 +10,8 @@ export interface Line {
   nodeIndexes: Int32Array;
 }
 
+const CELL_DEGREES = 0.004;
+
 /** Adds the runs of `wayId` between the nodes that the extract lacks. */
 function addWayLines(
   lines: Line[],
@@ -45,7 +47,7 @@ export function countNodeVisits(
 }
 
 function sortByLocation(lines: Line[], {lats, lons}: OsmGeometry): Line[] {
-  const order = getSpatialOrder(lines.length, index => {
+  const order = getSpatialOrder(lines.length, CELL_DEGREES, index => {
     const nodeIndex = lines[index].nodeIndexes[0];
     return {lat: lats[nodeIndex], lon: lons[nodeIndex]};
   });

@@ -2,19 +2,19 @@ import type {LatLon} from '@evenway/contract';
 
 import {groupIndexes} from './groupIndexes';
 
-const CELL_DEGREES = 0.004;
 const GRID_SIZE = 256;
 
 /** Sorts the indexes below `count` by grid cell, so that a search reads nearby memory. */
 export function getSpatialOrder(
   count: number,
+  cellDegrees: number,
   getPosition: (index: number) => LatLon,
 ): Uint32Array {
   const cells = new Uint32Array(count);
   for (let index = 0; index < count; index++) {
     const {lat, lon} = getPosition(index);
-    const row = Math.floor(lat / CELL_DEGREES) & (GRID_SIZE - 1);
-    const column = Math.floor(lon / CELL_DEGREES) & (GRID_SIZE - 1);
+    const row = Math.floor(lat / cellDegrees) & (GRID_SIZE - 1);
+    const column = Math.floor(lon / cellDegrees) & (GRID_SIZE - 1);
     cells[index] = row * GRID_SIZE + column;
   }
   return groupIndexes(cells, GRID_SIZE ** 2).indexes;

@@ -26,6 +26,8 @@ export interface ContractedGraph extends ShortcutArcs {
   incoming: Adjacency;
 }
 
+const CELL_DEGREES = 0.0015;
+
 /** Returns the states of the core, in spatial order. */
 function listCoreStates(
   streets: StreetGraph,
@@ -35,7 +37,7 @@ function listCoreStates(
   const states = stateArcs
     .map((_, state) => state)
     .filter(state => coreFlags[state]);
-  const order = getSpatialOrder(states.length, index =>
+  const order = getSpatialOrder(states.length, CELL_DEGREES, index =>
     getNodePosition(streets, getEndNode(streets, stateArcs[states[index]])),
   );
   return order.map(index => states[index]);

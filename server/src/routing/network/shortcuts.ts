@@ -97,7 +97,7 @@ class ShortcutList {
   }
 }
 
-/** Lists the chains first, in the order of `coreStates`, so that those of one district are adjacent in memory. */
+/** Lists the chains first, in the order of `coreStates`, so that nearby chains are adjacent in memory. */
 export function listShortcuts(
   network: FullNetwork,
   chains: Chains,

@@ -19,13 +19,13 @@ export interface Meeting extends Weight {
   backwardLabel: number;
 }
 
-/** A shortcut that makes up this share of a path can be an alternative by itself. */
+/** A shortcut with this share of a path's cost may be an alternative, even if it is in neither tree. */
 const MIN_PARALLEL_SHARE = 0.1;
 
 /**
  * Bidirectional A* with landmarks, for every mode. The direction with the
  * shorter queue goes next, so an end that is cut off, or enclosed by hazards, is
- * found out after searching only its own surroundings.
+ * detected after searching only the vertices that it reaches.
  */
 export class BidirectionalSearch {
   best: Meeting | null = null;
@@ -167,7 +167,8 @@ export class BidirectionalSearch {
       const next = space.getOrCreateLabel(neighbours[i]);
       let severity = labelSeverity;
       let cost = labelCost + shortcutCost;
-      // A check can only make the shortcut worse.
+      // A check never lowers the weight. So a shortcut that cannot improve `next`
+      // matters only if it is long, and does not lead back to the parent.
       if (
         severity >= severities[next] &&
         cost >= costs[next] &&

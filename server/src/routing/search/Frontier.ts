@@ -121,7 +121,7 @@ export class Frontier {
 
   /** Rounds down, so that `minKey` is a lower bound. */
   private getKey(label: number): number {
-    const potential = this.potential.evaluate(this.vertices[label]);
+    const potential = this.potential.getValue(label);
     return (
       (this.costs[label] | 0) + (Math.imul(potential, this.potentialSign) >> 1)
     );

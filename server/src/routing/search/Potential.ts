@@ -1,3 +1,4 @@
+import type {LabelTable} from './LabelTable';
 import {COLUMN_COUNT, type Landmarks} from './landmarks';
 
 /** The other columns would cost more to read than they save in settled vertices. */
@@ -29,7 +30,7 @@ function getMinEntry(
     const entry = sign * table[vertex * COLUMN_COUNT + column];
     minEntry = Math.min(minEntry, entry + cost);
   }
-  return minEntry | 0;
+  return minEntry;
 }
 
 function getTripBound({sourceEntry, targetEntry}: ActiveColumn): number {
@@ -43,7 +44,8 @@ function insertColumn(columns: ActiveColumn[], candidate: ActiveColumn): void {
     index > 0 &&
     getTripBound(columns[index - 1]) < getTripBound(candidate)
   ) {
-    columns[index] = columns[--index];
+    columns[index] = columns[index - 1];
+    index--;
   }
   columns[index] = candidate;
   if (columns.length > ACTIVE_COLUMN_COUNT) {
@@ -58,13 +60,20 @@ function getIntegerMax(first: number, second: number): number {
 }
 
 /**
- * Steers both directions of a search: the lower bound to the targets, less the
+ * The A* heuristic of both directions: the lower bound to the targets, less the
  * lower bound from the sources. The forward search adds half of it and the
  * backward search subtracts half, so the two agree on every reduced cost.
  */
 export class Potential {
   private table: Uint16Array = new Uint16Array();
   private columns: ActiveColumn[] = [];
+  /** The potentials of the labels below `evaluatedCount`. */
+  private readonly values: Int32Array;
+  private evaluatedCount = 0;
+
+  constructor(private readonly labels: LabelTable) {
+    this.values = new Int32Array(labels.vertices.length);
+  }
 
   /** Chooses the columns that give the highest lower bounds on the trip's cost. */
   reset(
@@ -74,28 +83,41 @@ export class Potential {
   ): void {
     this.table = table;
     this.columns = [];
+    this.evaluatedCount = 0;
     for (const sign of isUndirected ? [1, -1] : [1]) {
       for (let column = 0; column < COLUMN_COUNT; column++) {
         insertColumn(this.columns, {
           column,
           sign,
-          sourceEntry: 0 - getMinEntry(table, sources, column, -sign),
-          targetEntry: getMinEntry(table, targets, column, sign),
+          sourceEntry: -getMinEntry(table, sources, column, -sign) | 0,
+          targetEntry: getMinEntry(table, targets, column, sign) | 0,
         });
       }
     }
   }
 
-  evaluate(vertex: number): number {
+  getValue(label: number): number {
+    for (; this.evaluatedCount <= label; this.evaluatedCount++) {
+      const vertex = this.labels.vertices[this.evaluatedCount];
+      this.values[this.evaluatedCount] = this.evaluateVertex(vertex);
+    }
+    return this.values[label];
+  }
+
+  private evaluateVertex(vertex: number): number {
     const {table, columns} = this;
     const row = vertex * COLUMN_COUNT;
+    // A vertex outside the core has no row.
+    if (row >= table.length) {
+      return 0;
+    }
     let toTarget = 0;
     let fromSource = 0;
     for (let i = 0; i < columns.length; i++) {
       const {column, sign, sourceEntry, targetEntry} = columns[i];
       const entry = Math.imul(sign, table[row + column]);
-      toTarget = getIntegerMax(toTarget, targetEntry - entry);
-      fromSource = getIntegerMax(fromSource, entry - sourceEntry);
+      toTarget = getIntegerMax(toTarget, (targetEntry - entry) | 0);
+      fromSource = getIntegerMax(fromSource, (entry - sourceEntry) | 0);
     }
     return toTarget - fromSource;
   }

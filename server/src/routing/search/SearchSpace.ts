@@ -5,13 +5,14 @@ import {Potential} from './Potential';
 /** The arrays of a search, which are allocated once and reused by every request. */
 export class SearchSpace {
   readonly labels: LabelTable;
-  readonly potential = new Potential();
+  readonly potential: Potential;
   readonly forward: Frontier;
   readonly backward: Frontier;
 
-  /** Makes room for a search on any graph with up to `vertexCount` vertices. */
+  /** Allocates the arrays for a graph with up to `vertexCount` vertices. */
   constructor(vertexCount: number) {
     this.labels = new LabelTable(vertexCount);
+    this.potential = new Potential(this.labels);
     this.forward = new Frontier(this.labels, this.potential, 1);
     this.backward = new Frontier(this.labels, this.potential, -1);
   }

@@ -14,7 +14,7 @@ export interface ShortcutWeights {
   needsCheck(shortcut: number): boolean;
   /** Returns Infinity for a shortcut that must not be used. */
   getShortcutSeverity(shortcut: number): number;
-  /** Never below `shortcutCosts[shortcut]`, on which the landmarks rest. */
+  /** Never below `shortcutCosts[shortcut]`, from which the landmarks were computed. */
   getShortcutCost(shortcut: number): number;
 }
 

@@ -41,8 +41,8 @@ export function tracePath(
       appendTreeShortcuts(shortcuts, space.backward, backwardLabel)
     ];
   const spans = [source.span];
-  for (const member of shortcuts) {
-    for (let i = offsets[member]; i < offsets[member + 1]; i++) {
+  for (const pathShortcut of shortcuts) {
+    for (let i = offsets[pathShortcut]; i < offsets[pathShortcut + 1]; i++) {
       spans.push(getFullSpan(streets, shortcutArcs[i]));
     }
   }
