@@ -4,9 +4,12 @@ import {deserialize, serialize} from 'node:v8';
 import {mapBatches} from '../mapBatches';
 import type {LocalizedText, StoredPlace} from './records';
 import {toLocalizedText} from './rows';
+import {SignatureBuilder} from './search/SignatureBuilder';
 
 /** Small enough that indexing one page does not delay requests. */
 const PAGE_PLACE_COUNT = 1000;
+/** A server builds the signatures of fewer places in a moment, so the importer does not. */
+export const MIN_STORED_SIGNATURE_COUNT = 50_000;
 
 export interface PageEntry {
   place: StoredPlace;
@@ -25,7 +28,7 @@ type PlaceAttributes = Pick<
   'serviceType' | 'access' | 'lastVerified'
 >;
 
-/** A change to this layout needs a new `FORMAT_VERSION` of the stored graph. */
+/** A change to this layout, or to the search buckets, needs a new `FORMAT_VERSION` of the stored graph. */
 interface Page {
   ids: TextColumn;
   /** Empty for a place whose only key is its id. */
@@ -47,6 +50,7 @@ interface PlacePages {
   placeCount: number;
   /** The arguments of `deserializePage`. */
   pages: Uint8Array[];
+  signatureBits?: Int32Array;
 }
 
 function createTextColumn(values: string[]): TextColumn {
@@ -110,28 +114,35 @@ function serializePage(entries: PageEntry[]): Uint8Array {
   return serialize(page);
 }
 
-/** Creates entries one page at a time, so that they are never all in memory. */
+/** Returns the pages and, for a large city, the signatures. Entries are created one page at a time. */
 export function serializePlacePages<Source>(
   sources: readonly Source[],
   createEntry: (source: Source) => PageEntry,
-): ArrayBuffer {
-  const pages = mapBatches(sources, PAGE_PLACE_COUNT, batch =>
-    serializePage(batch.map(createEntry)),
-  );
-  const placePages: PlacePages = {
-    placeCount: sources.length,
-    pages: [...pages],
-  };
-  return new Uint8Array(serialize(placePages)).buffer;
+): ArrayBuffer[] {
+  const placeCount = sources.length;
+  const signatures =
+    placeCount < MIN_STORED_SIGNATURE_COUNT
+      ? null
+      : new SignatureBuilder(placeCount);
+  const pages = mapBatches(sources, PAGE_PLACE_COUNT, batch => {
+    const entries = batch.map(createEntry);
+    entries.forEach(entry => signatures?.addText(entry.searchText));
+    return serializePage(entries);
+  });
+  const placePages: PlacePages = {placeCount, pages: [...pages]};
+  const {buffer} = new Uint8Array(serialize(placePages));
+  return signatures ? [buffer, signatures.bits.buffer] : [buffer];
 }
 
-/** A city from before place pages has no `buffer`, and is then refused for the format of its graph. */
-export function deserializePlacePages(
-  buffer: ArrayBuffer | undefined,
-): PlacePages {
-  return buffer
-    ? deserialize(new Uint8Array(buffer))
-    : {placeCount: 0, pages: []};
+export function deserializePlacePages(buffers: ArrayBuffer[]): PlacePages {
+  // A city from before place pages has none, and is then refused for the format of its graph.
+  if (buffers.length === 0) {
+    return {placeCount: 0, pages: []};
+  }
+  return {
+    ...deserialize(new Uint8Array(buffers[0])),
+    signatureBits: buffers.length > 1 ? new Int32Array(buffers[1]) : undefined,
+  };
 }
 
 export function deserializePage(bytes: Uint8Array): PageEntry[] {

@@ -63,10 +63,10 @@ export async function loadFacilities(
   return (await loadFacilityRows(database)).map(toFacilityRecord);
 }
 
-async function indexPlaces([buffer]: ArrayBuffer[]): Promise<PlaceIndexes> {
-  const {placeCount, pages} = deserializePlacePages(buffer);
+async function indexPlaces(buffers: ArrayBuffer[]): Promise<PlaceIndexes> {
+  const {placeCount, pages, signatureBits} = deserializePlacePages(buffers);
   const placesById = new Map<string, StoredPlace>();
-  const placeTextIndex = new TextIndex<PlaceRecord>(placeCount);
+  const placeTextIndex = new TextIndex<PlaceRecord>(placeCount, signatureBits);
   for (const page of pages) {
     for (const {place, searchText} of deserializePage(page)) {
       placesById.set(place.id, place);

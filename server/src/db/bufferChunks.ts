@@ -51,15 +51,17 @@ export async function loadBuffers(
   transaction: Database,
   kind: BufferKind,
 ): Promise<ArrayBuffer[]> {
-  const {snapshotId} = await transaction
-    .selectNoFrom(sql<string>`pg_export_snapshot()`.as('snapshotId'))
-    .executeTakeFirstOrThrow();
-  const rows = await transaction
-    .selectFrom('buffer_chunks')
-    .select(['buffer_index as bufferIndex', 'byte_offset as byteOffset'])
-    .select(sql<number>`length(bytes)`.as('byteCount'))
-    .where('kind', '=', kind)
-    .execute();
+  const [{snapshotId}, rows] = await Promise.all([
+    transaction
+      .selectNoFrom(sql<string>`pg_export_snapshot()`.as('snapshotId'))
+      .executeTakeFirstOrThrow(),
+    transaction
+      .selectFrom('buffer_chunks')
+      .select(['buffer_index as bufferIndex', 'byte_offset as byteOffset'])
+      .select(sql<number>`length(bytes)`.as('byteCount'))
+      .where('kind', '=', kind)
+      .execute(),
+  ]);
   const chunks = rows.map(row => ({
     ...row,
     // COPY takes no parameters. None of these values is user input.

@@ -8,22 +8,14 @@ import {
 import FlatQueue from 'flatqueue';
 
 import {compareMatches, type Entry, type Match} from '../matches';
-import {
-  BUCKET_COUNT,
-  getAddressBucket,
-  getBuckets,
-  visitBuckets,
-} from './buckets';
+import {getAddressBucket, getBuckets} from './buckets';
 import {type Candidates, filterCandidates} from './candidates';
-import {getNamesAndRomanizations} from './searchText';
+import {BLOCK_SIZE, countBlocks, SignatureBuilder} from './SignatureBuilder';
 import {compareClauses, type TextQuery} from './textQueries';
 
 /** The cap on partial matches. Exact matches have none. */
 export const MAX_RESULT_COUNT = 50;
 
-const BLOCK_SIZE = 32;
-/** The bits of this many blocks in one bucket fill a cache line. */
-const BLOCKS_PER_FLUSH = 16;
 const BAND_HEIGHT_DEGREES = 0.003;
 const MAX_PLANAR_DISTANCE_M = 100_000;
 const PLANAR_ERROR_FACTOR = 1.05;
@@ -48,8 +40,8 @@ export function compareSpatially(a: LatLon, b: LatLon): number {
 }
 
 /**
- * A bit-sliced signature file: for each hash bucket, one bit per record. The
- * intersection of a query's buckets is a small superset of its matches.
+ * Searches records through their signatures. The intersection of a query's
+ * buckets is a small superset of its matches.
  */
 export class TextIndex<Item extends Entry> {
   private readonly records: Item[] = [];
@@ -59,15 +51,21 @@ export class TextIndex<Item extends Entry> {
   private readonly blockBounds: Float64Array;
   private readonly bits: Int32Array;
   private readonly allCandidates: Candidates;
-  /** The bits of the latest blocks, block by block, which fit in the CPU's cache. */
-  private readonly pendingBits = new Int32Array(
-    BLOCKS_PER_FLUSH * BUCKET_COUNT,
-  );
+  private readonly signatureBuilder?: SignatureBuilder;
 
-  constructor(private readonly recordCount: number) {
-    this.blockCount = Math.ceil(recordCount / BLOCK_SIZE);
+  /** `storedBits` is the result of a `SignatureBuilder` for the same records, in the same order. */
+  constructor(
+    private readonly recordCount: number,
+    storedBits?: Int32Array,
+  ) {
+    this.blockCount = countBlocks(recordCount);
     this.blockBounds = new Float64Array(4 * this.blockCount);
-    this.bits = new Int32Array(BUCKET_COUNT * this.blockCount);
+    if (storedBits) {
+      this.bits = storedBits;
+    } else {
+      this.signatureBuilder = new SignatureBuilder(recordCount);
+      this.bits = this.signatureBuilder.bits;
+    }
     this.allCandidates = {
       blocks: new Int32Array(this.blockCount).map((_, block) => block),
       masks: new Int32Array(this.blockCount),
@@ -76,20 +74,12 @@ export class TextIndex<Item extends Entry> {
 
   /** Searches are fastest if all `recordCount` records are added in `compareSpatially` order. */
   addRecord(record: Item, searchText: string): void {
-    const {pendingBits} = this;
     const index = this.records.push(record) - 1;
     this.searchTexts.push(searchText);
     const block = Math.floor(index / BLOCK_SIZE);
     const mask = 1 << (index % BLOCK_SIZE);
     this.allCandidates.masks[block] |= mask;
-    const offset = (block % BLOCKS_PER_FLUSH) * BUCKET_COUNT;
-    const names = getNamesAndRomanizations(searchText);
-    visitBuckets(names, bucket => {
-      pendingBits[offset + bucket] |= mask;
-    });
-    visitBuckets(searchText.slice(names.length), bucket => {
-      pendingBits[offset + getAddressBucket(bucket)] |= mask;
-    });
+    this.signatureBuilder?.addText(searchText);
     if (index + 1 === Math.min((block + 1) * BLOCK_SIZE, this.recordCount)) {
       this.finishBlock(block);
     }
@@ -126,23 +116,7 @@ export class TextIndex<Item extends Entry> {
     return matches.sort(compareMatches);
   }
 
-  /** Moves the pending bits of the blocks up to `lastBlock` into the index. */
-  private flushBits(lastBlock: number): void {
-    const {bits, pendingBits, blockCount} = this;
-    const pendingCount = (lastBlock % BLOCKS_PER_FLUSH) + 1;
-    for (let bucket = 0; bucket < BUCKET_COUNT; bucket++) {
-      const start = bucket * blockCount + lastBlock + 1 - pendingCount;
-      for (let i = 0; i < pendingCount; i++) {
-        bits[start + i] = pendingBits[i * BUCKET_COUNT + bucket];
-      }
-    }
-    pendingBits.fill(0);
-  }
-
   private finishBlock(block: number): void {
-    if ((block + 1) % BLOCKS_PER_FLUSH === 0 || block + 1 === this.blockCount) {
-      this.flushBits(block);
-    }
     const {west, south, east, north} = getBoundsOfPoints(
       this.records.slice(block * BLOCK_SIZE),
     );

@@ -97,7 +97,7 @@ function createPageEntry(draft: PlaceDraft): PageEntry {
   };
 }
 
-export function serializePlaces(drafts: readonly PlaceDraft[]): ArrayBuffer {
+export function serializePlaces(drafts: readonly PlaceDraft[]): ArrayBuffer[] {
   return serializePlacePages(
     drafts.toSorted((a, b) => compareSpatially(a.position, b.position)),
     createPageEntry,

@@ -37,7 +37,7 @@ export async function saveCity(
       data_date: dataDate,
     },
   ]);
-  await insertBuffers(transaction, 'places', [serializePlaces(content.places)]);
+  await insertBuffers(transaction, 'places', serializePlaces(content.places));
   await insertRows(transaction, 'facilities', content.facilities);
   await insertRows(transaction, 'buildings', content.buildings);
   const {buffers, streetCount} = await content.graphJob.getGraph();
