@@ -2,7 +2,7 @@
 // which to write, and returns the offset after what it wrote.
 import {UNITS_PER_DEGREE} from '../graph/edgeGeometry';
 
-/** ASCII text, packed into words of eight bytes. No such word is a NaN, so each is copied exactly. */
+/** ASCII text as 64-bit words, which copy several times faster than bytes. ASCII never forms a NaN. */
 interface Fragment {
   words: number[];
   byteCount: number;
@@ -10,8 +10,9 @@ interface Fragment {
 
 export const BUFFER_BYTE_COUNT = 2 ** 22;
 const WORD_BYTE_COUNT = 8;
-/** Matches every character that JSON may escape. */
-const ESCAPED_CHARACTER = /[^ !#-[\]-\ud7ff\ue000-\uffff]/;
+const SPACE = ' '.charCodeAt(0);
+const QUOTE = '"'.charCodeAt(0);
+const BACKSLASH = '\\'.charCodeAt(0);
 const MINUS = '-'.charCodeAt(0);
 const DECIMAL_POINT = '.'.charCodeAt(0);
 
@@ -53,10 +54,14 @@ export function writeRawJson(offset: number, json: string): number {
 
 /** Writes `text` with escapes, but without quotes. */
 export function writeText(offset: number, text: string): number {
-  return writeRawJson(
-    offset,
-    ESCAPED_CHARACTER.test(text) ? JSON.stringify(text).slice(1, -1) : text,
-  );
+  const endOffset = writeRawJson(offset, text);
+  for (let i = offset; i < endOffset; i++) {
+    const byte = bytes[i];
+    if (byte < SPACE || byte === QUOTE || byte === BACKSLASH) {
+      return writeRawJson(offset, JSON.stringify(text).slice(1, -1));
+    }
+  }
+  return endOffset;
 }
 
 /** Writes `value`, which is below 1,000, with exactly `digitCount` digits. */

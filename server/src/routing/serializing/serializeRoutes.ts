@@ -143,7 +143,7 @@ function writeRoute(
 
 /**
  * Returns the UTF-8 JSON of one or more routes. With `JSON.stringify`, the
- * coordinates and steps would take longer than the search for them.
+ * coordinates and steps would take as long as the search for them.
  */
 export function serializeRoutes(routes: Route[]): Buffer {
   let offset = 0;
