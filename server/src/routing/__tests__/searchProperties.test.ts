@@ -13,7 +13,7 @@ import {createProfile} from '../profile';
 import {BidirectionalSearch} from '../search/BidirectionalSearch';
 import {isLighter} from '../search/searchProblem';
 import {SearchSpace} from '../search/SearchSpace';
-import {buildGraph} from './drawMap';
+import {buildGraph, MAP_ORIGIN} from './drawMap';
 import {generateCity} from './generateCity';
 
 /** Cuts each of `edges` a metre from its start. */
@@ -118,6 +118,16 @@ function generateSparseCity(seed) {
   return {...city, ways: city.ways.filter((_, index) => index % 5 > 0)};
 }
 
+/** Stretches the city to about 100 km, where the landmarks need a coarser unit. */
+function generateWideCity(seed) {
+  const city = generateCity(seed);
+  const nodes = city.nodes.map(node => ({
+    ...node,
+    lon: MAP_ORIGIN.lon + 200 * (node.lon - MAP_ORIGIN.lon),
+  }));
+  return {...city, nodes};
+}
+
 describe.each([
   ['dense city 1', generateCity(1)],
   ['dense city 2', generateCity(2)],
@@ -125,6 +135,7 @@ describe.each([
   ['sparse city 4', generateSparseCity(4)],
   ['sparse city 5', generateSparseCity(5)],
   ['sparse city 6', generateSparseCity(6)],
+  ['wide city 7', generateWideCity(7)],
 ])('in %s', async (_name, city) => {
   // The graph is built without the facilities, as if a later survey had added them.
   const graph = await buildGraph(city);

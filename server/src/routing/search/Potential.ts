@@ -20,7 +20,7 @@ interface ActiveColumn {
 
 /** Returns the lowest sum of an entry's cost and its signed value in `column`. */
 function getMinEntry(
-  table: Uint16Array,
+  {table, costShift}: Landmarks,
   entries: CoreEntry[],
   column: number,
   sign: number,
@@ -28,7 +28,7 @@ function getMinEntry(
   let minEntry = Infinity;
   for (const {vertex, cost} of entries) {
     const entry = sign * table[vertex * COLUMN_COUNT + column];
-    minEntry = Math.min(minEntry, entry + cost);
+    minEntry = Math.min(minEntry, entry + (cost >> costShift));
   }
   return minEntry;
 }
@@ -66,6 +66,7 @@ function getIntegerMax(first: number, second: number): number {
  */
 export class Potential {
   private table: Uint16Array = new Uint16Array();
+  private costShift = 0;
   private columns: ActiveColumn[] = [];
   /** The potentials of the labels below `evaluatedCount`. */
   private readonly values: Int32Array;
@@ -77,20 +78,21 @@ export class Potential {
 
   /** Chooses the columns that give the highest lower bounds on the trip's cost. */
   reset(
-    {table, isUndirected}: Landmarks,
+    landmarks: Landmarks,
     sources: CoreEntry[],
     targets: CoreEntry[],
   ): void {
-    this.table = table;
+    this.table = landmarks.table;
+    this.costShift = landmarks.costShift;
     this.columns = [];
     this.evaluatedCount = 0;
-    for (const sign of isUndirected ? [1, -1] : [1]) {
+    for (const sign of landmarks.isUndirected ? [1, -1] : [1]) {
       for (let column = 0; column < COLUMN_COUNT; column++) {
         insertColumn(this.columns, {
           column,
           sign,
-          sourceEntry: -getMinEntry(table, sources, column, -sign) | 0,
-          targetEntry: getMinEntry(table, targets, column, sign) | 0,
+          sourceEntry: -getMinEntry(landmarks, sources, column, -sign) | 0,
+          targetEntry: getMinEntry(landmarks, targets, column, sign) | 0,
         });
       }
     }
@@ -119,6 +121,6 @@ export class Potential {
       toTarget = getIntegerMax(toTarget, (targetEntry - entry) | 0);
       fromSource = getIntegerMax(fromSource, (entry - sourceEntry) | 0);
     }
-    return toTarget - fromSource;
+    return (toTarget - fromSource) << this.costShift;
   }
 }

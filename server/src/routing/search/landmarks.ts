@@ -15,6 +15,8 @@ export interface Landmarks {
    * that true.
    */
   table: Uint16Array;
+  /** An entry counts units of `2 ** costShift`, so that a large city's costs fit. */
+  costShift: number;
   /** Whether every shortcut counted in both directions, so that a column also gives bounds when negated. */
   isUndirected: boolean;
   /** Identifies the costs and the column count with which the table was built. */
@@ -23,17 +25,19 @@ export interface Landmarks {
 
 export const COLUMN_COUNT = 16;
 const MAX_DISTANCE = 0xffff;
+const NEAR_SATURATION_DISTANCE = 0.9 * MAX_DISTANCE;
 
-/** Lowers `distances` to those from `source`. */
+/** Lowers `distances` to those from `source`, and returns the highest. */
 function spreadDistances(
   adjacencies: Adjacency[],
   costs: Float32Array,
+  costShift: number,
   source: number,
   distances: Uint16Array,
-  queue: BucketQueue,
-): void {
+): number {
+  const queue = new BucketQueue(0);
+  let maxDistance = 0;
   distances[source] = 0;
-  queue.reset(0);
   queue.pushItem(source, 0);
   while (queue.size > 0) {
     const vertexDistance = queue.findMinKey();
@@ -41,15 +45,40 @@ function spreadDistances(
     if (distances[vertex] < vertexDistance) {
       continue;
     }
+    maxDistance = vertexDistance;
     for (const {offsets, shortcuts, neighbours} of adjacencies) {
       for (let i = offsets[vertex], end = offsets[vertex + 1]; i < end; i++) {
-        const distance = vertexDistance + (costs[shortcuts[i]] | 0);
+        const distance = vertexDistance + (costs[shortcuts[i]] >> costShift);
         const next = neighbours[i];
         if (distance < distances[next]) {
           distances[next] = distance;
           queue.pushItem(next, distance);
         }
       }
+    }
+  }
+  return maxDistance;
+}
+
+/** Returns the lowest shift at which the costs from each island's first landmark do not saturate. */
+function findCostShift(
+  {graph, shortcutCosts}: CostTables,
+  islands: number[][],
+): number {
+  const distances = new Uint16Array(graph.coreVertexCount);
+  for (let costShift = 0; ; costShift++) {
+    distances.fill(MAX_DISTANCE);
+    const maxDistances = islands.map(([landmark]) =>
+      spreadDistances(
+        [graph.outgoing],
+        shortcutCosts,
+        costShift,
+        landmark,
+        distances,
+      ),
+    );
+    if (maxDistances.every(distance => distance < NEAR_SATURATION_DISTANCE)) {
+      return costShift;
     }
   }
 }
@@ -79,13 +108,19 @@ export function buildLandmarks(
   );
   const table = new Uint16Array(coreVertexCount * COLUMN_COUNT);
   const distances = new Uint16Array(coreVertexCount);
-  const queue = new BucketQueue(0);
+  const costShift = findCostShift(tables, islands);
   for (let column = 0; column < COLUMN_COUNT; column++) {
     const adjacencies = searches[column % searches.length];
     distances.fill(MAX_DISTANCE);
     for (const vertices of islands) {
       const landmark = vertices[Math.floor(column / searches.length)];
-      spreadDistances(adjacencies, shortcutCosts, landmark, distances, queue);
+      spreadDistances(
+        adjacencies,
+        shortcutCosts,
+        costShift,
+        landmark,
+        distances,
+      );
     }
     const isToLandmark = adjacencies[0] === incoming;
     for (let vertex = 0; vertex < coreVertexCount; vertex++) {
@@ -94,11 +129,11 @@ export function buildLandmarks(
         : distances[vertex];
     }
   }
-  return {table, isUndirected, checksum: getChecksum(shortcutCosts)};
+  return {table, costShift, isUndirected, checksum: getChecksum(shortcutCosts)};
 }
 
 function givesLowerBounds(
-  {table, isUndirected}: Landmarks,
+  {table, costShift, isUndirected}: Landmarks,
   {graph, shortcutCosts}: CostTables,
 ): boolean {
   const {offsets, shortcuts, neighbours} = graph.outgoing;
@@ -106,7 +141,7 @@ function givesLowerBounds(
     const sourceRow = vertex * COLUMN_COUNT;
     for (let i = offsets[vertex]; i < offsets[vertex + 1]; i++) {
       const targetRow = neighbours[i] * COLUMN_COUNT;
-      const cost = shortcutCosts[shortcuts[i]];
+      const cost = shortcutCosts[shortcuts[i]] >> costShift;
       for (let column = 0; column < COLUMN_COUNT; column++) {
         const bound = table[targetRow + column] - table[sourceRow + column];
         if ((isUndirected ? Math.abs(bound) : bound) > cost) {
