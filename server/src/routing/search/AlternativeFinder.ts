@@ -29,7 +29,8 @@ const MIN_DISTINCT_SHARE = 0.25;
 const MAX_DETOUR_RATIO = 0.5;
 /** The corridor widens with the trip, up to the width of a broad street or more. */
 const CELLS_PER_TRIP = 60;
-/** Alternatives may settle as many vertices as the best path did, within these bounds. */
+/** Alternatives may settle this multiple of the vertices that the best path did, within the bounds below. */
+const SETTLED_BUDGET_RATIO = 1.75;
 const MIN_SETTLED_BUDGET = 510;
 const MAX_SETTLED_BUDGET = 5000;
 /** The new meetings are examined after this many vertices, so that the search can stop early. */
@@ -47,7 +48,7 @@ interface Selection {
 function getSettledBudget({settledCount}: BidirectionalSearch): number {
   return Math.min(
     MAX_SETTLED_BUDGET,
-    Math.max(MIN_SETTLED_BUDGET, settledCount),
+    Math.max(MIN_SETTLED_BUDGET, settledCount * SETTLED_BUDGET_RATIO),
   );
 }
 
