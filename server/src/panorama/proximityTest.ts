@@ -4,6 +4,7 @@ import {
   METRES_PER_DEGREE_LAT,
 } from '@evenway/contract';
 
+import {getGridCell} from '../routing/graph/gridCell';
 import {groupIndexes} from '../routing/graph/groupIndexes';
 
 /** A cell is about 100 m wide. */
@@ -15,9 +16,8 @@ function toCellIndex(degrees: number): number {
   return Math.floor(degrees * CELLS_PER_DEGREE) | 0;
 }
 
-function getCell(row: number, column: number): number {
-  const mask = GRID_SIZE - 1;
-  return (row & mask) * GRID_SIZE + (column & mask);
+function getPointCell({lat, lon}: LatLon): number {
+  return getGridCell(toCellIndex(lat), toCellIndex(lon), GRID_SIZE);
 }
 
 /**
@@ -29,9 +29,7 @@ export function createProximityTest(
   radiusM: number,
 ): (centre: LatLon) => boolean {
   const {offsets, indexes} = groupIndexes(
-    Uint32Array.from(points, ({lat, lon}) =>
-      getCell(toCellIndex(lat), toCellIndex(lon)),
-    ),
+    Uint32Array.from(points, getPointCell),
     GRID_SIZE ** 2,
   );
   const lats = Float64Array.from(indexes, index => points[index].lat);
@@ -57,7 +55,7 @@ export function createProximityTest(
     const {lat, lon} = centre;
     const lonScale = getMetresPerDegreeLon(lat);
     // The cell of `centre` is the likeliest to hold a match.
-    const centreCell = getCell(toCellIndex(lat), toCellIndex(lon));
+    const centreCell = getPointCell(centre);
     if (hasPointInCell(centreCell, centre, lonScale)) {
       return true;
     }
@@ -67,7 +65,7 @@ export function createProximityTest(
     const lastColumn = toCellIndex(lon + lonSpan);
     for (let row = toCellIndex(lat - latSpan); row <= lastRow; row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
-        const cell = getCell(row, column);
+        const cell = getGridCell(row, column, GRID_SIZE);
         if (cell !== centreCell && hasPointInCell(cell, centre, lonScale)) {
           return true;
         }

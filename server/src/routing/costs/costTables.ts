@@ -15,6 +15,11 @@ export interface CostTables extends PreparedNetwork {
   edgeLevels: Uint8Array;
 }
 
+/** Returns false if no request can find a hazard on `arc`. */
+export function mayHaveHazard({edgeLevels}: CostTables, arc: number): boolean {
+  return edgeLevels[getEdge(arc)] !== CHECK_NEVER;
+}
+
 export function sumShortcutCost(
   rules: TripRules,
   {arrivalArcs, shortcutArcOffsets: offsets, shortcutArcs}: ContractedGraph,
@@ -54,7 +59,7 @@ export function computeCostTables(
   rules: TripRules,
   prepared: PreparedNetwork,
 ): CostTables {
-  const {network, components, graph} = prepared;
+  const {network, graph} = prepared;
   const edgeCount = rules.streets.edgeLengthsM.length;
   const getEdgeLevel = createEdgeLevelLookup(rules);
   const edgeCosts = new Float64Array(edgeCount);
@@ -73,14 +78,7 @@ export function computeCostTables(
     shortcutCosts[shortcut] = sumShortcutCost(rules, graph, shortcut, getCost);
     shortcutLevels[shortcut] = getShortcutLevel(prepared, edgeLevels, shortcut);
   }
-  return {
-    network,
-    components,
-    graph,
-    shortcutCosts,
-    shortcutLevels,
-    edgeLevels,
-  };
+  return {...prepared, shortcutCosts, shortcutLevels, edgeLevels};
 }
 
 /** Returns the shortcuts that follow an edge whose entry in `edgeFlags` is 1. */
@@ -106,7 +104,7 @@ export function applyFacilities(
   baseTables: CostTables,
   rules: TripRules,
 ): CostTables {
-  const {network, components, graph} = baseTables;
+  const {graph} = baseTables;
   const getEdgeLevel = createEdgeLevelLookup(rules);
   const edgeLevels = baseTables.edgeLevels.slice();
   const facilityFlags = new Uint8Array(edgeLevels.length);
@@ -132,12 +130,5 @@ export function applyFacilities(
     }
   }
   const shortcutCosts = changedCosts ?? baseTables.shortcutCosts;
-  return {
-    network,
-    components,
-    graph,
-    shortcutCosts,
-    shortcutLevels,
-    edgeLevels,
-  };
+  return {...baseTables, shortcutCosts, shortcutLevels, edgeLevels};
 }

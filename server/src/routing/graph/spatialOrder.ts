@@ -1,5 +1,6 @@
 import type {LatLon} from '@evenway/contract';
 
+import {getGridCell} from './gridCell';
 import {groupIndexes} from './groupIndexes';
 
 const GRID_SIZE = 256;
@@ -13,9 +14,9 @@ export function getSpatialOrder(
   const cells = new Uint32Array(count);
   for (let index = 0; index < count; index++) {
     const {lat, lon} = getPosition(index);
-    const row = Math.floor(lat / cellDegrees) & (GRID_SIZE - 1);
-    const column = Math.floor(lon / cellDegrees) & (GRID_SIZE - 1);
-    cells[index] = row * GRID_SIZE + column;
+    const row = Math.floor(lat / cellDegrees);
+    const column = Math.floor(lon / cellDegrees);
+    cells[index] = getGridCell(row, column, GRID_SIZE);
   }
   return groupIndexes(cells, GRID_SIZE ** 2).indexes;
 }

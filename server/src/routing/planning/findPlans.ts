@@ -1,7 +1,7 @@
-import {CHECK_NEVER} from '../costs/checkLevels';
+import {mayHaveHazard} from '../costs/costTables';
 import {getTrafficHazard} from '../costs/hazards';
 import {TripWeights} from '../costs/TripWeights';
-import {getArcWay, getEdge, getSpanLengthM} from '../graph/streetGraph';
+import {getArcWay, getSpanLengthM} from '../graph/streetGraph';
 import {BidirectionalSearch} from '../search/BidirectionalSearch';
 import {isLighter, type Path} from '../search/searchProblem';
 import {tracePath} from '../search/tracePath';
@@ -22,7 +22,7 @@ const VERTICES_PER_SLICE = 10_000;
 
 /** Returns how far `path` takes a walker through road tunnels and along main roads without a pavement. */
 function getTrafficHazardM(
-  {rules: {streets, traveller}, profile: {edgeLevels}}: Trip,
+  {rules: {streets, traveller}, profile}: Trip,
   {spans}: Path,
 ): number {
   if (traveller === 'driving') {
@@ -31,7 +31,7 @@ function getTrafficHazardM(
   let lengthM = 0;
   for (const span of spans) {
     if (
-      edgeLevels[getEdge(span.arc)] !== CHECK_NEVER &&
+      mayHaveHazard(profile, span.arc) &&
       getTrafficHazard(getArcWay(streets, span.arc))
     ) {
       lengthM += getSpanLengthM(span);

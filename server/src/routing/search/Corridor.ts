@@ -1,6 +1,7 @@
 import {getMetresPerDegreeLon, METRES_PER_DEGREE_LAT} from '@evenway/contract';
 
 import {getPoint, UNITS_PER_DEGREE} from '../graph/edgeGeometry';
+import {getGridCell} from '../graph/gridCell';
 import {
   getEdge,
   getSpanLengthM,
@@ -89,24 +90,16 @@ export class Corridor {
     const index = (edgePointOffsets[edge] + edgePointOffsets[edge + 1]) >> 1;
     const lon = pointLons[index - 1] * 0.5 + pointLons[index] * 0.5;
     const lat = pointLats[index - 1] * 0.5 + pointLats[index] * 0.5;
-    return this.cells.has(
-      getCell(
-        Math.floor(lon * this.columnsPerUnit),
-        Math.floor(lat * this.rowsPerUnit),
-      ),
-    );
+    const row = Math.floor(lat * this.rowsPerUnit);
+    const column = Math.floor(lon * this.columnsPerUnit);
+    return this.cells.has(getGridCell(row, column, GRID_SIZE));
   }
 
   /** Adds the two by two cells whose south-western one is given. */
   private addBlock(column: number, row: number): void {
-    this.cells.add(getCell(column, row));
-    this.cells.add(getCell(column + 1, row));
-    this.cells.add(getCell(column, row + 1));
-    this.cells.add(getCell(column + 1, row + 1));
+    this.cells.add(getGridCell(row, column, GRID_SIZE));
+    this.cells.add(getGridCell(row, column + 1, GRID_SIZE));
+    this.cells.add(getGridCell(row + 1, column, GRID_SIZE));
+    this.cells.add(getGridCell(row + 1, column + 1, GRID_SIZE));
   }
-}
-
-function getCell(column: number, row: number): number {
-  const mask = GRID_SIZE - 1;
-  return (row & mask) * GRID_SIZE + (column & mask);
 }

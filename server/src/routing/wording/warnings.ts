@@ -1,9 +1,8 @@
 import type {LatLon, Warning, WarningType} from '@evenway/contract';
 
-import {CHECK_NEVER} from '../costs/checkLevels';
+import {mayHaveHazard} from '../costs/costTables';
 import {findHazards, type Hazard, type HazardKind} from '../costs/hazards';
 import {getPositionOnArc} from '../graph/edgeGeometry';
-import {getEdge} from '../graph/streetGraph';
 import type {Leg} from '../maneuvers/routeLine';
 import type {Trip} from '../planning/trip';
 import type {Phrasebook} from './phrasebook';
@@ -100,10 +99,9 @@ function addLegStretches(
 
 /** Returns the hazards along `legs` that concern the traveller, one for each unbroken stretch. */
 export function findStretches(trip: Trip, legs: Leg[]): Stretch[] {
-  const {edgeLevels} = trip.profile;
   const stretches: Stretch[] = [];
   for (const leg of legs) {
-    if (edgeLevels[getEdge(leg.arc)] !== CHECK_NEVER) {
+    if (mayHaveHazard(trip.profile, leg.arc)) {
       addLegStretches(stretches, trip, leg);
     }
   }
